@@ -1,0 +1,3 @@
+pub mod current_user;
+pub mod secret;
+pub mod types;

@@ -1,0 +1,7 @@
+//! Random tokens and codes. Only their hashes are stored.
+
+use sha2::{Digest, Sha256};
+
+pub fn hash_secret(secret: &str) -> Vec<u8> {
+    Sha256::digest(secret.as_bytes()).to_vec()
+}

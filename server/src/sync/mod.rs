@@ -1,0 +1,3 @@
+pub mod field_value;
+pub mod rows;
+pub mod types;
