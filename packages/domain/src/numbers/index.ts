@@ -1,0 +1,2 @@
+export * from "./parse-decimal";
+export * from "./precision";

@@ -1,0 +1,2 @@
+export * from "./table-keys";
+export * from "./table-lookup";
