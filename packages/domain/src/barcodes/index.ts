@@ -1,0 +1,2 @@
+export * from "./code-128";
+export * from "./sample-barcode";
