@@ -1,0 +1,9 @@
+import { runOnTermination } from "@rockhead/dev/node/termination";
+
+import { startSharedServer, stopSharedServer } from "./shared-server-lifecycle";
+
+export default async function setUpJestRun(): Promise<void> {
+  await startSharedServer();
+  // Jest skips the global teardown when it is interrupted.
+  runOnTermination(stopSharedServer);
+}

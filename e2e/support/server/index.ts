@@ -1,0 +1,2 @@
+export { getSharedServer } from "./shared-server";
+export * from "./test-organization";
