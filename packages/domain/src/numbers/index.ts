@@ -1,2 +1,3 @@
+export * from "./format-number";
 export * from "./parse-decimal";
 export * from "./precision";

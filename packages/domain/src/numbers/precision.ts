@@ -1,5 +1,5 @@
 /** Comparisons and rounding work at this many decimals, which hides binary floating-point error. */
-const SIGNIFICANT_DECIMALS = 6;
+export const SIGNIFICANT_DECIMALS = 6;
 const SCALE = 10 ** SIGNIFICANT_DECIMALS;
 
 /** Negative if `left` is smaller, zero if equal, positive if larger. */

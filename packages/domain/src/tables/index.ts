@@ -1,2 +1,6 @@
+export * from "./field-keys";
+export * from "./record-values";
+export * from "./table-fields";
 export * from "./table-keys";
+export * from "./table-labels";
 export * from "./table-lookup";

@@ -1,0 +1,2 @@
+export * from "./depth-units";
+export * from "./format-depth";
