@@ -1,0 +1,2 @@
+export * from "./ags-group";
+export * from "./read-ags";

@@ -1,0 +1,3 @@
+export * from "./decode-text";
+export * from "./failure";
+export * from "./file-size";
