@@ -1,0 +1,4 @@
+export * from "./backfill";
+export * from "./legend-codes";
+export * from "./materials";
+export * from "./resolve-material";

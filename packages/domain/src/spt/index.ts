@@ -1,0 +1,2 @@
+export * from "./spt-result";
+export * from "./spt-value";
