@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { FlatList, View } from "react-native";
+
+import { usePaneCount } from "./pane-count";
+
+const CELL_WIDTH_CLASSES = { 1: "w-full", 2: "w-1/2", 3: "w-1/3" };
+
+interface CardGridProps<Item> {
+  readonly items: readonly Item[];
+  readonly renderCard: (item: Item) => ReactElement;
+  readonly onEndReached?: () => void;
+}
+
+/** A virtualized list of cards with one column per pane. Its end clears a floating button. */
+export function CardGrid<Item extends { readonly id: string }>({
+  items,
+  renderCard,
+  onEndReached,
+}: CardGridProps<Item>): ReactElement {
+  const columnCount = usePaneCount();
+  return (
+    <FlatList
+      // FlatList cannot change numColumns while mounted.
+      key={columnCount}
+      numColumns={columnCount}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => (
+        <View className={`p-1 ${CELL_WIDTH_CLASSES[columnCount]}`}>{renderCard(item)}</View>
+      )}
+      onEndReached={onEndReached}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerClassName="px-3 pb-24"
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { OverlayProvider } from "@gluestack-ui/core/overlay/creator";
+import type { PropsWithChildren, ReactElement } from "react";
+
+import { ToastProvider } from "./toast";
+
+/** Where sheets and toasts render. Their content can read only the contexts above this component. */
+export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ToastProvider>
+      <OverlayProvider>{children}</OverlayProvider>
+    </ToastProvider>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+  useEffect,
+  useState,
+} from "react";
+import { AccessibilityInfo, View } from "react-native";
+
+import type { Action } from "./button";
+import { Pressable } from "./pressable";
+import { Text } from "./text";
+
+const MESSAGE_DURATION_MS = 3000;
+const ACTION_DURATION_MS = 10_000;
+
+interface Toast {
+  readonly message: string;
+  readonly action?: Action;
+}
+
+type ShowToast = (toast: Toast) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = use(ToastContext);
+  if (!showToast) throw new Error("useToast requires an OverlayHost ancestor");
+  return showToast;
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastBar {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+function ToastBar({
+  message,
+  action,
+  onDismiss,
+}: Toast & { readonly onDismiss: () => void }): ReactElement {
+  // A toast without an action lets touches through to the form beneath it.
+  const pointerClass = action ? "" : "pointer-events-none";
+  return (
+    <View
+      className={`absolute bottom-safe-offset-24 min-h-14 w-11/12 max-w-md flex-row items-center self-center rounded-2xl bg-foreground pl-4 shadow-lg ${pointerClass}`}
+    >
+      <Text role="status" color="background" className="flex-1 py-2 pr-4">
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          className="min-h-14 justify-center px-4"
+        >
+          <Text variant="subheading" color="background" className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
