@@ -1,0 +1,49 @@
+import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
+import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
+import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
+
+import type { LocalStore } from "..";
+import { acknowledgeOutbox, applyNextPage, openProjectStore, project } from "./store-support";
+
+const location = buildLocation(project.id);
+
+/** A step that reads a whole table, or every record of a project. */
+const UNBOUNDED_STEP = /^SCAN (locations|records|photos|conflicts|outbox$)|records_by_project/;
+
+test.each<[string, (store: LocalStore) => Promise<unknown>]>([
+  ["listing projects", (store) => store.projects.listProjects()],
+  [
+    "listing location cards",
+    (store) => store.locations.listLocationSummaries(project.id, { limit: 20 }),
+  ],
+  ["finding a location ID", (store) => store.locations.listLocationsByLocId(project.id, "BH1")],
+  ["opening a log", (store) => store.records.listLocationRecords(location.id)],
+  ["scanning a barcode", (store) => store.records.listRecordsByBarcode(project.id, "P01-BH1-S3")],
+  ["listing a location's photos", (store) => store.photos.listLocationPhotos(location.id)],
+  ["listing uploads", (store) => store.photos.listPhotosToUpload()],
+  ["listing open conflicts", (store) => store.conflicts.listOpenConflicts()],
+  ["listing rejections", (store) => store.rejections.listRejections()],
+  ["counting pending work", (store) => store.outbox.getPendingSummary()],
+  ["saving", (store) => saveNewRows(store, [location, buildRecord(location)])],
+  ["deleting", (store) => store.deleteRow("location", location.id)],
+  ["pushing", (store) => acknowledgeOutbox(store)],
+  ["pulling", (store) => applyNextPage(store, { records: [buildRecord(location)] })],
+  ["deleting expired history", (store) => store.replication.deleteExpiredHistory()],
+])("%s uses indexes", async (_, runOperation) => {
+  const connection = await openNodeSqlConnection(":memory:");
+  const store = await openProjectStore({ connection });
+  const spies = [jest.spyOn(connection, "queryRows"), jest.spyOn(connection, "runStatement")];
+
+  await runOperation(store);
+
+  const steps: string[] = [];
+  for (const [sql, parameters] of spies.flatMap((spy) => spy.mock.calls)) {
+    const plan = await connection.queryRows<{ detail: string }>(
+      `EXPLAIN QUERY PLAN ${sql}`,
+      parameters,
+    );
+    steps.push(...plan.map(({ detail }) => detail));
+  }
+  await store.close();
+  expect(steps.filter((step) => UNBOUNDED_STEP.test(step))).toEqual([]);
+});

@@ -1,0 +1,12 @@
+const PADDED_DIGIT_COUNT = 12;
+
+export function normalizeLocId(locId: string): string {
+  return locId.trim().toUpperCase();
+}
+
+/** A key whose binary order is the natural order of location IDs: BH2 before BH10. */
+export function createSortKey(locId: string): string {
+  return normalizeLocId(locId).replace(/\d+/g, (digits) =>
+    digits.padStart(PADDED_DIGIT_COUNT, "0"),
+  );
+}

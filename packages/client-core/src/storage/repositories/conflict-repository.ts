@@ -1,0 +1,93 @@
+import type { Conflict, ConflictSide } from "@rockhead/api-client";
+
+import type { SqlExecutor, SqlValue } from "../../database";
+import { readSyncedRows } from "../row-tables";
+import type { SyncedRow } from "../row-types";
+import type { StoreContext } from "../store-context";
+import { writeChanges } from "../writes/write-changes";
+
+const VALUES_PATH_PREFIX = "values.";
+
+export interface StoredConflict extends Conflict {
+  /** This device's user chose a position or restored the losing value. */
+  readonly isResolved: boolean;
+}
+
+export type ConflictSideName = "winner" | "loser";
+
+/** Lists are newest first. A resolution is an ordinary mutation, so it works offline. */
+export interface ConflictRepository {
+  /** The position conflicts of visible projects that wait for a choice. */
+  listOpenConflicts(): Promise<StoredConflict[]>;
+  listRowConflicts(rowId: string): Promise<StoredConflict[]>;
+  findConflict(conflictId: string): Promise<StoredConflict | null>;
+  restoreLosingValue(conflictId: string): Promise<void>;
+  choosePosition(conflictId: string, side: ConflictSideName): Promise<void>;
+}
+
+export function createConflictRepository(context: StoreContext): ConflictRepository {
+  const { database } = context;
+  return {
+    listOpenConflicts: () =>
+      queryConflicts(
+        database,
+        "is_open AND project_id IN (SELECT id FROM projects WHERE NOT is_hidden)",
+      ),
+    listRowConflicts: (rowId) => queryConflicts(database, "row_id = ?", [rowId]),
+    findConflict: async (conflictId) =>
+      (await queryConflicts(database, "id = ?", [conflictId]))[0] ?? null,
+    restoreLosingValue: (conflictId) => resolveConflict(context, conflictId, "loser"),
+    choosePosition: (conflictId, side) => resolveConflict(context, conflictId, side),
+  };
+}
+
+export async function queryConflicts(
+  executor: SqlExecutor,
+  condition: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<StoredConflict[]> {
+  const rows = await executor.queryRows<{ data: string; isOpen: number; isResolved: number }>(
+    `SELECT data, is_open AS isOpen, is_resolved AS isResolved FROM conflicts
+     WHERE ${condition} ORDER BY rowid DESC`,
+    parameters,
+  );
+  return rows.map(({ data, isOpen, isResolved }) => ({
+    ...(JSON.parse(data) as Conflict),
+    isOpen: isOpen === 1,
+    isResolved: isResolved === 1,
+  }));
+}
+
+function resolveConflict(
+  context: StoreContext,
+  conflictId: string,
+  side: ConflictSideName,
+): Promise<void> {
+  return context.commitChange("user", async (transaction) => {
+    const [conflict] = await queryConflicts(transaction, "id = ?", [conflictId]);
+    if (!conflict) throw new Error(`Conflict ${conflictId} is not stored`);
+    const { rowType, rowId, isOpen } = conflict;
+    const [before] = await readSyncedRows(transaction, rowType, [rowId]);
+    if (!before) throw new Error(`Row ${rowId} of conflict ${conflictId} is not stored`);
+
+    const after = applyFieldPaths(before, conflict[side].fields);
+    const resolvedConflictId = isOpen ? conflictId : undefined;
+    await writeChanges(context, transaction, [{ rowType, before, after, resolvedConflictId }]);
+    await transaction.runStatement("UPDATE conflicts SET is_resolved = 1 WHERE id = ?", [
+      conflictId,
+    ]);
+  });
+}
+
+function applyFieldPaths(row: SyncedRow, fields: ConflictSide["fields"]): SyncedRow {
+  const rowFields: Record<string, unknown> = {};
+  const values: Record<string, unknown> = "values" in row ? { ...row.values } : {};
+  for (const [path, value] of Object.entries(fields)) {
+    const valueKey = path.slice(VALUES_PATH_PREFIX.length);
+    if (!path.startsWith(VALUES_PATH_PREFIX)) rowFields[path] = value;
+    else if (value === null) delete values[valueKey];
+    else values[valueKey] = value;
+  }
+  if ("values" in row) rowFields.values = values;
+  return { ...row, ...rowFields };
+}

@@ -1,0 +1,59 @@
+import type { SqlValue } from "../../database";
+import { queryStoredRows } from "../row-tables";
+import type { StoredRecord } from "../row-types";
+import type { StoreContext } from "../store-context";
+
+export const DEPTH_ORDER = "top NULLS LAST, created_at, rowid";
+
+/** Lists leave out deleted records. Without `tableKey` they cover every table. */
+export interface RecordRepository {
+  /** Also finds a deleted record. */
+  findRecord(recordId: string): Promise<StoredRecord | null>;
+  /** In depth order, ties in creation order. */
+  listLocationRecords(locationId: string, tableKey?: string): Promise<StoredRecord[]>;
+  /** Grouped by location, then in depth order. The cost grows with the project. */
+  listProjectRecords(projectId: string, tableKey?: string): Promise<StoredRecord[]>;
+  /** The `limit` records that reached this device last, newest first. */
+  listRecentRecords(projectId: string, tableKey: string, limit: number): Promise<StoredRecord[]>;
+  /** Matches the whole of `barcode` or of one of `previousBarcodes`, ignoring case. */
+  listRecordsByBarcode(projectId: string, barcode: string): Promise<StoredRecord[]>;
+}
+
+export function createRecordRepository({ database }: StoreContext): RecordRepository {
+  function queryRecords(clauses: string, parameters: SqlValue[]): Promise<StoredRecord[]> {
+    return queryStoredRows(database, "record", clauses, parameters);
+  }
+
+  function listByParent(
+    parentColumn: "location_id" | "project_id",
+    parentId: string,
+    tableKey?: string,
+  ): Promise<StoredRecord[]> {
+    return queryRecords(
+      `WHERE ${parentColumn} = ? ${tableKey ? "AND table_key = ?" : ""} AND NOT deleted
+       ORDER BY location_id, ${DEPTH_ORDER}`,
+      tableKey ? [parentId, tableKey] : [parentId],
+    );
+  }
+
+  return {
+    findRecord: async (recordId) => (await queryRecords("WHERE id = ?", [recordId]))[0] ?? null,
+    listLocationRecords: (locationId, tableKey) =>
+      listByParent("location_id", locationId, tableKey),
+    listProjectRecords: (projectId, tableKey) => listByParent("project_id", projectId, tableKey),
+    listRecentRecords: (projectId, tableKey, limit) =>
+      queryRecords(
+        "WHERE project_id = ? AND table_key = ? AND NOT deleted ORDER BY rowid DESC LIMIT ?",
+        [projectId, tableKey, limit],
+      ),
+    // The unary plus stops the query planner from scanning the project's index.
+    listRecordsByBarcode: (projectId, barcode) =>
+      queryRecords(
+        `WHERE id IN (SELECT id FROM records WHERE barcode = ?
+                      UNION ALL SELECT record_id FROM previous_barcodes WHERE barcode = ?)
+           AND +project_id = ? AND NOT deleted
+         ORDER BY created_at, rowid`,
+        [barcode, barcode, projectId],
+      ),
+  };
+}
