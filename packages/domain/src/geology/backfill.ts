@@ -8,7 +8,7 @@ const BACKFILL_PATTERNS: readonly (readonly [pattern: RegExp, key: MaterialKey])
   [/\b905\b|arisings|spoil/i, "arisings"],
   [/\b902\b|gravel|shingle/i, "gravel"],
   [/\b901\b|sand/i, "sand"],
-  [/asphalt|tarmac|bitum/i, "asphalt"],
+  [/\b907\b|asphalt|tarmac|bitum/i, "asphalt"],
   [/topsoil|turf/i, "topsoil"],
 ];
 

@@ -1,0 +1,4 @@
+export * from "./composer";
+export * from "./default-terms";
+export { DESCRIPTION_SLOTS } from "./slots";
+export { capitalizeText } from "./text";

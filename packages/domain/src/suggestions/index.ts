@@ -1,0 +1,2 @@
+export * from "./suggest-text";
+export * from "./suggestion-model";
