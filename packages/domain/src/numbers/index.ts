@@ -1,3 +1,4 @@
 export * from "./format-number";
+export * from "./numbered-series";
 export * from "./parse-decimal";
 export * from "./precision";

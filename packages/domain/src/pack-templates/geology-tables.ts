@@ -1,3 +1,4 @@
+import { LEGEND_LABELS } from "../geology";
 import { FIELD_KEYS, TABLE_KEYS } from "../tables";
 import {
   CARRY_FORWARD,
@@ -10,7 +11,6 @@ import {
   defineTable,
   type FieldTemplate,
 } from "./field-builders";
-import { LEGEND_LABELS } from "./legend-labels";
 
 const { strata, details, drillersLog, coreRuns } = FIELD_KEYS;
 

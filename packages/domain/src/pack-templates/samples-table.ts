@@ -13,14 +13,14 @@ import {
 const { samples } = FIELD_KEYS;
 
 const SAMPLE_TYPE_LABELS = {
-  D: "Small disturbed",
-  B: "Bulk",
-  ES: "Environmental soil",
-  U100: "100 mm open tube",
-  UT100: "100 mm thin-wall tube",
-  C: "Core",
-  W: "Water",
-  EW: "Environmental water",
+  D: "Disturbed (D)",
+  B: "Bulk (B)",
+  ES: "Environmental (ES)",
+  U100: "U100",
+  UT100: "UT100",
+  C: "Core (C)",
+  W: "Water (W)",
+  EW: "Environmental water (EW)",
 };
 const IS_DRIVEN_TUBE = 'type == "U100" or type == "UT100"';
 const IS_DISPATCHED = `not isBlank(${samples.dispatchRef})`;

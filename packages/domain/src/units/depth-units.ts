@@ -12,11 +12,3 @@ export function convertFromMetres(metres: number, depthUnit: DepthUnit): number 
 export function convertToMetres(length: number, depthUnit: DepthUnit): number {
   return depthUnit === "m" ? length : roundNumber(length * METRES_PER_FOOT);
 }
-
-/** The unit shown for a field stored in `fieldUnit`. Only metres follow `depthUnit`. */
-export function getDisplayUnit(
-  fieldUnit: string | undefined,
-  depthUnit: DepthUnit,
-): string | undefined {
-  return fieldUnit === "m" ? depthUnit : fieldUnit;
-}

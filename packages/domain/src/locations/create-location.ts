@@ -1,0 +1,26 @@
+import type { Location } from "@rockhead/api-client";
+
+type RequiredKey = "id" | "projectId" | "updatedAt" | "updatedBy";
+
+/** A planned location that is blank except for `fields`. */
+export function createLocation(fields: Pick<Location, RequiredKey> & Partial<Location>): Location {
+  return {
+    locId: "",
+    type: "",
+    activityCode: "",
+    status: "planned",
+    lat: null,
+    lon: null,
+    easting: null,
+    northing: null,
+    gpsAccuracyM: null,
+    positionSource: null,
+    groundLevel: null,
+    plannedDepth: null,
+    finalDepth: null,
+    reviewedAt: null,
+    reviewedBy: null,
+    deleted: false,
+    ...fields,
+  };
+}

@@ -1,0 +1,2 @@
+export * from "./create-location";
+export * from "./loc-ids";

@@ -1,0 +1,14 @@
+export * from "./build-record";
+export { calculateValues } from "./calculated-values";
+export { formatDateValue, parseDateValue, toDateValue, type DateFieldType } from "./date-values";
+export * from "./default-values";
+export * from "./depths";
+export { getFieldUnit } from "./field-numbers";
+export * from "./form-state";
+export * from "./format-field-value";
+export * from "./formula-order";
+export * from "./linked-records";
+export * from "./location-tables";
+export * from "./parse-field-text";
+export * from "./record-summary";
+export * from "./sample-barcodes";

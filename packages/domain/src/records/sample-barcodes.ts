@@ -1,0 +1,33 @@
+import type { LogRecord } from "@rockhead/api-client";
+
+import { buildBarcode } from "../barcodes";
+import { FIELD_KEYS, getTextValue, TABLE_KEYS } from "../tables";
+
+/** Null unless `record` is a sample with a ref. */
+export function getSampleBarcode(
+  record: Pick<LogRecord, "tableKey" | "values">,
+  projectCode: string,
+  locId: string,
+): string | null {
+  if (record.tableKey !== TABLE_KEYS.samples) return null;
+  const sampleRef = getTextValue(record.values, FIELD_KEYS.samples.ref)?.trim();
+  return sampleRef ? buildBarcode(projectCode, locId, sampleRef) : null;
+}
+
+/**
+ * Brings `barcode` up to date with the ref and `locId`; returns `record` itself if it already is.
+ * A barcode that was printed moves to `previousBarcodes`, and the sample counts as unprinted.
+ */
+export function assignBarcode(record: LogRecord, projectCode: string, locId: string): LogRecord {
+  const barcode = getSampleBarcode(record, projectCode, locId);
+  if (barcode === record.barcode) return record;
+  const printedBarcodes = new Set(record.previousBarcodes);
+  if (record.barcode !== null && record.labelPrintedAt !== null)
+    printedBarcodes.add(record.barcode);
+  return { ...record, barcode, previousBarcodes: [...printedBarcodes], labelPrintedAt: null };
+}
+
+/** Whether the sample's barcode has changed since its label was last printed. */
+export function isLabelOutdated(record: LogRecord): boolean {
+  return record.labelPrintedAt === null && record.previousBarcodes.length > 0;
+}
