@@ -1,0 +1,46 @@
+import type { LogRecord } from "@rockhead/api-client";
+
+import { compareNumbers } from "../numbers";
+import { findField, getRecordNoun, isCalculatedField } from "../tables";
+import { formatDepth } from "../units";
+import { isInterval, isOverlapForbidden } from "./intervals";
+import type { ValidationContext } from "./validation-context";
+
+export interface BoundaryMove {
+  /** "Move the top of the stratum below to 1.50 m" */
+  readonly label: string;
+  /** The neighbour with its new depth, in both `values` and `top` or `base`. */
+  readonly record: LogRecord;
+}
+
+const BOUNDARIES = [
+  { ownEdge: "top", neighbourEdge: "base", direction: "above" },
+  { ownEdge: "base", neighbourEdge: "top", direction: "below" },
+] as const;
+
+export function getBoundaryMoves(context: ValidationContext): BoundaryMove[] {
+  if (!isOverlapForbidden(context.table) || !isInterval(context.depths)) return [];
+  return BOUNDARIES.flatMap((boundary) => getBoundaryMove(context, boundary) ?? []);
+}
+
+function getBoundaryMove(
+  { table, storedRecord, depths, siblings, depthUnit }: ValidationContext,
+  { ownEdge, neighbourEdge, direction }: (typeof BOUNDARIES)[number],
+): BoundaryMove | null {
+  const oldDepth = storedRecord?.[ownEdge] ?? null;
+  const newDepth = depths[ownEdge];
+  if (oldDepth === null || newDepth === null || compareNumbers(oldDepth, newDepth) === 0) {
+    return null;
+  }
+  const field = findField(table, table.depthKeys?.[neighbourEdge] ?? "");
+  const neighbour = siblings
+    .filter(isInterval)
+    .find((sibling) => compareNumbers(sibling[neighbourEdge], oldDepth) === 0);
+  if (!neighbour || !field || isCalculatedField(field)) return null;
+
+  const values = { ...neighbour.values, [field.key]: newDepth };
+  const record = { ...neighbour, [neighbourEdge]: newDepth, values };
+  if (!isInterval(record)) return null;
+  const subject = `the ${neighbourEdge} of the ${getRecordNoun(table)} ${direction}`;
+  return { label: `Move ${subject} to ${formatDepth(newDepth, depthUnit)}`, record };
+}
