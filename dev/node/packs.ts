@@ -23,6 +23,10 @@ export async function publishPackVersion(
   return publishDraft(api, await unwrapResponse(api.PUT("/packs/{id}", { params, body })));
 }
 
+export function fetchPackVersion(api: ApiClient, id: string, version: number): Promise<ConfigPack> {
+  return unwrapResponse(api.GET("/packs/{id}", { params: { path: { id }, query: { version } } }));
+}
+
 function publishDraft(api: ApiClient, { id, revision }: ConfigPack): Promise<ConfigPack> {
   return unwrapResponse(
     api.POST("/packs/{id}/publish", { params: { path: { id } }, body: { revision } }),

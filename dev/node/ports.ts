@@ -20,3 +20,8 @@ export async function probePort(port: number, host = LOOPBACK_HOST): Promise<num
 export function findFreePort(): Promise<number> {
   return probePort(0);
 }
+
+/** The URL at which this machine reaches a server bound to `bindAddress` (`host:port`). */
+export function getLocalUrl(bindAddress: string): string {
+  return `http://${bindAddress.replace(/^0\.0\.0\.0:/, `${LOOPBACK_HOST}:`)}`;
+}

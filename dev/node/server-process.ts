@@ -6,6 +6,7 @@ import { pathToFileURL } from "node:url";
 import type { Backend } from "./backend";
 import { hasExited, runProgram, stopProcess } from "./child-process";
 import { openMailbox } from "./mailbox";
+import { getLocalUrl } from "./ports";
 import { waitUntil } from "./wait-until";
 
 /** Plain data, so that it can be passed to another process as JSON. */
@@ -31,9 +32,9 @@ export async function startServerProcess(config: ServerConfig): Promise<ChildPro
   });
   await once(child, "spawn");
   try {
-    await waitUntil(`${config.publicUrl} is healthy`, () => {
+    await waitUntil(`the server on ${config.bindAddress} is healthy`, () => {
       if (hasExited(child)) throw new Error("rockhead-server exited at startup; its log is above.");
-      return isHealthy(config.publicUrl);
+      return isHealthy(getLocalUrl(config.bindAddress));
     });
   } catch (error) {
     await stopProcess(child, "SIGKILL");
@@ -44,7 +45,7 @@ export async function startServerProcess(config: ServerConfig): Promise<ChildPro
 
 export function connectToServer(config: ServerConfig): Backend {
   return {
-    url: config.publicUrl,
+    url: getLocalUrl(config.bindAddress),
     takeMail: openMailbox(config.mailDirectory).takeMail,
     async createOrganization(name, adminEmail) {
       const { stdout } = await runProgram(

@@ -2,12 +2,10 @@ import { constants } from "node:os";
 
 const TERMINATION_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"] as const;
 
-/** On Ctrl-C or another termination signal, runs `cleanup` once and then exits the process. */
+/** On Ctrl-C or another termination signal, runs `cleanup` and then exits the process. */
 export function runOnTermination(cleanup: () => Promise<void>): void {
-  let termination: Promise<void> | undefined;
   for (const signal of TERMINATION_SIGNALS) {
-    process.on(signal, () => {
-      termination ??= cleanup().finally(() => process.exit(128 + constants.signals[signal]));
-    });
+    const exitCode = 128 + constants.signals[signal];
+    process.on(signal, () => void cleanup().finally(() => process.exit(exitCode)));
   }
 }

@@ -4,7 +4,7 @@ import type { Backend } from "@rockhead/dev/node/backend";
 import { runProgram, stopProcess } from "@rockhead/dev/node/child-process";
 import { createCleanupStack, type CleanupStack } from "@rockhead/dev/node/cleanup-stack";
 import { openMailbox } from "@rockhead/dev/node/mailbox";
-import { findFreePort, LOOPBACK_HOST } from "@rockhead/dev/node/ports";
+import { findFreePort, getLocalUrl, LOOPBACK_HOST } from "@rockhead/dev/node/ports";
 import {
   createDatabaseIfMissing,
   createScratchDatabase,
@@ -64,7 +64,7 @@ async function provisionServer(
     binaryPath,
     databaseUrl,
     bindAddress,
-    publicUrl: `http://${bindAddress}`,
+    publicUrl: getLocalUrl(bindAddress),
     smtpUrl: smtpSink.url,
     mailDirectory,
     photoDirectory: await createTemporaryDirectory(cleanupStack),

@@ -55,7 +55,7 @@ export async function createTestOrganization(
 ): Promise<TestOrganization> {
   const admin = await createOrganizationAdmin(server, "Test Drilling", createLogin("admin"));
   const memberIds = [admin.user.id];
-  const publishPack = (definition = createUkStandardPack()): Promise<ConfigPack> =>
+  const publishPack = (definition = createUkStandardPack(randomUUID)): Promise<ConfigPack> =>
     publishNewPack(admin.api, definition);
 
   return {
