@@ -1,4 +1,5 @@
 import type { SqlConnection, SqlExecutor } from "./sql-connection";
+import { createTaskQueue } from "./task-queue";
 
 export type Transaction = Omit<SqlConnection, "close">;
 
@@ -13,13 +14,7 @@ export interface Database extends SqlExecutor {
  * would join that transaction and be rolled back with it.
  */
 export function createDatabase(connection: SqlConnection): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   return {
     runStatement: (sql, parameters) => enqueueTask(() => connection.runStatement(sql, parameters)),

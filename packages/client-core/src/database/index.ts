@@ -1,2 +1,3 @@
 export * from "./database";
 export * from "./sql-connection";
+export * from "./task-queue";

@@ -19,3 +19,17 @@ export interface NetworkMonitor {
   /** Calls `listener` with the current state, then on each change. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
+
+export interface ForegroundMonitor {
+  /** Calls `listener` when the app enters or leaves the foreground. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+/** The part of the standard WebSocket that live updates use. */
+export interface LiveSocket {
+  addEventListener(type: "open" | "message" | "error" | "close", listener: () => void): void;
+  send(message: string): void;
+  close(): void;
+}
+
+export type LiveSocketConstructor = new (url: string) => LiveSocket;

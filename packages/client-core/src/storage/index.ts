@@ -18,3 +18,4 @@ export type {
 } from "./row-types";
 export { RowTooLargeError } from "./writes/plan-mutation";
 export type { Deletion } from "./writes/soft-delete";
+export { ROW_TYPES, TABLE_NAMES } from "./row-tables";

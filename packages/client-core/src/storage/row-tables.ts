@@ -1,7 +1,8 @@
 import type { Location, RowType } from "@rockhead/api-client";
+import { normalizeLocId } from "@rockhead/domain/locations";
 
 import type { SqlExecutor, SqlValue } from "../database";
-import { createSortKey, normalizeLocId } from "./location-keys";
+import { createSortKey } from "./sort-key";
 import type { StoredLocation, StoredPhoto, StoredRecord, SyncedRow } from "./row-types";
 
 interface StoredRowByType {

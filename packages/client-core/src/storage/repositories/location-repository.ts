@@ -1,7 +1,8 @@
 import type { LocationStatus } from "@rockhead/api-client";
+import { normalizeLocId } from "@rockhead/domain/locations";
 
 import type { SqlExecutor, SqlValue } from "../../database";
-import { createSortKey, normalizeLocId } from "../location-keys";
+import { createSortKey } from "../sort-key";
 import { queryStoredRows } from "../row-tables";
 import type { StoredLocation } from "../row-types";
 import type { StoreContext } from "../store-context";

@@ -70,6 +70,10 @@ async function discardChange(
     [after.id],
   );
   await upsertSyncedRows(transaction, rowType, [before ?? { ...after, deleted: true }]);
+  await transaction.runStatement(
+    "UPDATE outbox SET is_rebased = 1 WHERE row_id = ? AND acknowledged_at IS NULL",
+    [after.id],
+  );
   await transaction.runStatement("UPDATE conflicts SET is_resolved = 0 WHERE row_id = ?", [
     after.id,
   ]);

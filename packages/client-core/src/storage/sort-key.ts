@@ -1,8 +1,6 @@
-const PADDED_DIGIT_COUNT = 12;
+import { normalizeLocId } from "@rockhead/domain/locations";
 
-export function normalizeLocId(locId: string): string {
-  return locId.trim().toUpperCase();
-}
+const PADDED_DIGIT_COUNT = 12;
 
 /** A key whose binary order is the natural order of location IDs: BH2 before BH10. */
 export function createSortKey(locId: string): string {

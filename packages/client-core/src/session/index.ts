@@ -1,0 +1,2 @@
+export * from "./session-manager";
+export type * from "./session-types";

@@ -1,0 +1,35 @@
+import { hasErrorCode, unwrapResponse } from "@rockhead/api-client";
+
+import { assertApiResponse } from "./response-guard";
+import type { SyncContext } from "./sync-context";
+
+type PackContext = Pick<SyncContext, "api" | "store">;
+
+/** Downloads those of `versions` that the device does not hold. */
+export async function downloadPacks(
+  context: PackContext,
+  packId: string,
+  versions: readonly number[],
+): Promise<void> {
+  for (const version of new Set(versions)) {
+    if (await context.store.packs.findPack(packId, version)) continue;
+    try {
+      await downloadPack(context, packId, version);
+    } catch (error) {
+      // A replayed record can name a version that a restored server has lost.
+      if (!hasErrorCode(error, "not_found")) throw error;
+    }
+  }
+}
+
+async function downloadPack(
+  { api, store }: PackContext,
+  id: string,
+  version: number,
+): Promise<void> {
+  const pack = await unwrapResponse(
+    api.GET("/packs/{id}", { params: { path: { id }, query: { version } } }),
+  );
+  assertApiResponse(pack?.id === id, "GET /packs/{id}");
+  if (pack.status === "published") await store.packs.savePack(pack);
+}
