@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::field_value::FieldValue;
+use super::timestamp::{serialize_optional_timestamp, serialize_timestamp};
 
 #[derive(Clone, Debug, PartialEq, Deserialize, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -36,10 +37,12 @@ pub struct Location {
     #[schema(required)]
     pub final_depth: Option<f64>,
     #[schema(required)]
+    #[serde(serialize_with = "serialize_optional_timestamp")]
     pub reviewed_at: Option<DateTime<Utc>>,
     #[schema(required)]
     pub reviewed_by: Option<Uuid>,
     pub deleted: bool,
+    #[serde(serialize_with = "serialize_timestamp")]
     pub updated_at: DateTime<Utc>,
     pub updated_by: Uuid,
 }
@@ -82,9 +85,12 @@ pub struct LogRecord {
     pub barcode: Option<String>,
     pub previous_barcodes: Vec<String>,
     #[schema(required)]
+    #[serde(serialize_with = "serialize_optional_timestamp")]
     pub label_printed_at: Option<DateTime<Utc>>,
     pub deleted: bool,
+    #[serde(serialize_with = "serialize_timestamp")]
     pub created_at: DateTime<Utc>,
+    #[serde(serialize_with = "serialize_timestamp")]
     pub updated_at: DateTime<Utc>,
     pub updated_by: Uuid,
 }
@@ -111,12 +117,14 @@ pub struct Photo {
     /// Lower-case hexadecimal SHA-256 of the image file.
     pub sha256: String,
     pub caption: String,
+    #[serde(serialize_with = "serialize_timestamp")]
     pub taken_at: DateTime<Utc>,
     #[schema(required)]
     pub lat: Option<f64>,
     #[schema(required)]
     pub lon: Option<f64>,
     pub deleted: bool,
+    #[serde(serialize_with = "serialize_timestamp")]
     pub updated_at: DateTime<Utc>,
     pub updated_by: Uuid,
 }
@@ -128,8 +136,9 @@ pub enum PhotoParentType {
     Record,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Deserialize, Serialize, ToSchema)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "row_type", rename_all = "lowercase")]
 pub enum RowType {
     Location,
     Record,

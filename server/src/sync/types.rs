@@ -2,12 +2,13 @@
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use serde_json::Value;
+use serde_json::{Value, value::RawValue};
 use std::collections::BTreeMap;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::rows::{Location, LogRecord, Photo, RowType};
+use super::timestamp::serialize_timestamp;
 use crate::error::ApiError;
 
 #[derive(Deserialize, ToSchema)]
@@ -16,9 +17,25 @@ pub struct PushRequest {
     pub project_id: Uuid,
     /// The device's clock when it sent the request.
     pub sent_at: DateTime<Utc>,
-    pub locations: Vec<LocationMutation>,
-    pub records: Vec<RecordMutation>,
-    pub photos: Vec<PhotoMutation>,
+    #[schema(value_type = Vec<LocationMutation>)]
+    pub locations: Vec<RawMutation>,
+    #[schema(value_type = Vec<RecordMutation>)]
+    pub records: Vec<RawMutation>,
+    #[schema(value_type = Vec<PhotoMutation>)]
+    pub photos: Vec<RawMutation>,
+}
+
+/// A mutation whose rows are still unparsed, so that an invalid row rejects only this mutation.
+/// The three structs below declare its schema for each row type.
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct RawMutation {
+    pub mutation_id: Uuid,
+    pub before: Option<Box<RawValue>>,
+    pub after: Option<Box<RawValue>>,
+    #[serde(default)]
+    pub is_replay: bool,
+    pub resolved_conflict_id: Option<Uuid>,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -108,6 +125,7 @@ pub struct Conflict {
     pub kind: ConflictKind,
     pub winner: ConflictSide,
     pub loser: ConflictSide,
+    #[serde(serialize_with = "serialize_timestamp")]
     pub created_at: DateTime<Utc>,
     /// True for a position conflict until a user chooses. Other kinds are never open.
     pub is_open: bool,
@@ -127,5 +145,6 @@ pub struct ConflictSide {
     /// Values by field path, such as `plannedDepth` or `values.description`. Null is blank.
     pub fields: BTreeMap<String, Value>,
     pub user_id: Uuid,
+    #[serde(serialize_with = "serialize_timestamp")]
     pub edited_at: DateTime<Utc>,
 }
