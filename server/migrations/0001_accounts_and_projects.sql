@@ -20,12 +20,70 @@ CREATE TABLE users (
 );
 CREATE INDEX ON users (org_id);
 
+-- One sign-in on one device. Deleting the row revokes its tokens.
+CREATE TABLE sessions (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    user_id uuid NOT NULL REFERENCES users,
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON sessions (user_id);
+
 CREATE TABLE access_tokens (
     token_hash bytea PRIMARY KEY,
-    user_id uuid NOT NULL REFERENCES users,
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
     expires_at timestamptz NOT NULL
 );
-CREATE INDEX ON access_tokens (user_id);
+CREATE INDEX ON access_tokens (session_id);
+
+CREATE TABLE refresh_tokens (
+    token_hash bytea PRIMARY KEY,
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+    -- The token that was exchanged for this one.
+    predecessor_hash bytea,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON refresh_tokens (session_id);
+
+CREATE TABLE password_resets (
+    user_id uuid PRIMARY KEY REFERENCES users,
+    code_hash bytea NOT NULL UNIQUE,
+    expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE invitations (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    org_id uuid NOT NULL REFERENCES organizations,
+    email text NOT NULL,
+    role user_role NOT NULL,
+    project_ids uuid[] NOT NULL,
+    -- Null until a code is issued.
+    code_hash bytea UNIQUE,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    sent_at timestamptz,
+    expires_at timestamptz NOT NULL,
+    UNIQUE (org_id, email)
+);
+
+-- A job holds no code: the worker generates one for each delivery attempt and stores its hash.
+CREATE TABLE mail_jobs (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    recipient text NOT NULL,
+    -- Null for a password reset.
+    invitation_id uuid UNIQUE REFERENCES invitations ON DELETE CASCADE,
+    attempt_count integer NOT NULL DEFAULT 0,
+    run_at timestamptz NOT NULL DEFAULT now(),
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX ON mail_jobs (run_at);
+
+-- Unlogged: losing the counters in a crash is harmless.
+CREATE UNLOGGED TABLE throttle_counters (
+    subject_hash bytea NOT NULL,
+    client_network text NOT NULL,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL,
+    PRIMARY KEY (subject_hash, client_network)
+);
 
 CREATE TABLE packs (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -2,6 +2,7 @@
 
 use actix_web::{HttpResponse, ResponseError, http::StatusCode};
 use serde::Serialize;
+use sqlx::error::DatabaseError;
 use utoipa::ToSchema;
 
 /// Stable identifiers that the app maps to the user's words.
@@ -18,6 +19,7 @@ pub enum ErrorCode {
     NotFound,
     EmailInUse,
     ProjectCodeInUse,
+    ProjectCodeLocked,
     LastAdmin,
     StaleDraft,
     PackNotPublished,
@@ -56,7 +58,17 @@ impl ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(cause: sqlx::Error) -> Self {
-        Self::from_internal(cause)
+        match cause {
+            sqlx::Error::Database(error) if is_nul_error(error.as_ref()) => Self::new(
+                ErrorCode::InvalidRequest,
+                "text must not contain the NUL character",
+            ),
+            sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut => {
+                tracing::error!(%cause, "database unavailable");
+                Self::new(ErrorCode::Unavailable, "the database is unavailable")
+            }
+            _ => Self::from_internal(cause),
+        }
     }
 }
 
@@ -68,8 +80,8 @@ impl ResponseError for ApiError {
             InvalidCredentials | Unauthenticated => StatusCode::UNAUTHORIZED,
             AdminRequired | ProjectForbidden => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,
-            EmailInUse | ProjectCodeInUse | LastAdmin | StaleDraft | PackNotPublished
-            | CheckpointUnknown => StatusCode::CONFLICT,
+            EmailInUse | ProjectCodeInUse | ProjectCodeLocked | LastAdmin | StaleDraft
+            | PackNotPublished | CheckpointUnknown => StatusCode::CONFLICT,
             LimitExceeded => StatusCode::PAYLOAD_TOO_LARGE,
             UnsupportedMediaType => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             TooManyAttempts => StatusCode::TOO_MANY_REQUESTS,
@@ -81,4 +93,9 @@ impl ResponseError for ApiError {
     fn error_response(&self) -> HttpResponse {
         HttpResponse::build(self.status_code()).json(self)
     }
+}
+
+/// PostgreSQL refuses a NUL with SQLSTATE 22021 in `text` and 22P05 in `jsonb`.
+fn is_nul_error(error: &dyn DatabaseError) -> bool {
+    matches!(error.code().as_deref(), Some("22021" | "22P05"))
 }

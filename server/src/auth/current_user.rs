@@ -23,7 +23,9 @@ pub async fn authenticate_token(pool: &PgPool, access_token: &str) -> ApiResult<
     sqlx::query_as!(
         CurrentUser,
         r#"SELECT users.id, users.org_id, users.role AS "role: Role"
-           FROM access_tokens JOIN users ON users.id = access_tokens.user_id
+           FROM access_tokens
+           JOIN sessions ON sessions.id = access_tokens.session_id
+           JOIN users ON users.id = sessions.user_id
            WHERE token_hash = $1 AND expires_at > now() AND users.is_active"#,
         hash_secret(access_token),
     )

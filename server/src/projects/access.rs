@@ -29,10 +29,14 @@ pub async fn require_project_access(
     .await?;
 
     if !has_access {
-        return Err(ApiError::new(
-            ErrorCode::ProjectForbidden,
-            format!("the user has no access to project {project_id}"),
-        ));
+        return Err(build_forbidden_error(project_id));
     }
     Ok(())
+}
+
+pub fn build_forbidden_error(project_id: Uuid) -> ApiError {
+    ApiError::new(
+        ErrorCode::ProjectForbidden,
+        format!("the user has no access to project {project_id}"),
+    )
 }

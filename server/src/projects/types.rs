@@ -1,5 +1,6 @@
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
+use serde_with::rust::double_option;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -46,4 +47,45 @@ pub struct Project {
 pub struct Participant {
     pub id: Uuid,
     pub display_name: String,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CreateProjectRequest {
+    /// Part of every barcode, so printable ASCII only.
+    pub code: String,
+    pub name: String,
+    pub client_name: Option<String>,
+    pub pack_id: Uuid,
+    pub crs: CoordinateSystem,
+    pub epsg_code: Option<i32>,
+    #[serde(default)]
+    pub member_ids: Vec<Uuid>,
+}
+
+/// An omitted property keeps its value, and null clears it.
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct UpdateProjectRequest {
+    /// Cannot change once the project has data, because printed barcodes contain it.
+    #[schema(nullable = false)]
+    pub code: Option<String>,
+    #[schema(nullable = false)]
+    pub name: Option<String>,
+    #[serde(default, deserialize_with = "double_option::deserialize")]
+    #[schema(value_type = Option<String>)]
+    pub client_name: Option<Option<String>>,
+    #[schema(nullable = false)]
+    pub crs: Option<CoordinateSystem>,
+    #[serde(default, deserialize_with = "double_option::deserialize")]
+    #[schema(value_type = Option<i32>)]
+    pub epsg_code: Option<Option<i32>>,
+    /// Replaces the project's members.
+    #[schema(nullable = false)]
+    pub member_ids: Option<Vec<Uuid>>,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct AcceptPackVersionRequest {
+    pub version: i32,
 }

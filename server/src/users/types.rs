@@ -22,3 +22,25 @@ pub struct User {
     pub role: Role,
     pub is_active: bool,
 }
+
+/// A user as admins see them.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CrewMember {
+    #[serde(flatten)]
+    pub user: User,
+    pub project_ids: Vec<Uuid>,
+}
+
+/// An omitted property keeps its value.
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct UpdateUserRequest {
+    #[schema(nullable = false)]
+    pub role: Option<Role>,
+    #[schema(nullable = false)]
+    pub is_active: Option<bool>,
+    /// Replaces the user's project assignments.
+    #[schema(nullable = false)]
+    pub project_ids: Option<Vec<Uuid>>,
+}
