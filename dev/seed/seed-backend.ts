@@ -72,7 +72,8 @@ async function seedRows(
   now: Date,
 ): Promise<void> {
   const { admin, engineer, driller } = accounts;
-  const { locations, records } = buildProjectRows(spec, {
+  const { locations, records } = buildProjectRows({
+    spec,
     projectId: project.id,
     pack: await fetchPackVersion(admin.api, project.packId, spec.packVersion),
     userIds: { admin: admin.user.id, engineer: engineer.user.id, driller: driller.user.id },
