@@ -1,0 +1,48 @@
+import path from "node:path";
+
+import type { Backend } from "../node/backend";
+import { stopProcess } from "../node/child-process";
+import type { CleanupStack } from "../node/cleanup-stack";
+import { openMailbox } from "../node/mailbox";
+import { getDatabaseUrl } from "../node/postgres";
+import { resolveServerBinary } from "../node/server-binary";
+import { connectToServer, startServerProcess, type ServerConfig } from "../node/server-process";
+import { startSmtpSink } from "../node/smtp-sink";
+import { createTemporaryDirectory } from "../node/temporary-directory";
+import type { ServerAddresses } from "./addresses";
+import { printMail } from "./console-output";
+import { runDevEnvironment } from "./dev-environment";
+import { requireDatabase } from "./preflight";
+
+const PHOTO_DIRECTORY = path.resolve(__dirname, "../.data/photos");
+
+void runDevEnvironment(startRustServer);
+
+async function startRustServer(
+  { host, port, publicUrl, corsOrigins }: ServerAddresses,
+  cleanupStack: CleanupStack,
+): Promise<Backend> {
+  const databaseUrl = getDatabaseUrl();
+  await requireDatabase(databaseUrl);
+
+  const mailDirectory = await createTemporaryDirectory(cleanupStack);
+  const smtpSink = await startSmtpSink((mail) => {
+    printMail(mail);
+    return openMailbox(mailDirectory).storeMail(mail);
+  });
+  cleanupStack.addCleanup(smtpSink.stop);
+
+  const config: ServerConfig = {
+    binaryPath: await resolveServerBinary(),
+    databaseUrl,
+    bindAddress: `${host}:${port}`,
+    publicUrl,
+    smtpUrl: smtpSink.url,
+    mailDirectory,
+    photoDirectory: PHOTO_DIRECTORY,
+    environment: { CORS_ALLOWED_ORIGINS: corsOrigins.join(",") },
+  };
+  const serverProcess = await startServerProcess(config);
+  cleanupStack.addCleanup(() => stopProcess(serverProcess));
+  return connectToServer(config);
+}
