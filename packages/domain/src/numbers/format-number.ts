@@ -5,3 +5,8 @@ export function formatNumber(value: number, decimals?: number): string {
   if (decimals === undefined) return String(roundNumber(value));
   return roundNumber(value, decimals).toFixed(Math.min(decimals, SIGNIFICANT_DECIMALS));
 }
+
+/** "1 field", "2,000 fields" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString("en-GB")} ${count === 1 ? singular : plural}`;
+}

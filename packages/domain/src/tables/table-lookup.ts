@@ -19,3 +19,10 @@ export function findTable(
     pack.profiles.flatMap((profile) => profile.tables).find(isRequestedTable)
   );
 }
+
+/** The table as each profile that has it defines it. */
+export function getTableVariants(pack: PackDefinition, tableKey: string): TableDef[] {
+  return pack.profiles.flatMap((profile) =>
+    profile.tables.filter((table) => table.key === tableKey),
+  );
+}

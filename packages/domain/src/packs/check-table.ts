@@ -1,0 +1,64 @@
+import type { LinkedRecordTemplate, TableDef } from "@rockhead/api-client";
+
+import { checkCondition, checkExpression } from "../expressions";
+import { findField, findTable } from "../tables";
+import { isOverlapForbidden } from "../validation";
+import { prefixMessage, type CheckResults, type TableScope } from "./pack-problem";
+
+const AGS_GROUP_PATTERN = /^[A-Z0-9]{0,4}$/;
+
+/** The checks of a table's own settings, apart from its fields. */
+export function checkTable(scope: TableScope): CheckResults {
+  const { table } = scope;
+  return [
+    (table.label.trim() === "" || table.key.trim() === "") && "Give this table a name.",
+    table.fields.length === 0 && "Add at least one field.",
+    checkDepthKeys(table),
+    !AGS_GROUP_PATTERN.test(table.agsGroup ?? "") &&
+      "Write the AGS group like SAMP, in capitals and with at most 4 characters.",
+    ...(table.linkedRecordTemplates ?? []).flatMap((template) =>
+      checkLinkedRecordTemplate(template, scope),
+    ),
+  ];
+}
+
+function checkDepthKeys(table: TableDef): string | null {
+  const { depthKeys } = table;
+  if (isOverlapForbidden(table) && depthKeys?.base === undefined) {
+    return "Choose the fields that hold the top and the base, so that overlaps can be checked.";
+  }
+  if (!depthKeys) return null;
+  if (depthKeys.top === depthKeys.base) return "Choose different fields for the top and the base.";
+  return checkDepthKey(table, "top") ?? checkDepthKey(table, "base");
+}
+
+function checkDepthKey(table: TableDef, edge: "top" | "base"): string | null {
+  const fieldKey = table.depthKeys?.[edge];
+  if (fieldKey === undefined) return null;
+  const field = findField(table, fieldKey);
+  if (!field) return `The field that held the ${edge} depth is no longer here. Choose another.`;
+  if (field.type === "number" && field.unit === "m") return null;
+  return `${field.label} holds the ${edge} depth, so it must be a number in m.`;
+}
+
+function checkLinkedRecordTemplate(
+  { tableKey, values, offeredWhen = "" }: LinkedRecordTemplate,
+  { pack, profile, table }: TableScope,
+): CheckResults {
+  const targetTable = findTable(pack, profile.code, tableKey);
+  if (!targetTable) return ["The record offered after saving is in a table that no longer exists."];
+  const prefix = `Offer in ${targetTable.label}`;
+  const sourceKeys = table.fields.map(({ key }) => key);
+  const valueResults = Object.entries(values).map(([fieldKey, expression]) => {
+    const targetField = findField(targetTable, fieldKey);
+    if (!targetField) return `${prefix}: that table has no field “${fieldKey}”.`;
+    return prefixMessage(
+      `${prefix}, ${targetField.label}`,
+      checkExpression(expression, sourceKeys),
+    );
+  });
+  return [
+    offeredWhen.trim() !== "" && prefixMessage(prefix, checkCondition(offeredWhen, sourceKeys)),
+    ...valueResults,
+  ];
+}
