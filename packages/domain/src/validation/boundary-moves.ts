@@ -1,7 +1,7 @@
 import type { LogRecord } from "@rockhead/api-client";
 
 import { compareNumbers } from "../numbers";
-import { findField, getRecordNoun, isCalculatedField } from "../tables";
+import { getNumberValue, getRecordNoun } from "../tables";
 import { formatDepth } from "../units";
 import { isInterval, isOverlapForbidden } from "./intervals";
 import type { ValidationContext } from "./validation-context";
@@ -32,13 +32,15 @@ function getBoundaryMove(
   if (oldDepth === null || newDepth === null || compareNumbers(oldDepth, newDepth) === 0) {
     return null;
   }
-  const field = findField(table, table.depthKeys?.[neighbourEdge] ?? "");
+  const fieldKey = table.depthKeys?.[neighbourEdge];
   const neighbour = siblings
     .filter(isInterval)
     .find((sibling) => compareNumbers(sibling[neighbourEdge], oldDepth) === 0);
-  if (!neighbour || !field || isCalculatedField(field)) return null;
+  if (!neighbour || fieldKey === undefined) return null;
+  // The depth is not under `fieldKey` if it is calculated or the neighbour has another form.
+  if (getNumberValue(neighbour.values, fieldKey) === undefined) return null;
 
-  const values = { ...neighbour.values, [field.key]: newDepth };
+  const values = { ...neighbour.values, [fieldKey]: newDepth };
   const record = { ...neighbour, [neighbourEdge]: newDepth, values };
   if (!isInterval(record)) return null;
   const subject = `the ${neighbourEdge} of the ${getRecordNoun(table)} ${direction}`;

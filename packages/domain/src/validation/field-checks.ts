@@ -1,6 +1,7 @@
 import type { FieldDef } from "@rockhead/api-client";
 
 import { getReferences } from "../expressions";
+import { resolveFormState, type FormState } from "../records";
 import { getFieldValue, getTextValue, isCalculatedField } from "../tables";
 import type { Finding } from "./findings";
 import { areFieldsUnchanged, type ValidationContext } from "./validation-context";
@@ -8,24 +9,30 @@ import { areFieldsUnchanged, type ValidationContext } from "./validation-context
 /** Stops a pasted document from taking a row past the 64 KiB that the server accepts. */
 const MAX_TEXT_LENGTH = 4000;
 
-export function checkRequiredFields(context: ValidationContext): Finding[] {
-  const { visibleFields, values } = context.form;
-  return visibleFields
-    .filter((field) => field.required && !isCalculatedField(field))
-    .filter((field) => getFieldValue(values, field.key) === undefined)
-    .map((field) =>
-      createCriticalFinding(context, field, "required", `${field.label} is required.`),
-    );
+export function checkRequiredFields({ table, form, storedRecord }: ValidationContext): Finding[] {
+  const storedForm =
+    storedRecord && resolveFormState(table, storedRecord.values, storedRecord.values);
+  const alreadyMissingFields = storedForm ? findMissingFields(storedForm) : [];
+  return findMissingFields(form).map((field) => ({
+    ruleId: `required:${field.key}`,
+    severity: "critical",
+    fieldKey: field.key,
+    message: `${field.label} is required.`,
+    isPreexisting: alreadyMissingFields.includes(field),
+  }));
 }
 
 export function checkTextLengths(context: ValidationContext): Finding[] {
   const { visibleFields, values } = context.form;
   return visibleFields
     .filter((field) => (getTextValue(values, field.key) ?? "").length > MAX_TEXT_LENGTH)
-    .map((field) => {
-      const message = `${field.label} is too long. The limit is 4,000 characters.`;
-      return createCriticalFinding(context, field, "text-length", message);
-    });
+    .map((field) => ({
+      ruleId: `text-length:${field.key}`,
+      severity: "critical",
+      fieldKey: field.key,
+      message: `${field.label} is too long. The limit is 4,000 characters.`,
+      isPreexisting: areFieldsUnchanged(context, [field.key]),
+    }));
 }
 
 export function checkDivisionsByZero(context: ValidationContext): Finding[] {
@@ -42,17 +49,8 @@ export function checkDivisionsByZero(context: ValidationContext): Finding[] {
     }));
 }
 
-function createCriticalFinding(
-  context: ValidationContext,
-  field: FieldDef,
-  checkName: string,
-  message: string,
-): Finding {
-  return {
-    ruleId: `${checkName}:${field.key}`,
-    severity: "critical",
-    fieldKey: field.key,
-    message,
-    isPreexisting: areFieldsUnchanged(context, [field.key]),
-  };
+function findMissingFields({ visibleFields, values }: FormState): FieldDef[] {
+  return visibleFields
+    .filter((field) => field.required && !isCalculatedField(field))
+    .filter((field) => getFieldValue(values, field.key) === undefined);
 }
