@@ -1,0 +1,4 @@
+export * from "./gps-average";
+export * from "./grid-conversion";
+export * from "./national-grids";
+export * from "./positions";
