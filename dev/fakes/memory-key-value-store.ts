@@ -1,0 +1,10 @@
+import type { KeyValueStore } from "@rockhead/client-core/platform";
+
+export function createMemoryKeyValueStore(): KeyValueStore {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
