@@ -1,0 +1,1 @@
+export { createBluetoothPrinter } from "./bluetooth-printer";
