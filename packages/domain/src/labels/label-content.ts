@@ -1,6 +1,6 @@
 import type { Location, LogRecord, Project } from "@rockhead/api-client";
-import { format, isValid, parseISO } from "date-fns";
 
+import { formatDateValue } from "../records";
 import { FIELD_KEYS, getNumberValue, getTextValue } from "../tables";
 import { formatDepthRange, type DepthUnit } from "../units";
 
@@ -27,12 +27,13 @@ export function buildLabelContent(source: LabelSource, depthUnit: DepthUnit): La
   const { project, location, sample, containerNumber } = source;
   const sampleRef = getTextValue(sample.values, FIELD_KEYS.samples.ref);
   const sampleType = getTextValue(sample.values, FIELD_KEYS.samples.type);
+  const takenAt = getTextValue(sample.values, FIELD_KEYS.samples.takenAt) ?? sample.createdAt;
   const containerCount = getContainerCount(sample);
   return {
     title: [location.locId, sampleRef, sampleType].filter(Boolean).join(" · "),
     depthRange: formatDepthRange(sample.top, sample.base, depthUnit),
     project: `${project.code} ${project.name}`,
-    date: formatSampleDate(sample),
+    date: formatDateValue("date", takenAt),
     sampler: getTextValue(sample.values, FIELD_KEYS.samples.sampler) ?? "",
     container: containerCount > 1 ? `Container ${containerNumber} of ${containerCount}` : "",
     barcode: sample.barcode ?? "",
@@ -43,9 +44,4 @@ export function buildLabelContent(source: LabelSource, depthUnit: DepthUnit): La
 export function getContainerCount(sample: Pick<LogRecord, "values">): number {
   const containerCount = getNumberValue(sample.values, FIELD_KEYS.samples.containerCount) ?? 1;
   return Math.max(1, Math.floor(containerCount));
-}
-
-function formatSampleDate({ values, createdAt }: LabelSource["sample"]): string {
-  const date = parseISO(getTextValue(values, FIELD_KEYS.samples.takenAt) ?? createdAt);
-  return isValid(date) ? format(date, "d MMM yyyy") : "";
 }

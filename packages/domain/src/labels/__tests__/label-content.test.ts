@@ -36,8 +36,8 @@ test("a sample without a time taken shows its creation date", () => {
   expect(buildContent({ values: {} }).date).toBe("9 Jan 2027");
 });
 
-test("a time taken that is not a date is omitted", () => {
-  expect(buildContent({ values: { takenAt: "after lunch" } }).date).toBe("");
+test("a time taken that is not a date is printed as typed", () => {
+  expect(buildContent({ values: { takenAt: "after lunch" } }).date).toBe("after lunch");
 });
 
 test("one of several containers is numbered", () => {
