@@ -2,6 +2,8 @@ import { calculateDistanceM, normalizeLongitude, type GeographicPosition } from 
 
 export const GPS_AVERAGING_DURATION_MS = 10_000;
 
+const MAX_GOOD_ACCURACY_M = 10;
+
 export interface GpsFix extends GeographicPosition {
   /** The horizontal error radius. Receivers mark an invalid fix with zero or less. */
   readonly accuracyM: number;
@@ -39,6 +41,11 @@ export function averageFixes(fixes: readonly GpsFix[], startTimeMs: number): Gps
     accuracyM: Math.max(medianAccuracyM, Math.sqrt(variance)),
     fixCount: validFixes.length,
   };
+}
+
+/** A position with poor accuracy gets a warning, but can still be saved. */
+export function isAccuracyPoor(accuracyM: number): boolean {
+  return accuracyM > MAX_GOOD_ACCURACY_M;
 }
 
 function isValidFix({ lat, lon, accuracyM }: GpsFix): boolean {

@@ -1,4 +1,4 @@
-import { averageFixes, calculateDistanceM, type GpsFix } from "..";
+import { averageFixes, calculateDistanceM, isAccuracyPoor, type GpsFix } from "..";
 
 const START_TIME_MS = 1_000;
 
@@ -44,4 +44,9 @@ test("a degree of longitude at 60° is half as long as a degree of latitude", ()
 
   expect(calculateDistanceM(origin, { lat: 60.001, lon: 0 })).toBeCloseTo(111.2, 1);
   expect(calculateDistanceM(origin, { lat: 60, lon: 0.001 })).toBeCloseTo(55.6, 1);
+});
+
+test("accuracy is poor only above 10 m", () => {
+  expect(isAccuracyPoor(10)).toBe(false);
+  expect(isAccuracyPoor(10.1)).toBe(true);
 });
