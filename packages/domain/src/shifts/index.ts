@@ -1,0 +1,2 @@
+export * from "./daily-record";
+export * from "./shift-summary";

@@ -1,0 +1,10 @@
+export * from "./depth-scale";
+export { createFittedText, spreadLabels } from "./labels";
+export { layOutLegendColumn } from "./legend-column";
+export * from "./log-items";
+export * from "./log-source";
+export * from "./record-details";
+export * from "./screen-layout";
+export * from "./shapes";
+export * from "./water-column";
+export * from "./well-column";

@@ -1,0 +1,115 @@
+import { formatNumber } from "../numbers";
+import { getDepthY, getRangeBox, type LogColumn } from "./depth-scale";
+import { createFittedText, spreadLabels } from "./labels";
+import { createRecordElement, getItemColor, type LogElement } from "./log-element";
+import type { LogItem, LogItems } from "./log-items";
+import { createLine, createRectangle, type Box, type Point, type Shape } from "./shapes";
+
+export const LABEL_HEIGHT = 24;
+
+const MARKER_SIZE = 6;
+const LANE_WIDTH = 7;
+const MAX_LANE_COUNT = 3;
+const LEADER_WIDTH = 6;
+const BAR_HEIGHT = 5;
+const FULL_BAR_N_VALUE = 50;
+
+interface PositionedLabel<Item> {
+  readonly item: Item;
+  /** The middle of the item's depth range. */
+  readonly anchorY: number;
+  readonly centerY: number;
+  readonly box: Box;
+}
+
+/** Markers are at true depth, side by side where they overlap. A displaced label has a leader. */
+export function layOutSampleColumn({ samples }: LogItems, column: LogColumn): LogElement[] {
+  const markers = layOutMarkers(samples, column);
+  const lanesEndX = markers.reduce((x, marker) => Math.max(x, marker.x), column.x) + MARKER_SIZE;
+  const textX = lanesEndX + LEADER_WIDTH;
+
+  return positionLabels(samples, column).map(({ item, anchorY, centerY, box }, index) => {
+    const marker = markers[index] ?? box;
+    const leaderStart: Point = [marker.x + MARKER_SIZE, anchorY];
+    const isDisplaced = Math.abs(centerY - anchorY) > 1;
+    return createRecordElement(item, `Sample ${item.label}`, box, [
+      ...(isDisplaced
+        ? [createLine([leaderStart, [textX - 1, centerY]], { stroke: "muted" })]
+        : []),
+      createRectangle(marker, { fill: getItemColor(item) }),
+      createLabel(item, item.label, [textX, centerY], column),
+    ]);
+  });
+}
+
+/** The result above a bar in proportion to N. A short drive fills the bar. */
+export function layOutSptColumn({ sptTests }: LogItems, column: LogColumn): LogElement[] {
+  return positionLabels(sptTests, column).map(({ item, centerY, box }) => {
+    const text = item.result?.shortText ?? "";
+    const nValue = item.result?.nValue ?? (text ? FULL_BAR_N_VALUE : 0);
+    const width = getBarWidth(nValue / FULL_BAR_N_VALUE, column);
+    return createRecordElement(item, `SPT ${text}`.trim(), box, [
+      createLabel(item, text || "SPT", [column.x, centerY - BAR_HEIGHT], column),
+      createRectangle({ ...box, y: centerY + 3, width, height: BAR_HEIGHT }, { fill: "accent" }),
+    ]);
+  });
+}
+
+/** Each run is a box that is filled from the left in proportion to its total core recovery. */
+export function layOutCoreColumn({ coreRuns }: LogItems, column: LogColumn): LogElement[] {
+  const barColumn = { ...column, width: column.width * 0.35 };
+  return positionLabels(coreRuns, column).map(({ item, centerY, box }) => {
+    const { recoveryPercent } = item;
+    const text = recoveryPercent === undefined ? "" : formatNumber(recoveryPercent, 0);
+    const runBox = getRangeBox(barColumn, item);
+    const width = getBarWidth((recoveryPercent ?? 0) / 100, barColumn);
+    return createRecordElement(item, text ? `Core run, ${text}% recovery` : "Core run", box, [
+      createRectangle({ ...runBox, width }, { fill: "accent", opacity: 0.6 }),
+      createRectangle(runBox, { stroke: getItemColor(item), isDashed: item.isDraft }),
+      createLabel(item, text, [column.x + barColumn.width + 3, centerY], column),
+    ]);
+  });
+}
+
+function positionLabels<Item extends LogItem>(
+  items: readonly Item[],
+  { x, width, scale }: LogColumn,
+): PositionedLabel<Item>[] {
+  const labels = items.map((item, index) => {
+    const anchorY = getDepthY(scale, (item.top + item.base) / 2);
+    return { item, index, anchorY, y: anchorY - LABEL_HEIGHT / 2, height: LABEL_HEIGHT };
+  });
+  labels.sort((left, right) => left.y - right.y);
+  return spreadLabels(labels, scale.topY - LABEL_HEIGHT / 4, getDepthY(scale, scale.base))
+    .sort((left, right) => left.index - right.index)
+    .map(({ item, anchorY, y, height }) => {
+      return { item, anchorY, centerY: y + height / 2, box: { x, y, width, height } };
+    });
+}
+
+/** Puts each marker in the first lane that is free at its depth, or else in the last lane. */
+function layOutMarkers(items: readonly LogItem[], column: LogColumn): Box[] {
+  const laneEndYs = Array<number>(MAX_LANE_COUNT).fill(-Infinity);
+  return items.map((item) => {
+    const range = getRangeBox(column, item);
+    const height = Math.max(range.height - 1, MARKER_SIZE);
+    const y = range.y + (range.height - height) / 2;
+    const freeLaneIndex = laneEndYs.findIndex((endY) => endY <= y);
+    const laneIndex = freeLaneIndex < 0 ? MAX_LANE_COUNT - 1 : freeLaneIndex;
+    laneEndYs[laneIndex] = y + height;
+    return { x: column.x + laneIndex * LANE_WIDTH, y, width: MARKER_SIZE, height };
+  });
+}
+
+function createLabel(item: LogItem, text: string, position: Point, column: LogColumn): Shape {
+  return createFittedText(text, position, column.x + column.width - position[0], {
+    fontSize: column.fontSize,
+    color: getItemColor(item),
+    anchor: "start",
+    isBold: true,
+  });
+}
+
+function getBarWidth(fraction: number, column: LogColumn): number {
+  return column.width * Math.min(Math.max(fraction, 0), 1);
+}
