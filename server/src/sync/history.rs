@@ -18,6 +18,7 @@ use crate::error::{ApiError, ApiResult};
 const PAGE_SIZE: usize = 100;
 
 #[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
 #[serde(rename_all = "camelCase")]
 pub struct HistoryQuery {
     /// Limits the history to one location, record or photo.

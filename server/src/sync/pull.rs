@@ -18,6 +18,7 @@ const VERSIONS_PER_PAGE: i64 = 1000;
 const MAX_PAGE_BYTES: usize = 4 * 1024 * 1024;
 
 #[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
 #[serde(rename_all = "camelCase")]
 pub struct PullQuery {
     project_id: Uuid,

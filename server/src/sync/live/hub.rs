@@ -32,12 +32,7 @@ pub struct LiveHub {
 impl LiveHub {
     /// Listens on a connection outside `pool`. On `shutdown`, closes every WebSocket.
     pub async fn start(pool: &PgPool, shutdown: CancellationToken) -> sqlx::Result<Self> {
-        let listener_pool = PgPoolOptions::new()
-            .max_connections(1)
-            .connect_lazy_with(pool.connect_options().as_ref().clone());
-        let mut listener = PgListener::connect_with(&listener_pool).await?;
-        listener.listen(CHANGE_CHANNEL).await?;
-
+        let listener = connect_listener(pool).await?;
         let sender = broadcast::Sender::new(EVENT_BUFFER_SIZE);
         let relay = relay_notifications(listener, pool.clone(), sender.clone());
         let shutdown_sender = sender.clone();
@@ -60,10 +55,30 @@ async fn relay_notifications(
 ) {
     loop {
         if let Err(error) = relay_next_notification(&mut listener, &pool, &sender).await {
-            // Notifications may have been missed. A device syncs when it reconnects.
             tracing::warn!(%error, "the live update listener failed");
+            listener = reconnect_listener(&pool).await;
+            // Notifications may have been missed. A device syncs when it reconnects.
             publish_event(&sender, LiveEvent::Disconnect);
-            tokio::time::sleep(RETRY_DELAY).await;
+        }
+    }
+}
+
+async fn connect_listener(pool: &PgPool) -> sqlx::Result<PgListener> {
+    let listener_pool = PgPoolOptions::new()
+        .max_connections(1)
+        .connect_lazy_with(pool.connect_options().as_ref().clone());
+    let mut listener = PgListener::connect_with(&listener_pool).await?;
+    listener.eager_reconnect(false);
+    listener.listen(CHANGE_CHANNEL).await?;
+    Ok(listener)
+}
+
+async fn reconnect_listener(pool: &PgPool) -> PgListener {
+    loop {
+        tokio::time::sleep(RETRY_DELAY).await;
+        match connect_listener(pool).await {
+            Ok(listener) => return listener,
+            Err(error) => tracing::warn!(%error, "the live update listener cannot reconnect"),
         }
     }
 }

@@ -1,7 +1,7 @@
 //! A delete holds only while the row has the content that the deleting user saw.
 
 use super::fields::Fields;
-use super::list_edited_paths;
+use super::list_user_edited_paths;
 use super::paths::{DELETED, find_group};
 use super::types::{Change, Edit, FieldConflict, RowState};
 use crate::sync::types::ConflictKind;
@@ -20,7 +20,7 @@ pub fn merge_deletion(state: &mut RowState, change: &Change) -> Option<FieldConf
             None
         }
         (false, false) if is_currently_deleted => {
-            let is_edit = !list_edited_paths(&change.before, &change.after).is_empty();
+            let is_edit = !list_user_edited_paths(&change.before, &change.after).is_empty();
             is_edit.then(|| restore_row(state, change.edit))
         }
         _ => None,
@@ -40,7 +40,7 @@ pub fn is_deleted(fields: &Fields) -> bool {
 }
 
 fn delete_unless_edited(state: &mut RowState, change: &Change) -> Option<FieldConflict> {
-    let concurrent_edit = list_edited_paths(&state.fields, &change.after)
+    let concurrent_edit = list_user_edited_paths(&state.fields, &change.after)
         .into_iter()
         .map(|path| state.get_field_edit(find_group(path, &change.depth_value_paths)[0]))
         .max_by_key(|edit| edit.edited_at);
@@ -59,7 +59,7 @@ fn merge_replayed_deletion(state: &mut RowState, change: &Change) {
     }
     if let Some(latest) = state.field_edits.get(DELETED) {
         let is_delete_effective = is_deleted(&latest.observed)
-            && list_edited_paths(&state.fields, &latest.observed).is_empty();
+            && list_user_edited_paths(&state.fields, &latest.observed).is_empty();
         state.fields.set(DELETED, is_delete_effective);
     }
 }

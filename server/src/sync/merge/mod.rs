@@ -14,7 +14,7 @@ use std::collections::BTreeSet;
 
 pub use deletion::restore_row;
 pub use fields::{Fields, are_values_equal, build_value_path};
-use paths::{POSITION_PATHS, UPDATED_AT, UPDATED_BY, find_group};
+use paths::{LABEL_PRINTED_AT, POSITION_PATHS, UPDATED_AT, UPDATED_BY, find_group};
 pub use paths::{PathKind, classify_path};
 pub use review::clear_review_mark;
 use sets::{are_sets_equal, merge_sets};
@@ -46,7 +46,7 @@ pub fn merge_change(state: &mut RowState, change: &Change) -> Vec<FieldConflict>
 /// True if `change` edits, deletes or restores its row.
 pub fn is_data_change(change: &Change) -> bool {
     deletion::is_deleted(&change.before) != deletion::is_deleted(&change.after)
-        || !list_edited_paths(&change.before, &change.after).is_empty()
+        || !list_user_edited_paths(&change.before, &change.after).is_empty()
 }
 
 fn merge_content(state: &mut RowState, change: &Change) -> Vec<FieldConflict> {
@@ -71,6 +71,13 @@ fn merge_content(state: &mut RowState, change: &Change) -> Vec<FieldConflict> {
         .iter()
         .filter_map(|paths| groups::merge_group(state, change, paths))
         .collect()
+}
+
+/// The print queue sets `labelPrintedAt` by itself, so it neither beats a delete nor outdates a review.
+fn list_user_edited_paths<'a>(left: &'a Fields, right: &'a Fields) -> Vec<&'a str> {
+    let mut paths = list_edited_paths(left, right);
+    paths.retain(|&path| path != LABEL_PRINTED_AT);
+    paths
 }
 
 /// Lists the paths whose content differs. Metadata and flags are not content.

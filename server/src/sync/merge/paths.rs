@@ -1,6 +1,7 @@
 //! How each field path merges.
 
 pub const DELETED: &str = "deleted";
+pub const LABEL_PRINTED_AT: &str = "labelPrintedAt";
 pub const REVIEWED_AT: &str = "reviewedAt";
 pub const REVIEWED_BY: &str = "reviewedBy";
 pub const UPDATED_AT: &str = "updatedAt";

@@ -1,28 +1,28 @@
 //! JSON arrays as sets.
 
-use serde_json::Value;
+use std::collections::HashSet;
 
-use super::fields::are_values_equal;
+use serde_json::Value;
 
 /// Applies to `current` the additions and removals that lead from `before` to `after`.
 pub fn merge_sets(current: &Value, before: &Value, after: &Value) -> Value {
-    if are_sets_equal(current, before) {
+    let [current_set, before_set, after_set] = [current, before, after].map(collect_members);
+    if current_set == before_set {
         return after.clone();
     }
     let retained = iterate_members(current)
-        .filter(|member| has_member(after, member) || !has_member(before, member));
+        .filter(|member| after_set.contains(member) || !before_set.contains(member));
     let added = iterate_members(after)
-        .filter(|member| !has_member(before, member) && !has_member(current, member));
+        .filter(|member| !before_set.contains(member) && !current_set.contains(member));
     retained.chain(added).cloned().collect()
 }
 
 pub fn are_sets_equal(left: &Value, right: &Value) -> bool {
-    iterate_members(left).all(|member| has_member(right, member))
-        && iterate_members(right).all(|member| has_member(left, member))
+    collect_members(left) == collect_members(right)
 }
 
-fn has_member(set: &Value, member: &Value) -> bool {
-    iterate_members(set).any(|candidate| are_values_equal(candidate, member))
+fn collect_members(set: &Value) -> HashSet<&Value> {
+    iterate_members(set).collect()
 }
 
 fn iterate_members(set: &Value) -> impl Iterator<Item = &Value> {

@@ -5,8 +5,8 @@ use uuid::Uuid;
 use super::changeset::{Changeset, LoggedMutation};
 use super::conflicts::{close_resolved_conflicts, is_position_choice, log_conflict};
 use super::context::PushContext;
-use super::location_rules::{ChildEdits, clear_review_marks, restore_locations_with_live_children};
 use super::mutation::{Mutation, check_row_size};
+use super::parent_rules::{ChildEdits, clear_review_marks, restore_parents_of_live_rows};
 use super::stored_row::StoredRow;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::sync::merge::{Change, Fields, is_data_change, merge_change};
@@ -50,7 +50,7 @@ pub fn fold_mutations(
             Err(error) => rejections.push(Rejection { mutation_id, error }),
         }
     }
-    restore_locations_with_live_children(batch.changeset)?;
+    restore_parents_of_live_rows(batch.changeset)?;
     clear_review_marks(batch.changeset, batch.child_edits)?;
 
     let is_stored_as_sent = batch.verbatim_count == accepted_count

@@ -89,7 +89,7 @@ impl PushContext {
     }
 }
 
-/// Loads the mutated rows, one other live child of each location being deleted, and all their ancestors.
+/// Loads the mutated rows, one other live child of each parent being deleted, and all their ancestors.
 pub async fn load_affected_rows(
     connection: &mut PgConnection,
     project_id: Uuid,
@@ -97,14 +97,14 @@ pub async fn load_affected_rows(
 ) -> sqlx::Result<HashMap<Uuid, StoredRow>> {
     let mutated_ids = select_row_ids(mutations, |_| true);
     // Any replayed edit can make an earlier replayed delete effective.
-    let deleted_location_ids = select_row_ids(mutations, |mutation| {
-        mutation.header.row_type == RowType::Location
+    let deleted_parent_ids = select_row_ids(mutations, |mutation| {
+        mutation.header.row_type != RowType::Photo
             && (mutation.header.is_deleted || mutation.is_replay)
     });
     let child_ids = read_queries::find_live_child_ids(
         connection,
         project_id,
-        &deleted_location_ids,
+        &deleted_parent_ids,
         &mutated_ids,
     )
     .await?;

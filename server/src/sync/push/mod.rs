@@ -4,8 +4,8 @@ mod batch;
 mod changeset;
 mod conflicts;
 mod context;
-mod location_rules;
 mod mutation;
+mod parent_rules;
 mod read_queries;
 mod stored_row;
 mod write_queries;
@@ -28,6 +28,7 @@ pub const MAX_BODY_BYTES: usize = 4 * 1024 * 1024;
 const MAX_MUTATION_COUNT: usize = 1000;
 
 #[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
 pub struct PushQuery {
     /// The checkpoint of the device's latest push or pull.
     checkpoint: Option<Uuid>,

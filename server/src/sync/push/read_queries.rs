@@ -53,24 +53,24 @@ pub async fn load_rows(
     .await
 }
 
-/// Returns at most one child per location that is neither deleted nor in `excluded_ids`.
+/// Returns at most one child per parent that is neither deleted nor in `excluded_ids`.
 pub async fn find_live_child_ids(
     connection: &mut PgConnection,
     project_id: Uuid,
-    location_ids: &[Uuid],
+    parent_ids: &[Uuid],
     excluded_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Uuid>> {
-    if location_ids.is_empty() {
+    if parent_ids.is_empty() {
         return Ok(Vec::new());
     }
     sqlx::query_scalar!(
         r#"SELECT child.id AS "id!"
-           FROM unnest($2::uuid[]) AS location_id, LATERAL (
+           FROM unnest($2::uuid[]) AS requested_id, LATERAL (
              SELECT id FROM project_rows
-             WHERE parent_id = location_id AND project_id = $1 AND NOT is_deleted AND id <> ALL($3)
+             WHERE parent_id = requested_id AND project_id = $1 AND NOT is_deleted AND id <> ALL($3)
              LIMIT 1) AS child"#,
         project_id,
-        location_ids,
+        parent_ids,
         excluded_ids,
     )
     .fetch_all(connection)

@@ -1,4 +1,4 @@
-//! The effects of records and photos on their location, applied after a push's mutations.
+//! The effects of records and photos on their ancestors, applied after a push's mutations.
 
 use std::collections::BTreeMap;
 
@@ -27,24 +27,17 @@ impl ChildEdits {
     }
 }
 
-pub fn restore_locations_with_live_children(changeset: &mut Changeset) -> serde_json::Result<()> {
-    let child_ids_by_location_id: BTreeMap<Uuid, Uuid> = changeset
-        .rows
-        .values()
-        .filter(|child| !child.is_deleted && child.project_id == changeset.project_id)
-        .filter_map(|child| {
-            let location = changeset.find_row(RowType::Location, child.parent_id?)?;
-            location.is_deleted.then_some((location.id, child.id))
-        })
-        .collect();
-
-    for (location_id, child_id) in child_ids_by_location_id {
-        let child_edit = changeset.rows[&child_id].parse_state()?.find_latest_edit();
-        let location = changeset.rows[&location_id].clone();
-        let mut state = location.parse_state()?;
-        let conflict = restore_row(&mut state, child_edit);
-        store_location(changeset, location, &state, child_edit)?;
-        log_conflict(changeset, RowType::Location, location_id, conflict);
+/// A live row under a deleted parent would be unreachable, so the parent's delete is reversed.
+pub fn restore_parents_of_live_rows(changeset: &mut Changeset) -> serde_json::Result<()> {
+    for parent_type in [RowType::Record, RowType::Location] {
+        for (parent_id, child_id) in find_deleted_parents(changeset, parent_type) {
+            let child_edit = changeset.rows[&child_id].parse_state()?.find_latest_edit();
+            let parent = changeset.rows[&parent_id].clone();
+            let mut state = parent.parse_state()?;
+            let conflict = restore_row(&mut state, child_edit);
+            store_server_change(changeset, parent, &state, child_edit)?;
+            log_conflict(changeset, parent_type, parent_id, conflict);
+        }
     }
     Ok(())
 }
@@ -59,10 +52,23 @@ pub fn clear_review_marks(
         };
         let mut state = location.parse_state()?;
         if clear_review_mark(&mut state, edit, is_replay) {
-            store_location(changeset, location, &state, edit)?;
+            store_server_change(changeset, location, &state, edit)?;
         }
     }
     Ok(())
+}
+
+/// Returns the id of one live child, by the id of its deleted parent.
+fn find_deleted_parents(changeset: &Changeset, parent_type: RowType) -> BTreeMap<Uuid, Uuid> {
+    changeset
+        .rows
+        .values()
+        .filter(|child| !child.is_deleted && child.project_id == changeset.project_id)
+        .filter_map(|child| {
+            let parent = changeset.find_row(parent_type, child.parent_id?)?;
+            parent.is_deleted.then_some((parent.id, child.id))
+        })
+        .collect()
 }
 
 /// `parent_id` is the id of a location or of one of its records.
@@ -75,17 +81,17 @@ fn find_location(changeset: &Changeset, parent_id: Uuid) -> Option<&StoredRow> {
 }
 
 /// Stores the server's own change, which the history attributes to the edit that caused it.
-fn store_location(
+fn store_server_change(
     changeset: &mut Changeset,
-    location: StoredRow,
+    row: StoredRow,
     state: &RowState,
     causing_edit: Edit,
 ) -> serde_json::Result<()> {
-    let updated = location.with_state(state)?;
+    let updated = row.with_state(state)?;
     let mutation = LoggedMutation {
         id: Uuid::new_v4(),
         edit: causing_edit,
-        before_json: Some(location.row_json),
+        before_json: Some(row.row_json),
         after_json: updated.row_json.clone(),
     };
     changeset.store_row(updated, mutation);
