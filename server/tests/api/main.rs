@@ -1,5 +1,6 @@
 //! API tests. Each runs the real binary on its own database of the server in `DATABASE_URL`.
 
+mod authorization;
 mod http;
 mod invitations;
 mod mail;

@@ -1,0 +1,11 @@
+mod conflicts;
+mod deletion;
+pub mod device;
+mod history;
+mod live;
+mod pull;
+mod push;
+mod rejections;
+mod restore;
+mod review;
+pub mod rows;
