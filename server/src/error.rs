@@ -31,7 +31,7 @@ pub enum ErrorCode {
     Unavailable,
 }
 
-#[derive(Debug, Serialize, ToSchema, thiserror::Error)]
+#[derive(Clone, Debug, Serialize, ToSchema, thiserror::Error)]
 #[error("{message}")]
 #[schema(as = ErrorBody)]
 pub struct ApiError {

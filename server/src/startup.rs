@@ -1,6 +1,7 @@
 //! Assembles the HTTP server and its background tasks.
 
 use std::net::TcpListener;
+use std::time::Duration;
 
 use actix_cors::Cors;
 use actix_web::http::header;
@@ -13,6 +14,7 @@ use tokio_util::sync::CancellationToken;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::auth::client_network::TrustedProxies;
+use crate::auth::current_user::authenticate_request;
 use crate::cleanup::run_periodic_cleanup;
 use crate::configuration::ServerConfig;
 use crate::database::open_database;
@@ -23,6 +25,8 @@ use crate::routes::configure_routes;
 use crate::sync::LiveHub;
 use crate::telemetry::log_request;
 
+/// Longer than the idle timeout of common proxies, so that none reuses a connection as it closes.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(130);
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 25;
 const CORS_MAX_AGE_SECONDS: usize = 3600;
 
@@ -66,7 +70,7 @@ pub async fn run_server(config: ServerConfig) -> anyhow::Result<()> {
         shutdown.cancel();
         result
     };
-    let (result, ..) = tokio::join!(serve_requests, data.mail_worker.process_queue(&shutdown));
+    let (result, ()) = tokio::join!(serve_requests, data.mail_worker.process_queue(&shutdown));
     Ok(result?)
 }
 
@@ -85,6 +89,7 @@ fn build_http_server(
             .app_data(data.live_hub.clone())
             .configure(configure_request_errors)
             .configure(|config| configure_routes(&mut ServiceConfig::new(config)))
+            .wrap(from_fn(authenticate_request))
             .wrap(build_default_headers())
             .wrap(Compress::default())
             .wrap(Condition::new(
@@ -95,6 +100,7 @@ fn build_http_server(
     });
     Ok(server
         .tcp_nodelay(true)
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
         .shutdown_signal(shutdown.cancelled_owned())
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?

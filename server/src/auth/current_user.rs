@@ -1,7 +1,11 @@
-//! Extractors that authenticate a request by its bearer token.
+//! Authenticates a request by its bearer token. A route requires this by taking an extractor.
 
-use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header, web};
-use futures_util::future::LocalBoxFuture;
+use std::future::{Ready, ready};
+
+use actix_web::body::MessageBody;
+use actix_web::dev::{Payload, ServiceRequest, ServiceResponse};
+use actix_web::middleware::Next;
+use actix_web::{FromRequest, HttpMessage, HttpRequest, http::header, web};
 use sqlx::PgPool;
 use uuid::Uuid;
 
@@ -19,6 +23,22 @@ pub struct CurrentUser {
 /// A [`CurrentUser`] whose role is admin. Any other role is refused with 403.
 pub struct CurrentAdmin(pub CurrentUser);
 
+/// Verifies the bearer token, if any, and stores the result for the extractors.
+///
+/// Actix Web runs a handler's extractors concurrently. With the result ready, they refuse a
+/// request before its body is read or validated.
+pub async fn authenticate_request(
+    pool: web::Data<PgPool>,
+    request: ServiceRequest,
+    next: Next<impl MessageBody>,
+) -> actix_web::Result<ServiceResponse<impl MessageBody>> {
+    if let Some(access_token) = read_bearer_token(request.request()) {
+        let authentication = authenticate_token(&pool, access_token).await;
+        request.extensions_mut().insert(authentication);
+    }
+    next.call(request).await
+}
+
 pub async fn authenticate_token(pool: &PgPool, access_token: &str) -> ApiResult<CurrentUser> {
     sqlx::query_as!(
         CurrentUser,
@@ -31,46 +51,49 @@ pub async fn authenticate_token(pool: &PgPool, access_token: &str) -> ApiResult<
     )
     .fetch_optional(pool)
     .await?
-    .ok_or_else(|| {
-        ApiError::new(
-            ErrorCode::Unauthenticated,
-            "the access token is missing, unknown or expired",
-        )
-    })
+    .ok_or_else(build_unauthenticated_error)
 }
 
 impl FromRequest for CurrentUser {
     type Error = ApiError;
-    type Future = LocalBoxFuture<'static, ApiResult<Self>>;
+    type Future = Ready<ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        let request = request.clone();
-        Box::pin(async move {
-            let pool = request
-                .app_data::<web::Data<PgPool>>()
-                .ok_or_else(|| ApiError::from_internal("PgPool is missing from app data"))?;
-            authenticate_token(pool, read_bearer_token(&request).unwrap_or_default()).await
-        })
+        ready(require_user(request))
     }
 }
 
 impl FromRequest for CurrentAdmin {
     type Error = ApiError;
-    type Future = LocalBoxFuture<'static, ApiResult<Self>>;
+    type Future = Ready<ApiResult<Self>>;
 
-    fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
-        let authentication = CurrentUser::from_request(request, payload);
-        Box::pin(async move {
-            let user = authentication.await?;
-            if user.role != Role::Admin {
-                return Err(ApiError::new(
-                    ErrorCode::AdminRequired,
-                    "this route requires the admin role",
-                ));
-            }
-            Ok(Self(user))
-        })
+    fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
+        ready(require_user(request).and_then(require_admin))
     }
+}
+
+fn require_user(request: &HttpRequest) -> ApiResult<CurrentUser> {
+    match request.extensions().get::<ApiResult<CurrentUser>>() {
+        Some(authentication) => authentication.clone(),
+        None => Err(build_unauthenticated_error()),
+    }
+}
+
+fn require_admin(user: CurrentUser) -> ApiResult<CurrentAdmin> {
+    if user.role != Role::Admin {
+        return Err(ApiError::new(
+            ErrorCode::AdminRequired,
+            "this route requires the admin role",
+        ));
+    }
+    Ok(CurrentAdmin(user))
+}
+
+fn build_unauthenticated_error() -> ApiError {
+    ApiError::new(
+        ErrorCode::Unauthenticated,
+        "the access token is missing, unknown or expired",
+    )
 }
 
 fn read_bearer_token(request: &HttpRequest) -> Option<&str> {

@@ -1,10 +1,12 @@
 use std::process::{Command, Stdio};
 
 use reqwest::Method;
-use serde_json::Value;
+use serde_json::{Value, json};
 use tokio::net::TcpSocket;
 
-use crate::support::{PASSWORD, TestApp, TestDatabase, build_server_command, generate_email};
+use crate::support::{
+    ApiClient, PASSWORD, TestApp, TestDatabase, build_server_command, generate_email,
+};
 
 #[test]
 fn concurrent_commands_create_and_migrate_a_missing_database() {
@@ -48,6 +50,33 @@ fn an_unreachable_database_is_reported_with_its_address_and_without_its_password
         "{stderr}"
     );
     assert!(!stderr.contains("secret"), "{stderr}");
+}
+
+#[tokio::test]
+async fn health_fails_without_the_database() {
+    let app = TestApp::start().await;
+    assert_eq!(app.anonymous.get("/health").await.status, 200);
+
+    drop(app.database);
+
+    app.anonymous
+        .get("/health")
+        .await
+        .assert_error(503, "unavailable");
+}
+
+#[tokio::test]
+async fn instances_share_sessions_and_their_revocation() {
+    let app = TestApp::start().await;
+    let admin = app.create_organization().await;
+    let instance = app.start_instance();
+    let second_client = ApiClient::new(&instance.url, Some(&admin.access_token));
+    assert_eq!(second_client.get("/projects").await.status, 200);
+
+    let body = json!({ "refreshToken": admin.refresh_token });
+    admin.post("/auth/sign-out", body).await.into_success();
+
+    assert_eq!(second_client.get("/projects").await.status, 401);
 }
 
 #[tokio::test]
