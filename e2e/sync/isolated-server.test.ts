@@ -3,8 +3,8 @@ import { existsSync } from "node:fs";
 import { ConnectionError, unwrapResponse } from "@rockhead/api-client";
 import { Client } from "pg";
 
-import { createTestOrganization, type TestOrganization } from "../../support/server";
-import { startIsolatedServer, type IsolatedServer } from "../../support/server/isolated-server";
+import { createTestOrganization, type TestOrganization } from "../support/server";
+import { startIsolatedServer, type IsolatedServer } from "../support/server/isolated-server";
 
 let server: IsolatedServer;
 let organization: TestOrganization;
