@@ -7,7 +7,12 @@ import {
 
 import type { Unsubscribe } from "../platform";
 import { openLocalStore } from "../storage";
-import { createSyncEngine, startLiveUpdates, startSyncScheduler } from "../sync";
+import {
+  createSyncEngine,
+  startLiveUpdates,
+  startSyncScheduler,
+  subscribeToRisingEdge,
+} from "../sync";
 import { createAuthenticatedTransport } from "./authenticated-transport";
 import type { ActiveSession, SessionOptions } from "./session-types";
 import { createTokenSource, type Tokens } from "./token-source";
@@ -65,8 +70,6 @@ function startAutomaticSync(
   return [
     startSyncScheduler({ ...automaticSync, ...services }),
     startLiveUpdates({ ...automaticSync, ...services, apiUrl }),
-    automaticSync.foregroundMonitor.subscribe((isForeground) => {
-      if (isForeground) onForeground();
-    }),
+    subscribeToRisingEdge(automaticSync.foregroundMonitor, onForeground),
   ];
 }

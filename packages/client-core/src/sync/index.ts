@@ -1,6 +1,6 @@
 export * from "./live-updates";
 export { assertApiResponse } from "./response-guard";
-export type { DeviceMonitors } from "./resume-events";
+export { type DeviceMonitors, subscribeToRisingEdge } from "./resume-events";
 export * from "./scheduler";
 export * from "./sync-engine";
 export type { SyncPhase, SyncProgress, SyncResult, SyncStatus } from "./sync-status";

@@ -5,21 +5,23 @@ export interface DeviceMonitors {
   readonly foregroundMonitor: ForegroundMonitor;
 }
 
-/** Calls `listener` when the network returns or the app enters the foreground. */
-export function subscribeToResume(
-  { networkMonitor, foregroundMonitor }: DeviceMonitors,
+/** Calls `listener` when the network returns or the app returns to the foreground. */
+export function subscribeToResume(monitors: DeviceMonitors, listener: () => void): Unsubscribe {
+  const subscriptions = [
+    subscribeToRisingEdge(monitors.networkMonitor, listener),
+    subscribeToRisingEdge(monitors.foregroundMonitor, listener),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Calls `listener` when the state of `monitor` changes from false to true. */
+export function subscribeToRisingEdge(
+  monitor: NetworkMonitor | ForegroundMonitor,
   listener: () => void,
 ): Unsubscribe {
-  let wasOnline = true;
-  const unsubscribeFromNetwork = networkMonitor.subscribe((isOnline) => {
-    if (isOnline && !wasOnline) listener();
-    wasOnline = isOnline;
+  let previousState = true;
+  return monitor.subscribe((state) => {
+    if (state && !previousState) listener();
+    previousState = state;
   });
-  const unsubscribeFromForeground = foregroundMonitor.subscribe((isForeground) => {
-    if (isForeground) listener();
-  });
-  return () => {
-    unsubscribeFromNetwork();
-    unsubscribeFromForeground();
-  };
 }

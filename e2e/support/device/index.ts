@@ -1,0 +1,3 @@
+export * from "./device-edits";
+export * from "./test-device";
+export * from "./test-network";
