@@ -1,2 +1,4 @@
 export * from "./ags-group";
+export * from "./ags-text";
 export * from "./read-ags";
+export * from "./write-ags";

@@ -9,7 +9,7 @@ const BLOCK_BYTE_COUNT = 64;
 const SAMPLE_BYTE_COUNT = 4096;
 const MAX_ASCII_BYTE = 0x7f;
 
-/** Decodes an imported file. The text has no byte-order mark and its lines end in LF. */
+/** The text has LF line ends, no byte-order mark, and no NUL, which the server would refuse. */
 export function decodeText(bytes: Uint8Array): Result<{ readonly text: string }> {
   if (bytes.length === 0) return createFailure("This file is empty.");
   const sizeFailure = checkFileSize(bytes.length);
@@ -19,7 +19,8 @@ export function decodeText(bytes: Uint8Array): Result<{ readonly text: string }>
   if (encoding === null || encoding === "replacement") {
     return createFailure("The text in this file cannot be read. Save it as UTF-8 and try again.");
   }
-  return { ok: true, text: new TextDecoder(encoding).decode(bytes).replace(/\r\n?/g, "\n") };
+  const text = new TextDecoder(encoding).decode(bytes);
+  return { ok: true, text: text.replace(/\r\n?/g, "\n").replaceAll("\0", "") };
 }
 
 /**

@@ -1,0 +1,4 @@
+export * from "./group-by";
+export * from "./merge-tables";
+export * from "./project-data";
+export * from "./value-text";
