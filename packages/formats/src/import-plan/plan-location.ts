@@ -1,0 +1,81 @@
+import type { Location, PackDefinition } from "@rockhead/api-client";
+import { createLocation } from "@rockhead/domain/locations";
+import { validateLocId } from "@rockhead/domain/validation";
+import isEqual from "fast-deep-equal";
+
+import { createLocationFlag } from "../project-data";
+import type { ImportContext } from "./import-context";
+import type { ImportedLocation } from "./imported-location";
+import { planPosition } from "./plan-position";
+
+/** AGS location types that are logged like another one. */
+const SIMILAR_ACTIVITY_CODES = new Map([
+  ["WS", "WLS"],
+  ["DS", "WLS"],
+  ["RO", "RC"],
+  ["SNC", "RC"],
+  ["TT", "TP"],
+  ["OP", "TP"],
+  ["HA", "IP"],
+]);
+
+/** Adds the change that `imported` makes to `before`, if any, and returns the resulting location. */
+export function planLocation(
+  context: ImportContext,
+  before: Location | null,
+  imported: ImportedLocation,
+): Location {
+  const { builder, data, pack } = context;
+  const base = before ?? createBlankLocation(context, imported);
+  const position = planPosition(data.project, base, imported);
+  const isPlanned = base.status === "planned";
+  const statedActivityCode = findActivityCode(pack, [imported.activityCode ?? ""]);
+  const after: Location = {
+    ...base,
+    ...position.fields,
+    type: imported.type ?? base.type,
+    activityCode: isPlanned ? (statedActivityCode ?? base.activityCode) : base.activityCode,
+    status: isPlanned ? imported.status : base.status,
+    plannedDepth: imported.plannedDepth ?? base.plannedDepth,
+    finalDepth: imported.finalDepth ?? base.finalDepth,
+  };
+
+  const locIdMessage = before ? undefined : validateLocId(after.locId, [])?.message;
+  for (const message of [locIdMessage, position.flagMessage]) {
+    if (message) builder.flags.push(createLocationFlag(after, message));
+  }
+  if (before && isEqual(before, after)) return before;
+  builder.changes.push({ rowType: "location", before, after });
+  return after;
+}
+
+/** The activity that the type suggests (the last method of "CP+RC"), or else the ID's letters. */
+function inferActivityCode(pack: PackDefinition, imported: ImportedLocation): string {
+  const methods = (imported.type ?? "").split("+").reverse();
+  const idPrefix = /^[a-z]*/i.exec(imported.locId)?.[0] ?? "";
+  const candidates = [imported.activityCode ?? "", ...methods, idPrefix];
+  return findActivityCode(pack, candidates) ?? pack.profiles[0]?.code ?? "";
+}
+
+function createBlankLocation(context: ImportContext, imported: ImportedLocation): Location {
+  return createLocation({
+    id: context.generateId(),
+    projectId: context.data.project.id,
+    locId: imported.locId,
+    activityCode: inferActivityCode(context.pack, imported),
+    updatedAt: context.now.toISOString(),
+    updatedBy: context.userId,
+  });
+}
+
+/** The profile for the first of `candidates` that is a profile's code or name. */
+function findActivityCode(pack: PackDefinition, candidates: readonly string[]): string | undefined {
+  return candidates
+    .map((candidate) => candidate.trim().toUpperCase())
+    .flatMap((text) => [text, SIMILAR_ACTIVITY_CODES.get(text)])
+    .flatMap((text) =>
+      pack.profiles.filter(
+        ({ code, name }) => code.toUpperCase() === text || name.toUpperCase() === text,
+      ),
+    )[0]?.code;
+}
