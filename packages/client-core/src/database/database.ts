@@ -1,5 +1,5 @@
+import { createSerialExecutor } from "../concurrency";
 import type { SqlConnection, SqlExecutor } from "./sql-connection";
-import { createTaskQueue } from "./task-queue";
 
 export type Transaction = Omit<SqlConnection, "close">;
 
@@ -14,7 +14,7 @@ export interface Database extends SqlExecutor {
  * would join that transaction and be rolled back with it.
  */
 export function createDatabase(connection: SqlConnection): Database {
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = createSerialExecutor();
 
   return {
     runStatement: (sql, parameters) => enqueueTask(() => connection.runStatement(sql, parameters)),

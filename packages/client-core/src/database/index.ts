@@ -1,3 +1,2 @@
 export * from "./database";
 export * from "./sql-connection";
-export * from "./task-queue";

@@ -2,7 +2,7 @@ import type { Session } from "@rockhead/api-client";
 import isEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
 
-import { createTaskQueue } from "../database";
+import { createSerialExecutor } from "../concurrency";
 import { getOfflineDaysRemaining } from "./offline-limit";
 import { openSessionResources, type SessionResources } from "./session-resources";
 import {
@@ -24,7 +24,7 @@ interface OpenSession {
 /** The transitions of the session state. They run one at a time. */
 export class SessionLifecycle {
   readonly state = createStore<SessionState>(() => ({ status: "restoring" }));
-  private readonly enqueueTransition = createTaskQueue();
+  private readonly enqueueTransition = createSerialExecutor();
   private readonly options: SessionOptions;
   private current: OpenSession | null = null;
 

@@ -29,8 +29,9 @@ export function createTimeoutTransport(transport: HttpTransport): HttpTransport 
 
 async function bufferResponse(response: Response): Promise<Response> {
   const { status, headers } = response;
+  if (status === 204) return response;
   // React Native's Response decodes an ArrayBuffer as Latin-1, so text has to be buffered as text.
   const isText = /json|^text\//.test(headers.get("Content-Type") ?? "text/plain");
   const body = isText ? await response.text() : await response.arrayBuffer();
-  return new Response(body === "" ? null : body, { status, headers });
+  return new Response(body, { status, headers });
 }

@@ -1,7 +1,7 @@
 import { type ApiClient, unwrapResponse } from "@rockhead/api-client";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { createTaskQueue } from "../database";
+import { createSerialExecutor } from "../concurrency";
 import type { Clock, GenerateId, Unsubscribe } from "../platform";
 import type { LocalStore, SyncErrorCode } from "../storage";
 import { downloadPacks } from "./download-packs";
@@ -42,7 +42,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     lastError: null,
   }));
   const listeners = new Set<ResultListener>();
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = createSerialExecutor();
   let queuedSync: Promise<SyncResult> | null = null;
 
   function runSync(): Promise<SyncResult> {
