@@ -42,7 +42,7 @@ const MATERIAL_STYLES = {
   conglomerate: ["Conglomerate", "#D6B49E", BEDDING_PATH + createEllipse([4.5, 9], 2.8, 2) + createEllipse([13.5, 9], 1.8, 1.6)],
   limestone: ["Limestone", "#BBD6E0", BEDDING_PATH + "M4.5 4.5v9M13.5 0v4.5M13.5 13.5v4.5"],
   chalk: ["Chalk", "#F1F3E6", BEDDING_PATH + "M3.5 4.5v3.5M6 4.5v3.5M12 13.5v3.5M14.5 13.5v3.5"],
-  coal: ["Coal", "#6B6B6B", "M0 1.5H18M0 4.5H18M0 7.5H18M0 10.5H18M0 13.5H18M0 16.5H18"],
+  coal: ["Coal", "#8A8A8A", "M0 1.5H18M0 4.5H18M0 7.5H18M0 10.5H18M0 13.5H18M0 16.5H18"],
   crystallineRock: ["Crystalline rock", "#E0B4B8", "M2 4.5h5M4.5 2v5M11 13.5h5M13.5 11v5"],
   otherRock: ["Rock", "#C6BFD0", "M0 6.5l4.5 -4l4.5 4l4.5 -4l4.5 4M0 15.5l4.5 -4l4.5 4l4.5 -4l4.5 4"],
   void: ["Void or no recovery", "#FFFFFF", "M6 12l6 -6"],

@@ -51,7 +51,7 @@ const SIGNATURE_FIELDS = [
 ];
 /** Fields that say nothing about the shift's work, or that a row's label already shows. */
 const EXCLUDED_KEYS_BY_TABLE = new Map<string, readonly string[]>([
-  [TABLE_KEYS.strata, [strata.legendCode, "thickness"]],
+  [TABLE_KEYS.strata, [strata.legendCode, strata.geologyUnit, "thickness"]],
   [TABLE_KEYS.standingTime, [standingTime.startedAt]],
   [
     TABLE_KEYS.samples,

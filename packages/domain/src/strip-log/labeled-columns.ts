@@ -1,9 +1,16 @@
 import { formatNumber } from "../numbers";
 import { getDepthY, getRangeBox, type LogColumn } from "./depth-scale";
-import { createFittedText, spreadLabels } from "./labels";
+import { createFittedText, estimateTextWidth, spreadLabels } from "./labels";
 import { createRecordElement, getItemColor, type LogElement } from "./log-element";
 import type { LogItem, LogItems } from "./log-items";
-import { createLine, createRectangle, type Box, type Point, type Shape } from "./shapes";
+import {
+  createLine,
+  createPill,
+  createRectangle,
+  type Box,
+  type Point,
+  type Shape,
+} from "./shapes";
 
 export const LABEL_HEIGHT = 24;
 
@@ -36,8 +43,8 @@ export function layOutSampleColumn({ samples }: LogItems, column: LogColumn): Lo
       ...(isDisplaced
         ? [createLine([leaderStart, [textX - 1, centerY]], { stroke: "muted" })]
         : []),
-      createRectangle(marker, { fill: getItemColor(item) }),
-      createLabel(item, item.label, [textX, centerY], column),
+      createPill(marker, { fill: getItemColor(item) }),
+      ...createLabel(item, item.label, [textX, centerY], column),
     ]);
   });
 }
@@ -49,8 +56,8 @@ export function layOutSptColumn({ sptTests }: LogItems, column: LogColumn): LogE
     const nValue = item.result?.nValue ?? (text ? FULL_BAR_N_VALUE : 0);
     const width = getBarWidth(nValue / FULL_BAR_N_VALUE, column);
     return createRecordElement(item, `SPT ${text}`.trim(), box, [
-      createLabel(item, text || "SPT", [column.x, centerY - BAR_HEIGHT], column),
-      createRectangle({ ...box, y: centerY + 3, width, height: BAR_HEIGHT }, { fill: "accent" }),
+      ...createLabel(item, text || "SPT", [column.x, centerY - BAR_HEIGHT], column),
+      createPill({ ...box, y: centerY + 3, width, height: BAR_HEIGHT }, { fill: "accent" }),
     ]);
   });
 }
@@ -66,7 +73,7 @@ export function layOutCoreColumn({ coreRuns }: LogItems, column: LogColumn): Log
     return createRecordElement(item, text ? `Core run, ${text}% recovery` : "Core run", box, [
       createRectangle({ ...runBox, width }, { fill: "accent", opacity: 0.6 }),
       createRectangle(runBox, { stroke: getItemColor(item), isDashed: item.isDraft }),
-      createLabel(item, text, [column.x + barColumn.width + 3, centerY], column),
+      ...createLabel(item, text, [column.x + barColumn.width + 3, centerY], column),
     ]);
   });
 }
@@ -101,13 +108,17 @@ function layOutMarkers(items: readonly LogItem[], column: LogColumn): Box[] {
   });
 }
 
-function createLabel(item: LogItem, text: string, position: Point, column: LogColumn): Shape {
-  return createFittedText(text, position, column.x + column.width - position[0], {
+/** The text has an opaque background, so that no grid line crosses it. */
+function createLabel(item: LogItem, text: string, [x, y]: Point, column: LogColumn): Shape[] {
+  const label = createFittedText(text, [x, y], column.x + column.width - x, {
     fontSize: column.fontSize,
     color: getItemColor(item),
     anchor: "start",
     isBold: true,
   });
+  const width = estimateTextWidth(label.text, label.fontSize);
+  const background = { x, y: y - label.fontSize / 2, width, height: label.fontSize };
+  return [createRectangle(background, { fill: "paper" }), label];
 }
 
 function getBarWidth(fraction: number, column: LogColumn): number {

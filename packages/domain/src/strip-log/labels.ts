@@ -7,7 +7,7 @@ export interface VerticalExtent {
 }
 
 /** The mean width of a digit or capital letter, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.54;
+const CHARACTER_WIDTH = 0.56;
 const MIN_FONT_SCALE = 0.8;
 
 /**
@@ -29,6 +29,10 @@ export function spreadLabels<Label extends VerticalExtent>(
   });
 }
 
+export function estimateTextWidth(text: string, fontSize: number): number {
+  return text.length * fontSize * CHARACTER_WIDTH;
+}
+
 /** Shrinks `text`, and then truncates it, until its estimated width is at most `maxWidth`. */
 export function createFittedText(
   text: string,
@@ -36,7 +40,7 @@ export function createFittedText(
   maxWidth: number,
   style: TextStyle,
 ): TextShape {
-  const fittingSize = maxWidth / (text.length * CHARACTER_WIDTH);
+  const fittingSize = maxWidth / estimateTextWidth(text, 1);
   const fontSize = Math.min(style.fontSize, Math.max(fittingSize, style.fontSize * MIN_FONT_SCALE));
   const maxLength = Math.max(1, Math.floor(maxWidth / (fontSize * CHARACTER_WIDTH)));
   const fittedText = fontSize > fittingSize ? `${text.slice(0, maxLength - 1)}…` : text;

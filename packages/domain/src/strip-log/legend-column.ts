@@ -21,7 +21,7 @@ export function layOutLayer(layer: LayerItem, name: string, column: LogColumn): 
   const box = getRangeBox(column, layer);
   return createRecordElement(layer, name, box, [
     { kind: "hatch", ...box, material: layer.material, opacity: layer.isDraft ? DRAFT_OPACITY : 1 },
-    createRectangle(box, layer.isDraft ? DRAFT_OUTLINE : { stroke: "muted" }),
+    createRectangle(box, layer.isDraft ? DRAFT_OUTLINE : { stroke: "hatch", strokeWidth: 1.5 }),
   ]);
 }
 

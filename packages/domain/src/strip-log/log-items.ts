@@ -78,8 +78,11 @@ function toLayerItem(item: LogItem): LayerItem {
   return { ...item, material: resolveMaterial(item.record.values) };
 }
 
+/** A ref such as "B3" already names its type. */
 function toSampleItem(item: LogItem): SampleItem {
-  return { ...item, label: joinValues(item, [FIELD_KEYS.samples.type, FIELD_KEYS.samples.ref]) };
+  const type = getItemText(item, FIELD_KEYS.samples.type);
+  const ref = getItemText(item, FIELD_KEYS.samples.ref);
+  return { ...item, label: ref.replace(/\d+$/, "") === type ? ref : `${type} ${ref}`.trim() };
 }
 
 function toSptItem(item: LogItem): SptItem {
@@ -112,16 +115,16 @@ function toStrikeItem(strike: LogItem, readings: readonly LogItem[]): WaterStrik
 
 function toBackfillItem(item: LogItem): LayerItem {
   const { legendCode, description } = FIELD_KEYS.backfill;
-  const material = resolveBackfillMaterial(joinValues(item, [legendCode]));
+  const material = resolveBackfillMaterial(getItemText(item, legendCode));
   if (material.key !== "unknown") return { ...item, material };
-  return { ...item, material: resolveBackfillMaterial(joinValues(item, [description])) };
+  return { ...item, material: resolveBackfillMaterial(getItemText(item, description)) };
 }
 
 function toPipeItem(item: LogItem): PipeItem {
-  const type = joinValues(item, [FIELD_KEYS.installation.type]);
+  const type = getItemText(item, FIELD_KEYS.installation.type);
   return { ...item, isSlotted: /slot|screen|perforated/i.test(type) };
 }
 
-function joinValues({ record }: LogItem, fieldKeys: readonly string[]): string {
-  return fieldKeys.flatMap((fieldKey) => getTextValue(record.values, fieldKey) ?? []).join(" ");
+function getItemText({ record }: LogItem, fieldKey: string): string {
+  return getTextValue(record.values, fieldKey) ?? "";
 }

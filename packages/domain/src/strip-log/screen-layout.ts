@@ -62,8 +62,8 @@ const HEADER_HEIGHT = 32;
 const FOOTER_HEIGHT = 12;
 const AXIS_WIDTH = 32;
 const TICK_LENGTH = 5;
-const COLUMN_GAP = 4;
-const MIN_TICK_SPACING = 40;
+const COLUMN_GAP = 5;
+const MIN_TICK_SPACING = 48;
 const AXIS_TEXT: TextStyle = { fontSize: 12, color: "muted", anchor: "end" };
 
 export function layOutStripLog(input: StripLogInput): StripLogLayout {

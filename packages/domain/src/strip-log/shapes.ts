@@ -1,8 +1,12 @@
 import type { Material } from "../geology";
 import { roundNumber } from "../numbers";
 
-/** The screen maps these to its theme's colours, and the PDF to print colours. */
-export type ColorRole = "ink" | "muted" | "grid" | "paper" | "accent" | "warning" | "critical";
+/**
+ * The screen maps these to its theme's colours, and the PDF to print colours. `hatch` is always
+ * `HATCH_STROKE_COLOR`, since it is drawn on geology fills, which are the same in both themes.
+ */
+export type ColorRole =
+  "ink" | "muted" | "grid" | "paper" | "accent" | "warning" | "critical" | "hatch";
 
 /** Coordinates start at the top left, in pixels on the screen and in points in the PDF. */
 export interface Box {
@@ -74,12 +78,33 @@ export function createRectangle({ x, y, width, height }: Box, style: PathStyle):
   return createPolygon([[x, y], [x + width, y], [x + width, y + height], [x, y + height]], style);
 }
 
-export function createHorizontalLine(start: Point, length: number, style: PathStyle): PathShape {
+/** A rectangle whose shorter sides are semicircles. */
+export function createPill({ x, y, width, height }: Box, style: PathStyle): PathShape {
+  const radius = Math.min(width, height) / 2;
+  const arc = `a${radius} ${radius} 0 0 1`;
+  const path =
+    `M${x + radius} ${y}H${x + width - radius}${arc} ${radius} ${radius}` +
+    `V${y + height - radius}${arc} ${-radius} ${radius}` +
+    `H${x + radius}${arc} ${-radius} ${-radius}` +
+    `V${y + radius}${arc} ${radius} ${-radius}Z`;
+  return { kind: "path", path, ...style };
+}
+
+export function createHorizontalLine(
+  start: Point,
+  length: number,
+  style: PathStyle = {},
+): PathShape {
   return createLine([start, [start[0] + length, start[1]]], style);
 }
 
 export function createVerticalLine(start: Point, length: number, style: PathStyle): PathShape {
   return createLine([start, [start[0], start[1] + length]], style);
+}
+
+/** One shape that draws all of `paths` in `style`. */
+export function mergePaths(paths: readonly PathShape[], style: PathStyle): PathShape {
+  return { kind: "path", path: paths.map(({ path }) => path).join(""), ...style };
 }
 
 /** One line of `text` that is vertically centred on `y`. */

@@ -2,7 +2,7 @@ import { getRangeBox, type LogColumn } from "./depth-scale";
 import { layOutLayer } from "./legend-column";
 import { createRecordElement, getItemColor, type LogElement } from "./log-element";
 import type { LogItem, LogItems, PipeItem } from "./log-items";
-import { createHorizontalLine, createRectangle, createVerticalLine } from "./shapes";
+import { createHorizontalLine, createRectangle, createVerticalLine, mergePaths } from "./shapes";
 
 /** Fractions of the column's width. */
 const CASING_WIDTH = 0.76;
@@ -32,12 +32,11 @@ function layOutPipe(pipe: PipeItem, column: LogColumn): LogElement {
   const stroke = getItemColor(pipe);
   const slotSpacing = column.fontSize / 3;
   const slotCount = pipe.isSlotted ? Math.floor(box.height / slotSpacing) : 0;
-  const slotPaths = Array.from({ length: slotCount }, (_, index) => {
-    return createHorizontalLine([box.x, box.y + (index + 1) * slotSpacing], box.width, {}).path;
-  });
-  const outline = createRectangle(box, { stroke, fill: "paper" });
+  const slots = Array.from({ length: slotCount }, (_, index) =>
+    createHorizontalLine([box.x, box.y + (index + 1) * slotSpacing], box.width),
+  );
   return createRecordElement(pipe, pipe.isSlotted ? "Slotted pipe" : "Plain pipe", box, [
-    { ...outline, path: outline.path + slotPaths.join("") },
+    mergePaths([createRectangle(box, {}), ...slots], { stroke, fill: "paper" }),
   ]);
 }
 
