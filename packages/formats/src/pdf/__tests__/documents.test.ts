@@ -1,0 +1,104 @@
+import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
+
+import { PDFDocument } from "@cantoo/pdf-lib";
+import { buildLocation, buildProject, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
+import { createUkStandardPack } from "@rockhead/domain/pack-templates";
+import { buildDailyRecord } from "@rockhead/domain/shifts";
+
+import { writeChainOfCustodyPdf, writeDailyRecordPdf, writeLogSheetsPdf } from "..";
+
+const fonts = { regular: readFont("400Regular"), semibold: readFont("600SemiBold") };
+const project = buildProject();
+const location = buildLocation(project.id);
+const pack = { ...createUkStandardPack(randomUUID), version: 1 };
+const signature = { signerName: "Tom Hartley", signedAt: location.updatedAt, path: "M9 9L90 60" };
+
+function readFont(weight: string): Uint8Array {
+  const fileName = `${weight}/SourceSans3_${weight}.ttf`;
+  return new Uint8Array(
+    readFileSync(require.resolve(`@expo-google-fonts/source-sans-3/${fileName}`)),
+  );
+}
+
+async function readPageTexts(bytes: Uint8Array): Promise<string[][]> {
+  const document = await PDFDocument.load(bytes);
+  return document
+    .getPages()
+    .map((page) =>
+      page.extractContents().flatMap((asset) => (asset.kind === "text" ? asset.getText() : [])),
+    );
+}
+
+describe("log sheets", () => {
+  const input = {
+    project,
+    packs: [pack],
+    locations: [location, buildLocation(project.id, { locId: "TP2" })],
+    records: [
+      buildRecord(location, { values: { top: 0, base: 1, description: "Dip ≥ 45° (Łódź)" } }),
+    ],
+    depthUnit: "m",
+  } as const;
+
+  test("each location starts its own sheet", async () => {
+    const pages = await readPageTexts(await writeLogSheetsPdf(input, { fonts }));
+    expect(pages).toEqual([expect.arrayContaining(["BH1"]), expect.arrayContaining(["TP2"])]);
+  });
+
+  test("text outside Latin-1 is kept", async () => {
+    const [texts] = await readPageTexts(await writeLogSheetsPdf(input, { fonts }));
+    expect(texts).toContain("Dip ≥ 45° (Łódź)");
+  });
+
+  test("progress ends at 1", async () => {
+    const onProgress = jest.fn();
+    await writeLogSheetsPdf(input, { fonts, onProgress });
+    expect(onProgress).toHaveBeenLastCalledWith(1);
+  });
+});
+
+test("a daily record shows the total standing time and the signer", async () => {
+  const values = { startedAt: location.updatedAt, drillerSignature: signature };
+  const shift = buildRecord(location, { tableKey: "shifts", values });
+  const records = [45, 30].map((durationMinutes) =>
+    buildRecord(location, { tableKey: "standingTime", values: { durationMinutes } }),
+  );
+  const dailyRecord = buildDailyRecord(shift, { records, pack, depthUnit: "m" });
+  const bytes = await writeDailyRecordPdf({ project, locId: "BH1", dailyRecord }, { fonts });
+  expect(await readPageTexts(bytes)).toEqual([
+    expect.arrayContaining(["1 h 15 min", "Tom Hartley"]),
+  ]);
+});
+
+describe("a chain of custody longer than a page", () => {
+  const barcodes = Array.from({ length: 60 }, (_, index) => `P01-BH1-S${index}`);
+  let pages: string[][];
+
+  beforeAll(async () => {
+    const samples = barcodes.map((barcode) => ({
+      locId: "BH1",
+      record: buildRecord(location, {
+        tableKey: "samples",
+        barcode,
+        values: { containerCount: 2 },
+      }),
+    }));
+    const dispatch = {
+      dispatchRef: "D1",
+      dispatchedAt: location.updatedAt,
+      laboratory: "Lab",
+      carrier: "",
+    };
+    const input = { ...dispatch, project, signature, samples, depthUnit: "m" } as const;
+    pages = await readPageTexts(await writeChainOfCustodyPdf(input, { fonts }));
+  });
+
+  test("lists every sample once", () => {
+    expect(pages.flat().filter((text) => text.startsWith("P01-"))).toEqual(barcodes);
+  });
+
+  test("repeats the column headings and the container total on each page", () => {
+    expect(pages).toEqual(Array(2).fill(expect.arrayContaining(["Tests requested", "120"])));
+  });
+});

@@ -1,0 +1,96 @@
+import type { LogRecord } from "@rockhead/api-client";
+import {
+  listFilledFields,
+  selectTableRecords,
+  type WaterStrikeItem,
+} from "@rockhead/domain/strip-log";
+import { FIELD_KEYS, TABLE_KEYS } from "@rockhead/domain/tables";
+import { formatDepth, formatDepthRange } from "@rockhead/domain/units";
+
+import type { SheetContext } from "./sheet-source";
+
+const PREFIXES_BY_TABLE = {
+  [TABLE_KEYS.method]: "Method:",
+  [TABLE_KEYS.holeDiameter]: "Drilled to",
+  [TABLE_KEYS.casing]: "Cased to",
+  [TABLE_KEYS.chiselling]: "Chiselling:",
+  [TABLE_KEYS.flush]: "Flush:",
+  [TABLE_KEYS.installation]: "Installation:",
+  [TABLE_KEYS.backfill]: "Backfill:",
+};
+const ABBREVIATIONS_BY_TABLE = {
+  [TABLE_KEYS.spt]: "Standard penetration test (SPT) with spoon (S) or cone (C)",
+  [TABLE_KEYS.handVane]: "Hand vane (HV)",
+  [TABLE_KEYS.pid]: "Photoionisation detector (PID)",
+  [TABLE_KEYS.coreRuns]: "Total and solid core recovery (TCR, SCR); Rock quality designation (RQD)",
+  [TABLE_KEYS.fractures]: "Fracture index (FI)",
+};
+/** Fields whose values can be understood without their labels. */
+const UNLABELED_KEYS = [
+  "type",
+  "diameter",
+  "durationMinutes",
+  "legendCode",
+  "description",
+  "remarks",
+  "pipeRef",
+  "material",
+];
+
+/** One paragraph for each aspect of the hole's construction that has records. */
+export function listRemarks(context: SheetContext): string[] {
+  const { items, records } = context;
+  const isDrillersLog = items.layers[0]?.record.tableKey === TABLE_KEYS.drillersLog;
+  return [
+    isDrillersLog ? "The descriptions are the driller’s." : "",
+    formatParagraph(
+      "Water struck at",
+      items.waterStrikes.map((strike) => describeStrike(context, strike)),
+    ),
+    ...Object.entries(PREFIXES_BY_TABLE).map(([tableKey, prefix]) =>
+      formatParagraph(
+        prefix,
+        selectTableRecords(records, tableKey).map((record) => describeRecord(context, record)),
+      ),
+    ),
+    formatParagraph("Abbreviations:", listAbbreviations(context)),
+  ].filter(Boolean);
+}
+
+function listAbbreviations(context: SheetContext): string[] {
+  const sampleTypes = context.items.samples
+    .flatMap(({ record }) =>
+      listFilledFields(context, record, []).filter(
+        ({ field, text }) =>
+          field.key === FIELD_KEYS.samples.type && text !== record.values[field.key],
+      ),
+    )
+    .map(({ text }) => text);
+  const tests = Object.entries(ABBREVIATIONS_BY_TABLE)
+    .filter(([tableKey]) => context.records.some((record) => record.tableKey === tableKey))
+    .map(([, text]) => text);
+  return [...new Set(sampleTypes), ...tests];
+}
+
+function formatParagraph(prefix: string, entries: readonly string[]): string {
+  return entries.length === 0 ? "" : `${prefix} ${entries.join("; ")}.`;
+}
+
+function describeStrike(context: SheetContext, { record, lastReading }: WaterStrikeItem): string {
+  const text = describeRecord(context, record);
+  if (!lastReading) return text;
+  const level = formatDepth(lastReading.depth, context.depthUnit);
+  return `${text}, standing at ${level} after ${lastReading.elapsedMinutes} min`;
+}
+
+function describeRecord(context: SheetContext, record: LogRecord): string {
+  const details = listFilledFields(context, record, ["logger"])
+    .filter(({ field }) => field.type !== "date" && field.type !== "datetime")
+    .map(({ field, text }) =>
+      UNLABELED_KEYS.includes(field.key) ? text : `${field.label.toLowerCase()} ${text}`,
+    );
+  const { top, base } = record;
+  const depthText = formatDepthRange(top, base === top ? null : base, context.depthUnit);
+  const detailText = [...new Set(details)].join(", ");
+  return depthText && detailText ? `${depthText} (${detailText})` : depthText || detailText;
+}

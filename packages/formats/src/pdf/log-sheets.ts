@@ -1,0 +1,28 @@
+import type { DepthUnit } from "@rockhead/domain/units";
+
+import { groupLiveRecordsByLocationId, listLiveLocations, type ProjectData } from "../project-data";
+import { layOutLogSheets } from "./log-sheet/sheet-layout";
+import { writePdf, type PdfOptions, type SectionLayout } from "./pdf-writer";
+
+export interface LogSheetsInput extends ProjectData {
+  readonly depthUnit: DepthUnit;
+}
+
+/** Each location starts a new sheet. */
+export async function writeLogSheetsPdf(
+  input: LogSheetsInput,
+  options: PdfOptions,
+): Promise<Uint8Array> {
+  const { project, depthUnit } = input;
+  const packsByVersion = new Map(input.packs.map((pack) => [pack.version, pack]));
+  const pack = packsByVersion.get(project.packVersion);
+  if (!pack) throw new Error(`input.packs lacks project.packVersion ${project.packVersion}`);
+
+  const recordsByLocationId = groupLiveRecordsByLocationId(input);
+  const sections = listLiveLocations(input).map((location): SectionLayout => {
+    const records = recordsByLocationId.get(location.id) ?? [];
+    const source = { project, location, records, pack, packsByVersion, depthUnit };
+    return (measureText) => layOutLogSheets(source, measureText);
+  });
+  return writePdf(`${project.code} ${project.name}, logs`, sections, options);
+}
