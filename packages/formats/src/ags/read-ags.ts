@@ -93,7 +93,7 @@ function addRow(group: GroupBuilder, row: DelimitedRow): string | null {
 function addDataRow(group: GroupBuilder, row: ParsedAgsRow): string | null {
   const columnCount = group.columns.length;
   if (row.cells.length !== columnCount) {
-    return `it has ${row.cells.length} values, but ${group.name} has ${columnCount} headings`;
+    return `${group.name} has ${columnCount} headings, but this row fills ${row.cells.length}`;
   }
   group.rows.push(row);
   return null;

@@ -20,6 +20,10 @@ interface RowFormat extends Pick<CsvTable, "columns"> {
   readonly positionSource: CsvPositionSource;
 }
 
+const SUMMARY_LABEL_PATTERN = /^((grand |sub-?)?totals?|sum|average|mean):?$/i;
+/** Punctuation alone, a comment, a "Name: value" pair, or four words and more. */
+const NOTE_PATTERN = /^[^\p{L}\p{N}]+$|^[#*]|: |^(\S+ ){3}/u;
+
 /** Plans the import of a CSV file of locations into `data`, whose records are not needed. */
 export async function planCsvImport(
   bytes: Uint8Array,
@@ -80,7 +84,14 @@ function readLocationRow(row: DelimitedRow, format: RowFormat): Result<LocationR
     }
     if (value !== undefined) fields = { ...fields, [cell.property]: value };
   }
+  if (isFooter(fields.locId, cells.length === 1 && format.columns.length > 1)) {
+    return createFailure(`Line ${lineNumber} looks like a total or a note, not a location.`);
+  }
   return { ok: true, lineNumber, fields, cells };
+}
+
+function isFooter(locId: string, areOtherCellsBlank: boolean): boolean {
+  return SUMMARY_LABEL_PATTERN.test(locId) || (areOtherCellsBlank && NOTE_PATTERN.test(locId));
 }
 
 function describeDefect(

@@ -1,7 +1,9 @@
+import { findMetresPerUnit } from "../import-plan/length-units";
 import { createFailure, decodeText, type Result } from "../input";
 import { type DelimitedRow, forEachDelimitedRow, isBlankCell } from "../input/delimited-rows";
 import type { ProgressListener } from "../progress";
 import { groupBy } from "../project-data";
+import { isLengthColumn } from "./csv-cells";
 import { type CsvColumn, type CsvPositionSource, recognizeColumns } from "./csv-headers";
 
 interface CsvHeader {
@@ -46,7 +48,20 @@ export async function readCsvTable(
     if (!isHeaderRepeat(row)) rows.push(row);
   };
   await forEachDelimitedRow(decoded.text, header.delimiter, collectRow, onProgress);
-  return { ...header, rows };
+  return { ok: true, ...applyUnitsRow({ ...header, rows }) };
+}
+
+/** Consumes the first row if it gives the columns' units rather than a location. */
+function applyUnitsRow(table: CsvTable): CsvTable {
+  const units = table.rows[0]?.cells.map((cell) => cell.replace(/[()[\]]/g, "")) ?? [];
+  const factors = units.map(findMetresPerUnit);
+  const hasUnit = table.columns.some((column, index) => isLengthColumn(column) && factors[index]);
+  if (!hasUnit || units.some((unit) => /\d/.test(unit))) return table;
+  const columns = table.columns.map((column, index) => ({
+    ...column,
+    metresPerUnit: factors[index] ?? column.metresPerUnit,
+  }));
+  return { ...table, columns, rows: table.rows.slice(1) };
 }
 
 /** The header is the row, under any delimiter, that has an ID column and the most known columns. */

@@ -53,7 +53,7 @@ test("names the line of a damaged row, counting line breaks inside cells", async
     {
       group: "GEOL",
       lineNumber: 7,
-      message: "Line 7 is damaged: it has 2 values, but GEOL has 3 headings.",
+      message: "Line 7 is damaged: GEOL has 3 headings, but this row fills 2.",
     },
   ]);
 });
