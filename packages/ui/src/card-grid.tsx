@@ -7,13 +7,15 @@ const CELL_WIDTH_CLASSES = { 1: "w-full", 2: "w-1/2", 3: "w-1/3" };
 
 interface CardGridProps<Item> {
   readonly items: readonly Item[];
+  readonly getKey: (item: Item) => string;
   readonly renderCard: (item: Item) => ReactElement;
   readonly onEndReached?: () => void;
 }
 
 /** A virtualized list of cards with one column per pane. Its end clears a floating button. */
-export function CardGrid<Item extends { readonly id: string }>({
+export function CardGrid<Item>({
   items,
+  getKey,
   renderCard,
   onEndReached,
 }: CardGridProps<Item>): ReactElement {
@@ -24,7 +26,7 @@ export function CardGrid<Item extends { readonly id: string }>({
       key={columnCount}
       numColumns={columnCount}
       data={items}
-      keyExtractor={(item) => item.id}
+      keyExtractor={getKey}
       renderItem={({ item }) => (
         <View className={`p-1 ${CELL_WIDTH_CLASSES[columnCount]}`}>{renderCard(item)}</View>
       )}

@@ -12,12 +12,14 @@ import type { Action } from "./button";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 
-const MESSAGE_DURATION_MS = 3000;
-const ACTION_DURATION_MS = 10_000;
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 10_000;
 
 interface Toast {
   readonly message: string;
   readonly action?: Action;
+  /** Stays as long as a toast with an action does, for a failure that must be read. */
+  readonly isLong?: boolean;
 }
 
 type ShowToast = (toast: Toast) => void;
@@ -38,7 +40,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => setToast(null),
-      toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+      toast.action || toast.isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);

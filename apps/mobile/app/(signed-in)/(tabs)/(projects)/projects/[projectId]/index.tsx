@@ -1,0 +1,1 @@
+export { ProjectHomeScreen as default } from "@rockhead/mobile/src/features/projects/project-home-screen";

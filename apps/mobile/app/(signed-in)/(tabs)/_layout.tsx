@@ -1,0 +1,1 @@
+export { TabsLayout as default } from "@rockhead/mobile/src/navigation/tabs-layout";

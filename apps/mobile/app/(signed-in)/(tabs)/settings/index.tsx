@@ -1,0 +1,1 @@
+export { SettingsScreen as default } from "@rockhead/mobile/src/features/settings/settings-screen";

@@ -1,0 +1,3 @@
+export { StackLayout as default } from "@rockhead/mobile/src/navigation/stack-layout";
+
+export const unstable_settings = { anchor: "sign-in" };

@@ -1,0 +1,1 @@
+export { NotFoundScreen as default } from "@rockhead/mobile/src/navigation/not-found-screen";

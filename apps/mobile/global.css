@@ -1,0 +1,5 @@
+@import "tailwindcss";
+@import "uniwind";
+@import "@rockhead/ui/theme.css";
+
+@source "../../packages/ui/src";

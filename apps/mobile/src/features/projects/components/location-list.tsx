@@ -1,0 +1,56 @@
+import { CardGrid } from "@rockhead/ui/card-grid";
+import { EmptyState } from "@rockhead/ui/empty-state";
+import { router } from "expo-router";
+import MapPin from "lucide-react-native/icons/map-pin";
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactElement } from "react";
+
+import { QueryBoundary } from "../../../components/query-boundary";
+import type { ProjectScope } from "../../../queries/scopes";
+import type { LocationListController } from "../use-location-list-controller";
+import { LocationCard } from "./location-card";
+
+interface LocationListProps {
+  readonly scope: ProjectScope;
+  readonly controller: LocationListController;
+}
+
+export function LocationList({
+  scope: { project, pack },
+  controller,
+}: LocationListProps): ReactElement {
+  if (project.locationCount === 0) {
+    return (
+      <EmptyState
+        icon={MapPin}
+        title="No locations yet"
+        message="Add the first hole, or bring in the planned ones from a CSV or AGS file."
+        action={{
+          label: "Import locations",
+          onPress: () => router.push(`/projects/${project.id}/import`),
+        }}
+      />
+    );
+  }
+  return (
+    <QueryBoundary query={controller.summariesQuery}>
+      {(summaries) =>
+        summaries.length > 0 ? (
+          <CardGrid
+            items={summaries}
+            onEndReached={controller.loadNextPage}
+            getKey={({ location }) => location.id}
+            renderCard={(summary) => <LocationCard summary={summary} pack={pack} />}
+          />
+        ) : (
+          <EmptyState
+            icon={SearchX}
+            title="No locations match"
+            message="Try another ID or fewer filters."
+            action={{ label: "Show all", onPress: controller.clearFilters }}
+          />
+        )
+      }
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,53 @@
+import type { PackDefinition } from "@rockhead/api-client";
+import type { LocationCount, LocationQuery } from "@rockhead/client-core/storage";
+import type { Option } from "@rockhead/ui/option-sheet";
+
+import { formatCount } from "@rockhead/domain/numbers";
+import { getActivityName, LOCATION_STATUS_BADGES } from "../../presentation/locations";
+
+type FilterKey = "status" | "type" | "activityCode";
+
+export type LocationFilters = Pick<LocationQuery, FilterKey | "searchText">;
+
+export interface FilterMenu {
+  readonly key: FilterKey;
+  readonly label: string;
+  readonly options: readonly Option[];
+}
+
+/** Offers only the values that some location has. */
+export function buildFilterMenus(
+  counts: readonly LocationCount[],
+  pack: PackDefinition,
+): FilterMenu[] {
+  return [
+    {
+      key: "status",
+      label: "Status",
+      options: listOptions(counts, "status", (status) => LOCATION_STATUS_BADGES[status].label),
+    },
+    { key: "type", label: "Type", options: listOptions(counts, "type", (type) => type) },
+    {
+      key: "activityCode",
+      label: "Activity",
+      options: listOptions(counts, "activityCode", (code) => getActivityName(pack, code)),
+    },
+  ];
+}
+
+function listOptions<Key extends FilterKey>(
+  counts: readonly LocationCount[],
+  key: Key,
+  getLabel: (value: LocationCount[Key]) => string,
+): Option[] {
+  const totals = new Map<LocationCount[Key], number>();
+  for (const count of counts) {
+    if (count[key] !== "")
+      totals.set(count[key], (totals.get(count[key]) ?? 0) + count.locationCount);
+  }
+  return [...totals].map(([value, total]) => ({
+    value,
+    label: getLabel(value),
+    description: formatCount(total, "location"),
+  }));
+}

@@ -1,0 +1,20 @@
+import type { StoredProject } from "@rockhead/client-core/storage";
+import { isSameDay } from "date-fns";
+
+import { formatCount } from "@rockhead/domain/numbers";
+import { formatDay, formatTime } from "../../presentation/dates";
+
+export function describeLastSync(lastSyncedAt: string | null, now: Date): string {
+  if (lastSyncedAt === null) return "Not synced yet";
+  if (isSameDay(lastSyncedAt, now)) return `Synced ${formatTime(lastSyncedAt)}`;
+  return `Synced ${formatDay(lastSyncedAt, now).replace("Yesterday", "yesterday")}`;
+}
+
+export function describeProgress({
+  isDownloaded,
+  locationCount,
+  completeLocationCount,
+}: StoredProject): string {
+  if (locationCount === 0) return isDownloaded ? "No locations yet" : "Open to download";
+  return `${completeLocationCount} of ${formatCount(locationCount, "location")} complete`;
+}

@@ -1,0 +1,55 @@
+import { useThemeFonts } from "@rockhead/ui/fonts";
+import { UiProvider } from "@rockhead/ui/ui-provider";
+import { Stack } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { describeError } from "../presentation/error-messages";
+import { useSessionManager, useSessionState } from "../services/app-context";
+import { FailureScreen } from "./failure-screen";
+import { NavigationTheme } from "./navigation-theme";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactElement | null {
+  const areFontsReady = useThemeFonts();
+  const { status } = useSessionState();
+  const isReady = areFontsReady && status !== "restoring";
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <UiProvider>
+        <NavigationTheme>
+          <RootStack />
+        </NavigationTheme>
+      </UiProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RootStack(): ReactElement {
+  const state = useSessionState();
+  const sessionManager = useSessionManager();
+
+  if (state.status === "failed") {
+    return (
+      <FailureScreen message={describeError(state.error)} onRetry={sessionManager.restoreSession} />
+    );
+  }
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={state.status === "signedIn"}>
+        <Stack.Screen name="(signed-in)" />
+      </Stack.Protected>
+      <Stack.Protected guard={state.status !== "signedIn"}>
+        <Stack.Screen name="(signed-out)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ActiveSession } from "@rockhead/client-core/session";
+import { OverlayHost } from "@rockhead/ui/overlay-host";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
+
+import { createQueryClient } from "../queries/query-client";
+import { refreshQueriesOnChange } from "../queries/use-local-query";
+import { useSessionState } from "../services/app-context";
+import { SessionContext } from "../services/session-context";
+
+export function SignedInLayout(): ReactElement | null {
+  const state = useSessionState();
+  if (state.status !== "signedIn") return null;
+
+  const { user } = state.session;
+  return (
+    // The key gives each user of a shared device a new query cache.
+    <SessionProviders key={user.id} session={state.session}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={user.role === "admin"}>
+          <Stack.Screen name="(admin)" />
+        </Stack.Protected>
+      </Stack>
+    </SessionProviders>
+  );
+}
+
+function SessionProviders({
+  session,
+  children,
+}: PropsWithChildren<{ readonly session: ActiveSession }>): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => refreshQueriesOnChange(session.store, queryClient), [session.store, queryClient]);
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={queryClient}>
+        <OverlayHost>{children}</OverlayHost>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

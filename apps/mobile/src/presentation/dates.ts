@@ -1,0 +1,19 @@
+import { differenceInCalendarDays, format, isSameYear } from "date-fns";
+
+/** "Today", "Yesterday", "4 Jan", or "4 Jan 2026" in another year. */
+export function formatDay(date: Date | string, now: Date): string {
+  const dayCount = differenceInCalendarDays(now, date);
+  if (dayCount === 0) return "Today";
+  if (dayCount === 1) return "Yesterday";
+  return format(date, isSameYear(date, now) ? "d MMM" : "d MMM yyyy");
+}
+
+/** "07:42" */
+export function formatTime(date: Date | string): string {
+  return format(date, "HH:mm");
+}
+
+/** "Today 16:05" */
+export function formatDayAndTime(date: Date | string, now: Date): string {
+  return `${formatDay(date, now)} ${formatTime(date)}`;
+}

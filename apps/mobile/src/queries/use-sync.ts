@@ -1,0 +1,33 @@
+import type { PendingSummary } from "@rockhead/client-core/storage";
+import type { SyncStatus } from "@rockhead/client-core/sync";
+import { useToast } from "@rockhead/ui/toast";
+import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import { useStore } from "zustand";
+
+import { describeErrorCode } from "../presentation/error-messages";
+import { useSession } from "../services/session-context";
+import { useLocalQuery } from "./use-local-query";
+
+export function usePendingSummary(): UseQueryResult<PendingSummary> {
+  return useLocalQuery(["pendingSummary"], (store) => store.outbox.getPendingSummary());
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useStore(useSession().sync.status);
+}
+
+/** The Sync button of any screen but Sync itself: the outcome is reported in a toast. */
+export function useManualSync(): UseMutationResult<void, Error, void> {
+  const { sync } = useSession();
+  const showToast = useToast();
+  return useMutation({
+    async mutationFn() {
+      const [errorCode] = (await sync.runSync()).errors;
+      showToast(
+        errorCode
+          ? { message: describeErrorCode(errorCode), isLong: true }
+          : { message: "Records synced" },
+      );
+    },
+  });
+}

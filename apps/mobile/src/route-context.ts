@@ -1,0 +1,2 @@
+/** The files of app/. Metro resolves `require.context` at build time. */
+export const routeContext = require.context("../app");

@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const { withUniwindConfig } = require("uniwind/metro");
+
+const config = getDefaultConfig(__dirname);
+// In a browser, expo-sqlite loads SQLite as WebAssembly.
+config.resolver.assetExts.push("wasm");
+
+module.exports = withUniwindConfig(config, {
+  cssEntryFile: "./global.css",
+  dtsFile: "./.expo/uniwind-types.d.ts",
+});
