@@ -1,20 +1,18 @@
 const ESM_PACKAGES = [
   "(jest-)?react-native",
-  "@react-native",
+  "@react-native(?!/babel-preset)",
   "expo",
   "@expo",
   "standard-navigation",
   "@gluestack-ui",
   "uniwind",
-  "lucide-react-native",
   "@exodus/bytes",
+  "any-ascii",
 ];
 
-const nodeProject = {
-  testEnvironment: "node",
-  transform: { "\\.m?[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+const sharedOptions = {
+  roots: ["apps", "packages", "dev", "e2e", "benchmarks"],
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
-  roots: ["apps", "packages", "dev", "e2e"],
 };
 
 /** Starts one Rust server for the run, however many of the selected projects include this. */
@@ -24,20 +22,40 @@ const serverLifecycle = {
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
+  workerIdleMemoryLimit: "1500MB",
   projects: [
-    { ...nodeProject, displayName: "unit", testMatch: ["**/__tests__/*.test.ts"] },
+    { ...sharedOptions, displayName: "unit", testMatch: ["**/__tests__/*.test.ts"] },
     {
-      ...nodeProject,
+      ...sharedOptions,
       ...serverLifecycle,
       displayName: "sync",
       testMatch: ["<rootDir>/e2e/sync/**/*.test.ts"],
     },
     {
-      ...nodeProject,
+      ...sharedOptions,
       ...serverLifecycle,
       displayName: "real-data",
       testMatch: ["<rootDir>/e2e/real-data/*.test.ts"],
     },
+    createScreenProject("ios"),
+    createScreenProject("android"),
   ],
 };
+
+/** Renders the whole app as `platform` would, against the real server. */
+function createScreenProject(platform) {
+  return {
+    ...sharedOptions,
+    ...serverLifecycle,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/*.test.tsx"],
+    testEnvironment: "<rootDir>/e2e/support/app/environment.js",
+    setupFilesAfterEnv: ["<rootDir>/e2e/support/app/setup.ts"],
+    moduleNameMapper: {
+      "^lucide-react-native/icons/(.*)$":
+        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import {
+  enterText,
+  inspectScreen,
+  openProject,
+  pressButton,
+  selectTab,
+  signIn,
+  test,
+} from "../../support/browser";
+import { createTestOrganization } from "../../support/server";
+
+test("Projects, Project home and Settings", async ({ page, context }) => {
+  await signIn(page, "engineer");
+  await page.getByText("Up to date").nth(2).waitFor();
+  await context.setOffline(true);
+  await inspectScreen(page, "projects-offline");
+
+  await openProject(page);
+  await page.getByText("BH1", { exact: true }).waitFor();
+  await inspectScreen(page, "project-home");
+
+  await pressButton(page, "Activity");
+  await inspectScreen(page, "project-home-filter");
+  await pressButton(page, "Close");
+
+  await pressButton(page, "Search");
+  await enterText(page, "Search by ID", "CPT");
+  await inspectScreen(page, "project-home-no-match");
+
+  await selectTab(page, "Settings");
+  await inspectScreen(page, "settings");
+  await pressButton(page, "Sign out");
+  await inspectScreen(page, "settings-sign-out");
+});
+
+test("Empty Projects and Project home", async ({ page }) => {
+  const organization = await createTestOrganization();
+  await signIn(page, organization.admin);
+  await inspectScreen(page, "projects-empty");
+
+  await organization.createProject();
+  await page.reload();
+  await openProject(page);
+  await inspectScreen(page, "project-home-empty");
+});

@@ -1,0 +1,5 @@
+import { createCleanupStack } from "@rockhead/dev/node/cleanup-stack";
+
+export const testCleanups = createCleanupStack();
+
+afterAll(() => testCleanups.runCleanups());

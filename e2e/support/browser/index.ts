@@ -1,0 +1,3 @@
+export * from "./fixtures";
+export * from "./inspect-screen";
+export * from "./page-actions";

@@ -1,0 +1,1 @@
+export const PREVIEW_URL = "http://localhost:8081";
