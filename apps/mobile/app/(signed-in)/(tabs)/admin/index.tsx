@@ -1,0 +1,1 @@
+export { AdminScreen as default } from "@rockhead/mobile/src/features/admin/admin-screen";
