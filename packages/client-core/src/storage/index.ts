@@ -16,6 +16,6 @@ export type {
   SyncState,
   UploadState,
 } from "./row-types";
-export { RowTooLargeError } from "./writes/plan-mutation";
+export { RowTooLargeError, stripDeviceFields } from "./writes/plan-mutation";
 export type { Deletion } from "./writes/soft-delete";
 export { ROW_TYPES, TABLE_NAMES } from "./row-tables";

@@ -5,7 +5,7 @@ export type UploadState = "pending" | "uploaded" | "failed";
 
 /** Both fields are null while this device does not hold the image. */
 export interface PhotoFile {
-  /** Relative to the user's photo directory. */
+  /** Relative to the document directory. */
   readonly localUri: string | null;
   readonly byteSize: number | null;
 }

@@ -4,3 +4,4 @@ export { type DeviceMonitors, subscribeToRisingEdge } from "./resume-events";
 export * from "./scheduler";
 export * from "./sync-engine";
 export type { SyncPhase, SyncProgress, SyncResult, SyncStatus } from "./sync-status";
+export { toSyncErrorCode } from "./sync-status";

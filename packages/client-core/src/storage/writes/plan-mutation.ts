@@ -47,7 +47,7 @@ export function planMutation(
   return isUnchanged && !change.resolvedConflictId ? null : { before, after, row };
 }
 
-function stripDeviceFields(row: SyncedRow): SyncedRow {
+export function stripDeviceFields(row: SyncedRow): SyncedRow {
   const { syncState, localUri, byteSize, uploadState, ...syncedRow } = row as StoredPhoto;
   return syncedRow;
 }
