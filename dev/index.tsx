@@ -8,19 +8,23 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 
 import { createBrowserServices } from "./browser/browser-services";
+import { createBrowserCamera } from "./browser/camera/browser-camera";
 import { createFakePrinter } from "./fakes/fake-printer";
 import { DevPanel } from "./panel/dev-panel";
 
 const labelPrinter = createFakePrinter();
+const browserFakes = Platform.OS === "web" ? { camera: createBrowserCamera(), labelPrinter } : null;
 const services: Services = {
   ...createDeviceServices(),
-  ...(Platform.OS === "web" && createBrowserServices(labelPrinter)),
+  ...(browserFakes && createBrowserServices(browserFakes)),
   labelPrinter,
 };
 
 registerRootComponent(() => (
   <>
     <AppRoot services={services} />
-    {!globalThis.automationApiUrl && <DevPanel printer={labelPrinter} />}
+    {!globalThis.automationApiUrl && (
+      <DevPanel printer={labelPrinter} camera={browserFakes?.camera} />
+    )}
   </>
 ));

@@ -1,5 +1,6 @@
 import type { Services } from "@rockhead/mobile/src/services/services";
 
+import type { FakeCamera } from "../fakes/fake-camera";
 import { createFakeClock, type FakeClock } from "../fakes/fake-clock";
 import {
   createFakePositionProvider,
@@ -7,9 +8,14 @@ import {
 } from "../fakes/fake-position-provider";
 import type { FakePrinter } from "../fakes/fake-printer";
 
-interface AutomationFakes {
-  readonly clock: FakeClock;
+/** The hardware that is fake in every browser, with or without a test. */
+export interface BrowserFakes {
+  readonly camera: FakeCamera;
   readonly labelPrinter: FakePrinter;
+}
+
+interface AutomationFakes extends BrowserFakes {
+  readonly clock: FakeClock;
   readonly positionProvider: FakePositionProvider;
 }
 
@@ -20,14 +26,11 @@ declare global {
   var automationFakes: AutomationFakes;
 }
 
-export function createAutomationServices(
-  apiUrl: string,
-  labelPrinter: FakePrinter,
-): Partial<Services> {
+export function createAutomationServices(apiUrl: string, fakes: BrowserFakes): Partial<Services> {
   const clock = createFakeClock();
   globalThis.automationFakes = {
+    ...fakes,
     clock,
-    labelPrinter,
     positionProvider: createFakePositionProvider(clock),
   };
   return { apiUrl, ...globalThis.automationFakes };

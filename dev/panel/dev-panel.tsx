@@ -6,13 +6,21 @@ import { Text } from "@rockhead/ui/text";
 import { type ReactElement, useState, useSyncExternalStore } from "react";
 import { ScrollView, View } from "react-native";
 
+import { CameraControls } from "./camera-controls";
+import type { FakeCamera } from "../fakes/fake-camera";
 import type { FakePrinter } from "../fakes/fake-printer";
 import { TEST_LOGINS } from "../seed/test-logins";
 
 const PRINTER_FAULTS = [null, "paperOut", "headOpen", "outOfRange", "bluetoothOff"] as const;
 
-/** A tab at the screen's edge that shows the test logins and the fake printer. */
-export function DevPanel({ printer }: { readonly printer: FakePrinter }): ReactElement {
+interface DevPanelProps {
+  readonly printer: FakePrinter;
+  /** Omitted on a phone, which uses its real camera. */
+  readonly camera?: FakeCamera;
+}
+
+/** A tab at the screen's edge that shows the test logins and the fake hardware. */
+export function DevPanel({ printer, camera }: DevPanelProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [activeFault, setActiveFault] = useState<(typeof PRINTER_FAULTS)[number]>(null);
   const labels = useSyncExternalStore(printer.subscribeToLabels, printer.getLabels);
@@ -42,6 +50,7 @@ export function DevPanel({ printer }: { readonly printer: FakePrinter }): ReactE
                 {email} / {password}
               </Text>
             ))}
+            {camera && <CameraControls camera={camera} />}
             <Text variant="heading">Fake printer: {labels.length} printed</Text>
             <ChipGroup role="radiogroup" label="Fault">
               {PRINTER_FAULTS.map((fault) => (

@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { LiveSocket } from "@rockhead/client-core/platform";
+import { createFakeCamera } from "@rockhead/dev/fakes/fake-camera";
 import { createFakeClock } from "@rockhead/dev/fakes/fake-clock";
 import { createFakeFileExchange } from "@rockhead/dev/fakes/fake-file-exchange";
 import { createFakeMonitor } from "@rockhead/dev/fakes/fake-monitor";
@@ -10,6 +11,7 @@ import { createFakePositionProvider } from "@rockhead/dev/fakes/fake-position-pr
 import { createFakePrinter } from "@rockhead/dev/fakes/fake-printer";
 import { createMemoryKeyValueStore } from "@rockhead/dev/fakes/memory-key-value-store";
 import { TextDateTimePicker } from "@rockhead/dev/fakes/text-date-time-picker";
+import { createNodePhotoPlatform } from "@rockhead/dev/node/photo-platform";
 import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
 import { createTemporaryDirectory } from "@rockhead/dev/node/temporary-directory";
 import type { Services } from "@rockhead/mobile/src/services/services";
@@ -29,7 +31,9 @@ export async function createAppDevice() {
   const directory = await createTemporaryDirectory(testCleanups);
   const network = createTestNetwork();
   const clock = createFakeClock();
+  const { takePicture, ...photoPlatform } = createNodePhotoPlatform(directory);
   const services = {
+    ...photoPlatform,
     apiUrl: getSharedServer().url,
     transport: network.transport,
     WebSocket: UnconnectedSocket,
@@ -42,8 +46,10 @@ export async function createAppDevice() {
     generateId: randomUUID,
     haptics: { signalSuccess: jest.fn(), signalFailure: jest.fn() },
     positionProvider: createFakePositionProvider(clock),
+    camera: createFakeCamera({ takePicture }),
     labelPrinter: createFakePrinter(),
     fileExchange: createFakeFileExchange(),
+    openSystemSettings: jest.fn(),
     readAsset: async () => new Uint8Array(await readFile(FONT_PATH)),
     DateTimePicker: TextDateTimePicker,
   } satisfies Services;

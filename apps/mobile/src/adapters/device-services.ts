@@ -1,13 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { Linking } from "react-native";
 
 import type { Services } from "../services/services";
+import { camera } from "./camera";
+import { computeSha256 } from "./compute-sha256";
 import { DateTimePicker } from "./date-time-picker";
 import { fileExchange } from "./file-exchange";
+import { fileStore } from "./file-store";
 import { haptics } from "./haptics";
 import { foregroundMonitor, networkMonitor } from "./monitors";
 import { createPositionProvider } from "./position-provider";
 import { readAsset } from "./read-asset";
+import { resizeImage } from "./resize-image";
 import { secureStore } from "./secure-store";
 import { openSqlConnection } from "./sql-connection";
 
@@ -30,7 +35,12 @@ export function createDeviceServices(): Omit<Services, "labelPrinter"> {
     generateId: randomUUID,
     haptics,
     positionProvider: createPositionProvider(),
+    camera,
+    fileStore,
+    resizeImage,
+    computeSha256,
     fileExchange,
+    openSystemSettings: () => void Linking.openSettings(),
     readAsset,
     DateTimePicker,
   };

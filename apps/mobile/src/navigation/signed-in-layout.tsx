@@ -6,17 +6,19 @@ import { type PropsWithChildren, type ReactElement, useEffect, useState } from "
 
 import { createQueryClient } from "../queries/query-client";
 import { refreshQueriesOnChange } from "../queries/use-local-query";
-import { useSessionState } from "../services/app-context";
+import { useSessionServicesState, useSessionState } from "../services/app-context";
 import { SessionContext } from "../services/session-context";
+import { type SessionServices, SessionServicesContext } from "../services/session-services";
 
 export function SignedInLayout(): ReactElement | null {
   const state = useSessionState();
-  if (state.status !== "signedIn") return null;
+  const sessionServices = useSessionServicesState();
+  if (state.status !== "signedIn" || !sessionServices) return null;
 
   const { user } = state.session;
   return (
     // The key gives each user of a shared device a new query cache.
-    <SessionProviders key={user.id} session={state.session}>
+    <SessionProviders key={user.id} session={state.session} sessionServices={sessionServices}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={user.role === "admin"}>
@@ -27,18 +29,26 @@ export function SignedInLayout(): ReactElement | null {
   );
 }
 
+interface SessionProvidersProps extends PropsWithChildren {
+  readonly session: ActiveSession;
+  readonly sessionServices: SessionServices;
+}
+
 function SessionProviders({
   session,
+  sessionServices,
   children,
-}: PropsWithChildren<{ readonly session: ActiveSession }>): ReactElement {
+}: SessionProvidersProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => refreshQueriesOnChange(session.store, queryClient), [session.store, queryClient]);
 
   return (
     <SessionContext value={session}>
-      <QueryClientProvider client={queryClient}>
-        <OverlayHost>{children}</OverlayHost>
-      </QueryClientProvider>
+      <SessionServicesContext value={sessionServices}>
+        <QueryClientProvider client={queryClient}>
+          <OverlayHost>{children}</OverlayHost>
+        </QueryClientProvider>
+      </SessionServicesContext>
     </SessionContext>
   );
 }

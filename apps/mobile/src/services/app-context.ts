@@ -1,3 +1,4 @@
+import { createPrinterPairing, type PrinterPairing } from "@rockhead/client-core/printing";
 import {
   createSessionManager,
   type SessionManager,
@@ -7,22 +8,29 @@ import { createContext, use } from "react";
 import { type StoreApi, useStore } from "zustand";
 
 import type { Services } from "./services";
+import { createSessionServicesState, type SessionServices } from "./session-services";
 import { createSettingsState, type Settings } from "./settings";
 
 interface AppContextValue {
   readonly services: Services;
   readonly sessionManager: SessionManager;
   readonly settings: StoreApi<Settings>;
+  readonly printerPairing: PrinterPairing;
+  readonly sessionServices: StoreApi<SessionServices | null>;
 }
 
 export const AppContext = createContext<AppContextValue | null>(null);
 
 export function createAppContextValue(services: Services): AppContextValue {
-  return {
+  const dependencies = {
     services,
     sessionManager: createSessionManager({ ...services, automaticSync: services }),
     settings: createSettingsState(services.settingsStore),
+    printerPairing: createPrinterPairing(services.labelPrinter, services.settingsStore),
   };
+  // After a failed read the app shows no paired printer, and labels stay queued.
+  dependencies.printerPairing.restorePairing().catch(() => undefined);
+  return { ...dependencies, sessionServices: createSessionServicesState(dependencies) };
 }
 
 export function useServices(): Services {
@@ -35,6 +43,14 @@ export function useSessionManager(): SessionManager {
 
 export function useSessionState(): SessionState {
   return useStore(useSessionManager().state);
+}
+
+export function useSessionServicesState(): SessionServices | null {
+  return useStore(useAppContext().sessionServices);
+}
+
+export function usePrinterPairing(): PrinterPairing {
+  return useAppContext().printerPairing;
 }
 
 export function useSettings(): Settings {

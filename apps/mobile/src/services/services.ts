@@ -1,5 +1,6 @@
 import type { HttpTransport } from "@rockhead/api-client";
 import type { OpenSqlConnection } from "@rockhead/client-core/database";
+import type { PhotoPlatform } from "@rockhead/client-core/photos";
 import type {
   Clock,
   ForegroundMonitor,
@@ -11,6 +12,7 @@ import type {
 import type { LabelPrinter } from "@rockhead/client-core/printing";
 import type { ComponentType } from "react";
 
+import type { Camera } from "./camera";
 import type { DateTimePickerProps } from "./date-time-picker";
 import type { FileExchange } from "./file-exchange";
 import type { PositionProvider } from "./position-provider";
@@ -21,7 +23,7 @@ export interface Haptics {
 }
 
 /** Everything that the app needs from the device. An entry point builds it. */
-export interface Services {
+export interface Services extends PhotoPlatform {
   readonly apiUrl: string;
   readonly transport: HttpTransport;
   readonly WebSocket: LiveSocketConstructor;
@@ -34,8 +36,11 @@ export interface Services {
   readonly generateId: GenerateId;
   readonly haptics: Haptics;
   readonly positionProvider: PositionProvider;
+  readonly camera: Camera;
   readonly labelPrinter: LabelPrinter;
   readonly fileExchange: FileExchange;
+  /** Opens the page of the system's settings that holds the app's permissions. */
+  readonly openSystemSettings: () => void;
   /** Reads a bundled file. `assetModule` is the value that importing the file gives. */
   readonly readAsset: (assetModule: number) => Promise<Uint8Array>;
   readonly DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -12,10 +12,12 @@ import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { usePrintJobCount } from "../../../queries/use-print-queue";
 import { useManualSync } from "../../../queries/use-sync";
 
 export function ProjectShortcuts({ project }: { readonly project: StoredProject }): ReactElement {
   const manualSync = useManualSync();
+  const printJobCount = usePrintJobCount();
   return (
     <View className="flex-row gap-2">
       <Shortcut
@@ -28,7 +30,12 @@ export function ProjectShortcuts({ project }: { readonly project: StoredProject 
         icon={MapIcon}
         onPress={() => router.push(`/projects/${project.id}/map`)}
       />
-      <Shortcut label="Print queue" icon={Printer} onPress={() => router.push("/printer")} />
+      <Shortcut
+        label="Print queue"
+        icon={Printer}
+        count={printJobCount}
+        onPress={() => router.push("/printer")}
+      />
       <Shortcut
         label="Sync"
         icon={RefreshCw}
