@@ -1,4 +1,5 @@
 export * from "./backfill";
+export * from "./layer-material";
 export * from "./legend-codes";
 export * from "./materials";
 export * from "./resolve-material";

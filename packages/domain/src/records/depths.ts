@@ -12,6 +12,17 @@ export function getDepths({ depthKeys }: TableDef, values: RecordValues): Depths
   return { top: readDepth(depthKeys?.top), base: readDepth(depthKeys?.base) };
 }
 
+/** The inverse of `getDepths`. A depth that is null, or that the table lacks, has no entry. */
+export function toDepthValues({ depthKeys }: TableDef, depths: Depths): RecordValues {
+  return Object.fromEntries(
+    (["top", "base"] as const).flatMap((edge) => {
+      const fieldKey = depthKeys?.[edge];
+      const depth = depths[edge];
+      return fieldKey === undefined || depth === null ? [] : [[fieldKey, depth]];
+    }),
+  );
+}
+
 /** A sorted copy: by top, then by creation time. A missing top sorts as 0. */
 export function sortByDepth<Row extends Pick<LogRecord, "top" | "createdAt">>(
   records: readonly Row[],

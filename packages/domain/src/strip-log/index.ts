@@ -1,4 +1,5 @@
 export * from "./depth-scale";
+export * from "./hit-testing";
 export { createFittedText, spreadLabels } from "./labels";
 export { layOutLegendColumn } from "./legend-column";
 export * from "./log-items";
@@ -6,5 +7,6 @@ export * from "./log-source";
 export * from "./record-details";
 export * from "./screen-layout";
 export * from "./shapes";
+export * from "./tiles";
 export * from "./water-column";
 export * from "./well-column";

@@ -1,6 +1,6 @@
 import type { LogRecord } from "@rockhead/api-client";
 
-import { resolveBackfillMaterial, resolveMaterial, type Material } from "../geology";
+import { resolveLayerMaterial, type Material } from "../geology";
 import { compareNumbers } from "../numbers";
 import { calculateValues } from "../records";
 import { calculateSptResult, isSptValue, type SptResult } from "../spt";
@@ -69,13 +69,13 @@ export function collectLogItems(source: LogSource, draft?: LogRecord): LogItems 
     coreRuns: listItems(TABLE_KEYS.coreRuns).map((item) => toCoreRunItem(item, source)),
     waterStrikes: listItems(TABLE_KEYS.waterStrikes).map((item) => toStrikeItem(item, readings)),
     casings: listItems(TABLE_KEYS.casing),
-    backfill: listItems(TABLE_KEYS.backfill).map(toBackfillItem),
+    backfill: listItems(TABLE_KEYS.backfill).map(toLayerItem),
     pipes: listItems(TABLE_KEYS.installation).map(toPipeItem),
   };
 }
 
 function toLayerItem(item: LogItem): LayerItem {
-  return { ...item, material: resolveMaterial(item.record.values) };
+  return { ...item, material: resolveLayerMaterial(item.record) };
 }
 
 /** A ref such as "B3" already names its type. */
@@ -111,13 +111,6 @@ function toStrikeItem(strike: LogItem, readings: readonly LogItem[]): WaterStrik
     })
     .sort((left, right) => right.elapsedMinutes - left.elapsedMinutes);
   return { ...strike, lastReading };
-}
-
-function toBackfillItem(item: LogItem): LayerItem {
-  const { legendCode, description } = FIELD_KEYS.backfill;
-  const material = resolveBackfillMaterial(getItemText(item, legendCode));
-  if (material.key !== "unknown") return { ...item, material };
-  return { ...item, material: resolveBackfillMaterial(getItemText(item, description)) };
 }
 
 function toPipeItem(item: LogItem): PipeItem {

@@ -37,6 +37,9 @@ export interface PathShape extends PathStyle {
   readonly kind: "path";
   /** SVG path data. */
   readonly path: string;
+  /** The vertical bounds of `path`, without its stroke. */
+  readonly minY: number;
+  readonly maxY: number;
 }
 
 export interface TextStyle {
@@ -65,7 +68,8 @@ export function createLine(points: readonly Point[], style: PathStyle): PathShap
   const coordinates = points.map((point) =>
     point.map((value) => roundNumber(value, COORDINATE_DECIMALS)).join(" "),
   );
-  return { kind: "path", path: `M${coordinates.join("L")}`, ...style };
+  const ys = points.map(([, y]) => y);
+  return createPath(`M${coordinates.join("L")}`, ys, style);
 }
 
 export function createPolygon(points: readonly Point[], style: PathStyle): PathShape {
@@ -87,7 +91,7 @@ export function createPill({ x, y, width, height }: Box, style: PathStyle): Path
     `V${y + height - radius}${arc} ${-radius} ${radius}` +
     `H${x + radius}${arc} ${-radius} ${-radius}` +
     `V${y + radius}${arc} ${radius} ${-radius}Z`;
-  return { kind: "path", path, ...style };
+  return createPath(path, [y, y + height], style);
 }
 
 export function createHorizontalLine(
@@ -104,10 +108,15 @@ export function createVerticalLine(start: Point, length: number, style: PathStyl
 
 /** One shape that draws all of `paths` in `style`. */
 export function mergePaths(paths: readonly PathShape[], style: PathStyle): PathShape {
-  return { kind: "path", path: paths.map(({ path }) => path).join(""), ...style };
+  const ys = paths.flatMap(({ minY, maxY }) => [minY, maxY]);
+  return createPath(paths.map(({ path }) => path).join(""), ys, style);
 }
 
 /** One line of `text` that is vertically centred on `y`. */
 export function createText(text: string, [x, y]: Point, style: TextStyle): TextShape {
   return { kind: "text", text, x, y: y + style.fontSize * BASELINE_OFFSET, ...style };
+}
+
+function createPath(path: string, ys: readonly number[], style: PathStyle): PathShape {
+  return { kind: "path", path, minY: Math.min(...ys), maxY: Math.max(...ys), ...style };
 }

@@ -20,6 +20,7 @@ test.each<[string, (store: LocalStore) => Promise<unknown>]>([
   ["opening a log", (store) => store.records.listLocationRecords(location.id)],
   ["scanning a barcode", (store) => store.records.listRecordsByBarcode(project.id, "P01-BH1-S3")],
   ["listing a location's photos", (store) => store.photos.listLocationPhotos(location.id)],
+  ["finding duplicate barcodes", (store) => store.records.listDuplicateBarcodeRecords(location.id)],
   ["listing uploads", (store) => store.photos.listPhotosToUpload()],
   ["listing open conflicts", (store) => store.conflicts.listOpenConflicts()],
   ["listing rejections", (store) => store.rejections.listRejections()],

@@ -2,9 +2,9 @@ import type { LocationStatus } from "@rockhead/api-client";
 import { normalizeLocId } from "@rockhead/domain/locations";
 
 import type { SqlExecutor, SqlValue } from "../../database";
-import { createSortKey } from "../sort-key";
 import { queryStoredRows } from "../row-tables";
 import type { StoredLocation } from "../row-types";
+import { createSortKey } from "../sort-key";
 import type { StoreContext } from "../store-context";
 import { type LocationSummary, summarizeLocations } from "./location-summary";
 
@@ -31,6 +31,7 @@ export interface LocationCount {
 export interface LocationRepository {
   /** Also finds a deleted location. */
   findLocation(locationId: string): Promise<StoredLocation | null>;
+  findLocationSummary(locationId: string): Promise<LocationSummary | null>;
   listLocations(projectId: string, query?: LocationQuery): Promise<StoredLocation[]>;
   listLocationSummaries(projectId: string, query?: LocationQuery): Promise<LocationSummary[]>;
   /** Ignores case and outer spaces. Two devices can each have created the same `locId`. */
@@ -42,6 +43,10 @@ export function createLocationRepository({ database }: StoreContext): LocationRe
   return {
     findLocation: async (locationId) =>
       (await queryStoredRows(database, "location", "WHERE id = ?", [locationId]))[0] ?? null,
+    async findLocationSummary(locationId) {
+      const locations = await queryStoredRows(database, "location", "WHERE id = ?", [locationId]);
+      return (await summarizeLocations(database, locations))[0] ?? null;
+    },
     listLocations: (projectId, query) => queryLocations(database, projectId, query),
     listLocationSummaries: async (projectId, query) =>
       summarizeLocations(database, await queryLocations(database, projectId, query)),

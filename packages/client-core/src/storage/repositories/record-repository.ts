@@ -17,6 +17,8 @@ export interface RecordRepository {
   listRecentRecords(projectId: string, tableKey: string, limit: number): Promise<StoredRecord[]>;
   /** Matches the whole of `barcode` or of one of `previousBarcodes`, ignoring case. */
   listRecordsByBarcode(projectId: string, barcode: string): Promise<StoredRecord[]>;
+  /** The location's records whose `barcode` another record of the project also has. */
+  listDuplicateBarcodeRecords(locationId: string): Promise<StoredRecord[]>;
 }
 
 export function createRecordRepository({ database }: StoreContext): RecordRepository {
@@ -54,6 +56,14 @@ export function createRecordRepository({ database }: StoreContext): RecordReposi
            AND +project_id = ? AND NOT deleted
          ORDER BY created_at, rowid`,
         [barcode, barcode, projectId],
+      ),
+    listDuplicateBarcodeRecords: (locationId) =>
+      queryRecords(
+        `WHERE location_id = ? AND NOT deleted AND EXISTS (
+           SELECT 1 FROM records AS other
+           WHERE other.barcode = records.barcode AND other.id <> records.id
+             AND +other.project_id = records.project_id AND NOT other.deleted)`,
+        [locationId],
       ),
   };
 }

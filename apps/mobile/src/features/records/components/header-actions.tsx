@@ -1,0 +1,73 @@
+import { Badge } from "@rockhead/ui/badge";
+import { IconButton } from "@rockhead/ui/icon-button";
+import { MenuButton, type MenuItem } from "@rockhead/ui/menu-button";
+import { router } from "expo-router";
+import Camera from "lucide-react-native/icons/camera";
+import FileText from "lucide-react-native/icons/file-text";
+import History from "lucide-react-native/icons/history";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { openCamera } from "../../../components/photos/open-camera";
+import { getPendingCountBadge } from "../../../presentation/badges";
+import { LOCATION_STATUS_BADGES } from "../../../presentation/locations";
+import { useDeleteRow } from "../../../queries/use-delete-row";
+import { navigateBack } from "../../../services/navigate-back";
+import type { ActivityLogController, ControllerProps } from "../use-activity-log-controller";
+
+export function HeaderActions({ controller }: ControllerProps): ReactElement {
+  const { location, pendingCount } = controller.log;
+  const menuItems = useMenuItems(controller);
+  return (
+    <>
+      {controller.paneCount > 1 && (
+        <View className="flex-row gap-2 px-2">
+          <Badge {...LOCATION_STATUS_BADGES[location.status]} />
+          {pendingCount > 0 && <Badge {...getPendingCountBadge(pendingCount)} />}
+        </View>
+      )}
+      <IconButton
+        label="Take photo"
+        icon={Camera}
+        onPress={() => openCamera("location", location.id)}
+      />
+      <MenuButton title={location.locId} items={menuItems} />
+    </>
+  );
+}
+
+function useMenuItems(controller: ActivityLogController): MenuItem[] {
+  const { id, locId, projectId } = controller.log.location;
+  const deleteRow = useDeleteRow();
+  const items: (MenuItem | null)[] = [
+    { label: "Edit location", icon: MapPin, onPress: () => router.push(`/locations/${id}/edit`) },
+    {
+      label: "Daily record",
+      icon: FileText,
+      onPress: () => router.push(`/locations/${id}/daily-record`),
+    },
+    {
+      label: "Export log",
+      icon: Share,
+      onPress: () => router.push(`/projects/${projectId}/export?locationId=${id}`),
+    },
+    {
+      label: "History",
+      icon: History,
+      onPress: () => router.push(`/history?rowType=location&rowId=${id}`),
+    },
+    {
+      label: "Delete location",
+      icon: Trash,
+      isDestructive: true,
+      onPress() {
+        deleteRow.mutate({ rowType: "location", rowId: id, name: locId });
+        navigateBack();
+      },
+    },
+  ];
+  return items.filter((item) => item !== null);
+}

@@ -1,0 +1,74 @@
+import type { LogRecord, TableDef } from "@rockhead/api-client";
+import { toDepthValues } from "@rockhead/domain/records";
+import type { DepthRange, LogSource } from "@rockhead/domain/strip-log";
+import { TABLE_KEYS } from "@rockhead/domain/tables";
+import { type PaneCount, usePaneCount } from "@rockhead/ui/pane-count";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+
+import { type ActivityLog, toLogSource } from "./read-activity-log";
+import {
+  openRecordForm,
+  type RecordFormRequest,
+} from "../../components/record-form/open-record-form";
+import { useSettings } from "../../services/app-context";
+
+/** No table has this key, since a table key cannot contain a hyphen. */
+export const LOG_TAB_KEY = "strip-log";
+
+export interface ActivityLogController {
+  readonly log: ActivityLog;
+  readonly source: LogSource;
+  readonly paneCount: PaneCount;
+  /** Undefined on a phone's Log tab, and for a location without tables. */
+  readonly selectedTable: TableDef | undefined;
+  /** The form that is open in a pane. */
+  readonly editorRequest: RecordFormRequest | null;
+  readonly selectTab: (tabKey: string) => void;
+  /** Opens the form in a pane, or as a screen if there is room for only one pane. */
+  readonly openForm: (request: Omit<RecordFormRequest, "locationId">) => void;
+  readonly openRecord: (record: Pick<LogRecord, "id" | "tableKey">) => void;
+  readonly fillGap: (tableKey: string, gap: DepthRange) => void;
+  readonly closeEditor: () => void;
+}
+
+export interface ControllerProps {
+  readonly controller: ActivityLogController;
+}
+
+export function useActivityLogController(log: ActivityLog): ActivityLogController {
+  const { tableKey: tabKey } = useLocalSearchParams<{ tableKey?: string }>();
+  const { depthUnit } = useSettings();
+  const paneCount = usePaneCount();
+  const [editorRequest, setEditorRequest] = useState<RecordFormRequest | null>(null);
+  const findTab = (key?: string): TableDef | undefined =>
+    log.tables.find((table) => table.key === key);
+  const selectTab = (tableKey: string): void => router.setParams({ tableKey });
+
+  const openForm: ActivityLogController["openForm"] = (formRequest) => {
+    const request = { ...formRequest, locationId: log.location.id };
+    if (paneCount === 1) return openRecordForm(request);
+    selectTab(request.tableKey);
+    setEditorRequest(request);
+  };
+
+  return {
+    log,
+    source: toLogSource(log, depthUnit),
+    paneCount,
+    selectedTable:
+      tabKey === LOG_TAB_KEY && paneCount === 1 ? undefined : (findTab(tabKey) ?? log.tables[0]),
+    editorRequest,
+    selectTab,
+    openForm,
+    openRecord({ id, tableKey }) {
+      if (tableKey === TABLE_KEYS.samples) router.push(`/samples/${id}`);
+      else openForm({ tableKey, recordId: id });
+    },
+    fillGap(tableKey, gap) {
+      const table = findTab(tableKey);
+      openForm({ tableKey, prefill: table && toDepthValues(table, gap) });
+    },
+    closeEditor: () => setEditorRequest(null),
+  };
+}
