@@ -1,6 +1,7 @@
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildPhoto, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
+import { expectConvergence, type Scenario, setUpScenarios } from "./sync-scenario";
 import {
   dropRequest,
   dropResponse,
@@ -8,7 +9,6 @@ import {
   syncInOrder,
   type TestDevice,
 } from "../support/device";
-import { expectConvergence, type Scenario, setUpScenarios } from "./sync-scenario";
 
 interface Fault {
   countCalls(device: TestDevice): number;

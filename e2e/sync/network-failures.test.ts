@@ -1,5 +1,6 @@
 import { ConnectionError } from "@rockhead/api-client";
 
+import { expectConvergence, fetchHistory, setUpScenarios } from "./sync-scenario";
 import {
   dropResponse,
   editRecordValues,
@@ -7,7 +8,6 @@ import {
   syncInOrder,
   TestDevice,
 } from "../support/device";
-import { expectConvergence, fetchHistory, setUpScenarios } from "./sync-scenario";
 
 const PORTAL_PAGE = "<html><body>Accept the terms to continue</body></html>";
 const SYNC_PATHS = ["/auth/refresh", "/projects", "/sync/push", "/sync/pull"];

@@ -1,6 +1,8 @@
 import { unwrapResponse } from "@rockhead/api-client";
+import { UnsupportedSchemaError } from "@rockhead/client-core/storage";
 import { waitUntil } from "@rockhead/dev/node/wait-until";
 
+import { createCrew, createScenario, type Scenario, updateUser } from "./sync-scenario";
 import {
   createSyncedDevice,
   disposeDevices,
@@ -10,7 +12,6 @@ import {
   syncInOrder,
   TestDevice,
 } from "../support/device";
-import { createCrew, createScenario, type Scenario, updateUser } from "./sync-scenario";
 
 const DAY_MS = 86_400_000;
 let scenario: Scenario;
@@ -103,6 +104,18 @@ test("a sync restarts the 30 days", async () => {
   await rig.restartApp();
 
   expect(rig.state).toMatchObject({ status: "signedIn", offlineDaysRemaining: null });
+});
+
+test("a user whose database is from a newer release can still sign out", async () => {
+  const { rig } = scenario;
+  await rig.store.database.runStatement("PRAGMA user_version = 999");
+  await rig.restartApp();
+  expect(rig.state).toEqual({ status: "failed", error: expect.any(UnsupportedSchemaError) });
+
+  await rig.manager.signOut();
+  await rig.restartApp();
+
+  expect(rig.state.status).toBe("signedOut");
 });
 
 describe("with unsent work", () => {

@@ -50,12 +50,17 @@ export class SessionLifecycle {
     });
   }
 
-  /** Resolves to the refresh token of the session that ended. */
+  /** Resolves to the refresh token of the session that ended, even one that failed to open. */
   endSession(): Promise<string | undefined> {
     return this.enqueueTransition(async () => {
-      const refreshToken = this.current?.saved.refreshToken;
-      await this.endCurrentSession(null);
-      return refreshToken;
+      const saved = await loadSession(this.options);
+      if (this.current) {
+        await this.endCurrentSession(null);
+      } else {
+        if (saved) await deleteSession(this.options, saved.user.id);
+        await this.publishSignedOut(null);
+      }
+      return saved?.refreshToken;
     });
   }
 

@@ -2,8 +2,8 @@ import type { Location, RowType } from "@rockhead/api-client";
 import { normalizeLocId } from "@rockhead/domain/locations";
 
 import type { SqlExecutor, SqlValue } from "../database";
-import { createSortKey } from "./sort-key";
 import type { StoredLocation, StoredPhoto, StoredRecord, SyncedRow } from "./row-types";
+import { createSortKey } from "./sort-key";
 
 interface StoredRowByType {
   location: StoredLocation;

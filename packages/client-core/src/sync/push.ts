@@ -17,10 +17,10 @@ export async function pushProject(context: SyncContext, projectId: string): Prom
   let batch = await prepareBatch(context, projectId);
 
   while (batch) {
-    const { checkpoint, sendableCount } = await store.replication.getState(projectId);
+    const { checkpoint, pendingRowCount } = await store.replication.getState(projectId);
     context.reportProgress("push", {
       completedCount: sentCount,
-      totalCount: sentCount + sendableCount,
+      totalCount: sentCount + pendingRowCount,
     });
 
     const response = sendBatch(context, batch, checkpoint);

@@ -18,9 +18,8 @@ interface SchedulerOptions extends DeviceMonitors {
 export function startSyncScheduler(options: SchedulerOptions): Unsubscribe {
   const requestSync = (): void => void options.sync.runSync();
   const subscriptions = [
-    subscribeToResume(options, requestSync),
     syncAfterSaves(options, requestSync),
-    retryUnfinishedWork(options, requestSync),
+    syncUntilFinished(options, requestSync),
   ];
   requestSync();
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -39,20 +38,24 @@ function syncAfterSaves({ store }: SchedulerOptions, requestSync: () => void): U
   };
 }
 
-function retryUnfinishedWork(
-  { store, sync }: SchedulerOptions,
-  requestSync: () => void,
-): Unsubscribe {
+function syncUntilFinished(options: SchedulerOptions, requestSync: () => void): Unsubscribe {
+  const { store, sync } = options;
   const backoff = createBackoffTimer(requestSync);
+  // The first attempt on a new network often fails, so it must not inherit a long delay.
+  const unsubscribeFromResume = subscribeToResume(options, () => {
+    backoff.reset();
+    requestSync();
+  });
   let isStopped = false;
-  const unsubscribe = sync.subscribeToResults(async ({ errors }) => {
+  const unsubscribeFromResults = sync.subscribeToResults(async ({ errors }) => {
     const needsRetry = errors.length > 0 || (await hasPhotosToUpload(store));
     if (needsRetry && !isStopped) backoff.scheduleRetry();
     else backoff.reset();
   });
   return () => {
     isStopped = true;
-    unsubscribe();
+    unsubscribeFromResume();
+    unsubscribeFromResults();
     backoff.reset();
   };
 }

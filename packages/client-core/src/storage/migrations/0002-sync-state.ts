@@ -19,6 +19,27 @@ CREATE INDEX outbox_by_location ON outbox (location_id) WHERE acknowledged_at IS
 CREATE INDEX outbox_by_age ON outbox (acknowledged_at) WHERE acknowledged_at IS NOT NULL;
 CREATE VIEW unacknowledged_mutations AS SELECT * FROM outbox WHERE acknowledged_at IS NULL;
 
+-- Counts the rows that have an unacknowledged mutation, so a large import slows no screen.
+CREATE TABLE pending_counts (
+  project_id TEXT NOT NULL,
+  row_type TEXT NOT NULL,
+  row_count INTEGER NOT NULL,
+  PRIMARY KEY (project_id, row_type)
+) WITHOUT ROWID;
+CREATE TRIGGER count_inserted_mutation AFTER INSERT ON outbox BEGIN
+  ${buildCountUpdate("new", "1")}
+END;
+CREATE TRIGGER count_updated_mutation AFTER UPDATE OF acknowledged_at ON outbox BEGIN
+  ${buildCountUpdate("new", "(new.acknowledged_at IS NULL) - (old.acknowledged_at IS NULL)")}
+END;
+CREATE TRIGGER count_deleted_mutation AFTER DELETE ON outbox WHEN old.acknowledged_at IS NULL BEGIN
+  ${buildCountUpdate("old", "-1")}
+END;
+-- The waiting images that pending_counts leaves out.
+CREATE VIEW acknowledged_photos_to_upload AS
+  SELECT * FROM photos_to_upload
+  WHERE NOT EXISTS (SELECT 1 FROM unacknowledged_mutations WHERE row_id = photos_to_upload.id);
+
 CREATE TABLE sync_logs (
   id TEXT PRIMARY KEY,
   started_at TEXT NOT NULL,
@@ -43,3 +64,12 @@ CREATE INDEX conflicts_by_row ON conflicts (row_id);
 CREATE INDEX conflicts_by_sync_log ON conflicts (sync_log_id);
 CREATE INDEX open_conflicts_by_project ON conflicts (project_id) WHERE is_open;
 `;
+
+/** Adds `difference` to the count, unless another mutation keeps the same row pending. */
+function buildCountUpdate(mutation: "old" | "new", difference: string): string {
+  return `INSERT INTO pending_counts
+    SELECT ${mutation}.project_id, ${mutation}.row_type, ${difference}
+    WHERE NOT EXISTS (SELECT 1 FROM unacknowledged_mutations
+                      WHERE row_id = ${mutation}.row_id AND sequence <> ${mutation}.sequence)
+    ON CONFLICT DO UPDATE SET row_count = row_count + excluded.row_count;`;
+}

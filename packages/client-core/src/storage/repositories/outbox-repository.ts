@@ -2,8 +2,8 @@ import type { PushResponse, Rejection, RowType } from "@rockhead/api-client";
 
 import type { SqlExecutor, Transaction } from "../../database";
 import type { StoreContext } from "../store-context";
-import { MAX_UTF8_BYTES_PER_CODE_UNIT } from "../writes/plan-mutation";
 import { logTransfer, type SyncRun } from "./sync-log-repository";
+import { MAX_UTF8_BYTES_PER_CODE_UNIT } from "../writes/plan-mutation";
 
 const MAX_BATCH_MUTATIONS = 1000;
 /** The server's limit is 4 MiB; the remainder is for the envelope and separators. */
@@ -47,13 +47,13 @@ export function createOutboxRepository(context: StoreContext): OutboxRepository 
 
 async function getPendingSummary(executor: SqlExecutor): Promise<PendingSummary> {
   const [summary] = await executor.queryRows<PendingSummary>(
-    `WITH pending_rows AS (SELECT DISTINCT row_id, row_type FROM unacknowledged_mutations),
-          uploads AS (SELECT id, byte_size FROM photos_to_upload
-                      WHERE project_id IN (SELECT id FROM projects))
-     SELECT (SELECT count(*) FROM pending_rows WHERE row_type <> 'photo') AS rowCount,
-            (SELECT count(*) FROM (SELECT row_id FROM pending_rows WHERE row_type = 'photo'
-                                   UNION SELECT id FROM uploads)) AS photoCount,
-            (SELECT coalesce(sum(byte_size), 0) FROM uploads) AS photoByteSize`,
+    `SELECT
+       (SELECT total(row_count) FROM pending_counts WHERE row_type <> 'photo') AS rowCount,
+       (SELECT total(row_count) FROM pending_counts WHERE row_type = 'photo') +
+       (SELECT count(*) FROM acknowledged_photos_to_upload
+        WHERE project_id IN (SELECT id FROM projects)) AS photoCount,
+       (SELECT total(byte_size) FROM photos_to_upload
+        WHERE project_id IN (SELECT id FROM projects)) AS photoByteSize`,
   );
   return summary ?? { rowCount: 0, photoCount: 0, photoByteSize: 0 };
 }

@@ -37,9 +37,9 @@ type ProjectRow = Omit<StoredProject, keyof Project | "isHidden" | "isDownloaded
 
 const SELECT_PROJECTS = `
   SELECT data, is_hidden AS isHidden, last_synced_at AS lastSyncedAt,
-    (SELECT count(*) FROM (
-       SELECT row_id FROM unacknowledged_mutations WHERE project_id = projects.id
-       UNION SELECT id FROM photos_to_upload WHERE project_id = projects.id)) AS pendingCount,
+    (SELECT coalesce(sum(row_count), 0) FROM pending_counts WHERE project_id = projects.id) +
+    (SELECT count(*) FROM acknowledged_photos_to_upload
+     WHERE project_id = projects.id) AS pendingCount,
     (SELECT count(DISTINCT row_id) FROM conflicts
      WHERE project_id = projects.id AND is_open) AS conflictCount,
     (SELECT coalesce(sum(location_count), 0) FROM location_counts

@@ -12,8 +12,8 @@ const RETENTION_DAYS = 90;
 export interface ReplicationState {
   readonly cursor: number;
   readonly checkpoint: string | null;
-  /** Unacknowledged mutations that have not been rejected. */
-  readonly sendableCount: number;
+  /** Rows that have an unacknowledged mutation. */
+  readonly pendingRowCount: number;
 }
 
 /** How far each project has synced. Only the sync engine uses it. */
@@ -70,8 +70,7 @@ export function createReplicationRepository(context: StoreContext): ReplicationR
 async function getState(executor: SqlExecutor, projectId: string): Promise<ReplicationState> {
   const [state] = await executor.queryRows<ReplicationState>(
     `SELECT cursor, checkpoint,
-       (SELECT count(*) FROM unacknowledged_mutations
-        WHERE project_id = projects.id AND rejection IS NULL) AS sendableCount
+       (SELECT total(row_count) FROM pending_counts WHERE project_id = projects.id) AS pendingRowCount
      FROM projects WHERE id = ?`,
     [projectId],
   );

@@ -82,6 +82,17 @@ describe("after the first sync", () => {
     expect(hourlyCount).toBeLessThanOrEqual(16);
   });
 
+  test("a regained network returns the retries to their shortest delay", async () => {
+    transport.mockRejectedValue(new TypeError("Network request failed"));
+    monitors.networkMonitor.setState(false);
+    await saveLocation();
+    await countSyncsWithin(HOUR_MS);
+
+    monitors.networkMonitor.setState(true);
+
+    expect(await countSyncsWithin(2000)).toBe(2);
+  });
+
   test("it keeps syncing while a photo waits for upload", async () => {
     jest.spyOn(store.photos, "listPhotosToUpload").mockResolvedValueOnce([{} as StoredPhoto]);
     await saveLocation();
