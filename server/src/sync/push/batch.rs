@@ -126,8 +126,8 @@ impl Batch<'_> {
     fn create_row(&mut self, mutation: &mut Mutation) -> ApiResult<StoredRow> {
         // An edit of an unknown row and a review mark both need the edit times that a merge records.
         let needs_merge = mutation.before_json.is_some() || mutation.has_review_mark();
-        self.assign_server_fields(&mut mutation.after);
-        let row = StoredRow::from_mutation(mutation)?;
+        let row_json = self.serialize_new_row(mutation)?;
+        let row = StoredRow::from_mutation(mutation, row_json);
         if needs_merge {
             return self.merge_row(&row, mutation);
         }
@@ -135,13 +135,17 @@ impl Batch<'_> {
         Ok(row)
     }
 
-    fn assign_server_fields(&self, row: &mut Row) {
+    /// Replaces the client's values of the fields that the server sets.
+    fn serialize_new_row(&self, mutation: &mut Mutation) -> serde_json::Result<String> {
         let user_id = self.context.user.id;
-        match row {
+        match &mut mutation.after {
             Row::Location(location) => {
                 location.updated_by = user_id;
                 location.reviewed_at = None;
                 location.reviewed_by = None;
+            }
+            Row::Record(record) if record.updated_by == user_id => {
+                return Ok(mutation.after_json.clone());
             }
             Row::Record(record) => record.updated_by = user_id,
             Row::Photo(photo) => {
@@ -149,6 +153,7 @@ impl Batch<'_> {
                 photo.remote_id = self.context.find_remote_id(photo);
             }
         }
+        serde_json::to_string(&mutation.after)
     }
 
     fn merge_row(&mut self, current: &StoredRow, mutation: &Mutation) -> ApiResult<StoredRow> {

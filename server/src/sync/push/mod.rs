@@ -1,4 +1,4 @@
-//! `POST /sync/push`: parse, lock the project, load, fold in memory, write.
+//! `POST /sync/push`: lock the project, parse, load, fold in memory, write.
 
 mod batch;
 mod changeset;
@@ -71,10 +71,11 @@ async fn apply_push(
     received_at: DateTime<Utc>,
 ) -> ApiResult<PushResponse> {
     let project_id = request.project_id;
-    let (mutations, mut rejections) = mutation::parse_mutations(request, user.id, received_at);
-
-    let (mut transaction, head) = begin_write(&pool, &user, project_id).await?;
+    let (mut transaction, head) = begin_write(pool, &user, project_id).await?;
     require_known_checkpoint(&mut transaction, project_id, head, device_checkpoint).await?;
+
+    // Parsed rows are several times larger than their text, so a push that is waiting holds none.
+    let (mutations, mut rejections) = mutation::parse_mutations(request, user.id, received_at);
     let context = PushContext::load(&mut transaction, project_id, user, &mutations).await?;
     let rows = load_affected_rows(&mut transaction, project_id, &mutations).await?;
     let open_conflicts = read_queries::load_open_conflicts(&mut transaction, &mutations).await?;

@@ -1,4 +1,4 @@
-//! Parses and validates each mutation separately, before the project is locked.
+//! Parses and validates each mutation separately.
 
 use chrono::{DateTime, SubsecRound, Utc};
 use serde_json::{Value, value::RawValue};

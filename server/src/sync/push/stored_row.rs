@@ -24,10 +24,10 @@ pub struct StoredRow {
 }
 
 impl StoredRow {
-    /// Builds a new row from `mutation.after`. The changeset assigns its versions.
-    pub fn from_mutation(mutation: &Mutation) -> serde_json::Result<Self> {
+    /// Builds a new row for `mutation`. The changeset assigns its versions.
+    pub fn from_mutation(mutation: &Mutation, row_json: String) -> Self {
         let header = mutation.header;
-        Ok(Self {
+        Self {
             id: header.id,
             project_id: header.project_id,
             version: 0,
@@ -37,9 +37,9 @@ impl StoredRow {
             row_type: header.row_type,
             parent_id: header.parent_id(),
             is_deleted: header.is_deleted,
-            row_json: serde_json::to_string(&mutation.after)?,
+            row_json,
             field_edits_json: None,
-        })
+        }
     }
 
     pub fn parse_state(&self) -> serde_json::Result<RowState> {
