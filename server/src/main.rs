@@ -1,3 +1,5 @@
+use std::process::ExitCode;
+
 use clap::Parser;
 use rockhead_server::configuration::{DatabaseConfig, ServerConfig};
 use rockhead_server::database::open_database;
@@ -32,9 +34,19 @@ enum Command {
 }
 
 #[actix_web::main]
-async fn main() -> anyhow::Result<()> {
+async fn main() -> ExitCode {
     initialize_logging();
-    match Command::parse() {
+    match run_command(Command::parse()).await {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("error: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+async fn run_command(command: Command) -> anyhow::Result<()> {
+    match command {
         Command::Serve(config) => run_server(*config).await?,
         Command::CreateOrganization {
             name,
