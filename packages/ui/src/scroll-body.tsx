@@ -1,6 +1,6 @@
 import { tva } from "@gluestack-ui/utils/nativewind-utils";
 import type { PropsWithChildren, ReactElement, Ref } from "react";
-import { View } from "react-native";
+import { type ScrollViewProps, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -13,15 +13,25 @@ const contentStyle = tva({ base: "gap-4 px-4 pb-safe-offset-6" });
 
 interface ScrollBodyProps extends PropsWithChildren {
   readonly className?: string;
+  /** More room under the focused field, for controls that go with it. */
+  readonly extraClearance?: number;
+  readonly onScroll?: ScrollViewProps["onScroll"];
   readonly ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolling content that keeps the focused field above the keyboard. */
-export function ScrollBody({ className, ref, children }: ScrollBodyProps): ReactElement {
+export function ScrollBody({
+  className,
+  extraClearance = 0,
+  onScroll,
+  ref,
+  children,
+}: ScrollBodyProps): ReactElement {
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      bottomOffset={FOCUSED_FIELD_CLEARANCE + extraClearance}
+      onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
     >
       <View className={contentStyle({ class: className })}>{children}</View>

@@ -22,7 +22,8 @@ interface Toast {
   readonly isLong?: boolean;
 }
 
-type ShowToast = (toast: Toast) => void;
+/** Null dismisses the current toast. */
+type ShowToast = (toast: Toast | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
