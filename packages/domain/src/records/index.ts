@@ -11,4 +11,6 @@ export * from "./linked-records";
 export * from "./location-tables";
 export * from "./parse-field-text";
 export * from "./record-summary";
+export * from "./record-times";
 export * from "./sample-barcodes";
+export * from "./suggested-legend";

@@ -41,6 +41,7 @@ export function parseFieldText(
     case "int":
       return parseNumberText(field, trimmedText, depthUnit);
     case "reading":
+      if (isIncompleteNumber(trimmedText)) return { error: "Enter a number." };
       return parseDecimal(trimmedText) === null
         ? { value: toStoredReading(field, trimmedText, depthUnit) }
         : parseNumberText(field, trimmedText, depthUnit);
@@ -61,6 +62,11 @@ export function parseFieldText(
     case "signature":
       throw new Error(`Field "${field.key}" of type "${field.type}" cannot be parsed from text`);
   }
+}
+
+/** Whether `text` is only the start of a number or a bounded reading, such as "-" or "<". */
+export function isIncompleteNumber(text: string): boolean {
+  return text !== "" && /^([<>]=?)?-?[.,]?$/.test(text);
 }
 
 function parseNumberText(field: FieldDef, text: string, depthUnit: DepthUnit): ParsedField {

@@ -1,2 +1,3 @@
 export * from "./spt-result";
+export * from "./spt-texts";
 export * from "./spt-value";

@@ -3,6 +3,8 @@ import { formatDepth } from "../units";
 import type { Finding } from "./findings";
 import { areFieldsUnchanged, type ValidationContext } from "./validation-context";
 
+export const DEPTH_ORDER_RULE_ID = "depth-order";
+
 const PLANNED_DEPTH_FACTOR = 1.5;
 
 export function checkDepthOrder(context: ValidationContext): Finding[] {
@@ -12,7 +14,7 @@ export function checkDepthOrder(context: ValidationContext): Finding[] {
   if (compareNumbers(base, top) >= 0) return [];
   return [
     {
-      ruleId: "depth-order",
+      ruleId: DEPTH_ORDER_RULE_ID,
       severity: "critical",
       fieldKey: depthKeys.base,
       message: `The base can’t be above the top at ${formatDepth(top, context.depthUnit)}.`,

@@ -8,13 +8,18 @@ import { areFieldsUnchanged, type ValidationContext } from "./validation-context
 
 /** Stops a pasted document from taking a row past the 64 KiB that the server accepts. */
 const MAX_TEXT_LENGTH = 4000;
+const REQUIRED_RULE_PREFIX = "required:";
+
+export function isMissingValueFinding(finding: Finding): boolean {
+  return finding.ruleId.startsWith(REQUIRED_RULE_PREFIX);
+}
 
 export function checkRequiredFields({ table, form, storedRecord }: ValidationContext): Finding[] {
   const storedForm =
     storedRecord && resolveFormState(table, storedRecord.values, storedRecord.values);
   const alreadyMissingFields = storedForm ? findMissingFields(storedForm) : [];
   return findMissingFields(form).map((field) => ({
-    ruleId: `required:${field.key}`,
+    ruleId: REQUIRED_RULE_PREFIX + field.key,
     severity: "critical",
     fieldKey: field.key,
     message: `${field.label} is required.`,

@@ -1,4 +1,6 @@
 export type { BoundaryMove } from "./boundary-moves";
+export { DEPTH_ORDER_RULE_ID } from "./depth-checks";
+export { isMissingValueFinding } from "./field-checks";
 export * from "./find-duplicates";
 export * from "./find-overlaps-and-gaps";
 export * from "./findings";

@@ -1,4 +1,4 @@
-import type { LocationStatus } from "@rockhead/api-client";
+import type { Location, LocationStatus } from "@rockhead/api-client";
 import { normalizeLocId } from "@rockhead/domain/locations";
 
 import type { SqlExecutor, SqlValue } from "../../database";
@@ -7,6 +7,7 @@ import type { StoredLocation } from "../row-types";
 import { createSortKey } from "../sort-key";
 import type { StoreContext } from "../store-context";
 import { type LocationSummary, summarizeLocations } from "./location-summary";
+import { queryNearestLocations } from "./nearest-locations";
 
 export interface LocationQuery {
   /** Matches any part of `locId`, ignoring case. */
@@ -36,6 +37,12 @@ export interface LocationRepository {
   listLocationSummaries(projectId: string, query?: LocationQuery): Promise<LocationSummary[]>;
   /** Ignores case and outer spaces. Two devices can each have created the same `locId`. */
   listLocationsByLocId(projectId: string, locId: string): Promise<StoredLocation[]>;
+  /** The other locations that have records in `tableKey`, nearest first. Reads every position in the project. */
+  listNearestLocations(
+    origin: Location,
+    tableKey: string,
+    limit: number,
+  ): Promise<StoredLocation[]>;
   listLocationCounts(projectId: string): Promise<LocationCount[]>;
 }
 
@@ -57,6 +64,8 @@ export function createLocationRepository({ database }: StoreContext): LocationRe
         "WHERE project_id = ? AND sort_key = ? AND normalized_loc_id = ? AND NOT deleted ORDER BY id",
         [projectId, createSortKey(locId), normalizeLocId(locId)],
       ),
+    listNearestLocations: (origin, tableKey, limit) =>
+      queryNearestLocations(database, origin, tableKey, limit),
     listLocationCounts: (projectId) =>
       database.queryRows(
         `SELECT status, type, activity_code AS activityCode, location_count AS locationCount

@@ -15,6 +15,8 @@ export interface RecordRepository {
   listProjectRecords(projectId: string, tableKey?: string): Promise<StoredRecord[]>;
   /** The `limit` records that reached this device last, newest first. */
   listRecentRecords(projectId: string, tableKey: string, limit: number): Promise<StoredRecord[]>;
+  /** The location's deleted samples. `barcodePrefix` lets the query use the barcode index. */
+  listDeletedSamples(locationId: string, barcodePrefix: string): Promise<StoredRecord[]>;
   /** Matches the whole of `barcode` or of one of `previousBarcodes`, ignoring case. */
   listRecordsByBarcode(projectId: string, barcode: string): Promise<StoredRecord[]>;
   /** The location's records whose `barcode` another record of the project also has. */
@@ -48,6 +50,12 @@ export function createRecordRepository({ database }: StoreContext): RecordReposi
         "WHERE project_id = ? AND table_key = ? AND NOT deleted ORDER BY rowid DESC LIMIT ?",
         [projectId, tableKey, limit],
       ),
+    listDeletedSamples: (locationId, barcodePrefix) =>
+      queryRecords("WHERE barcode BETWEEN ? AND ? AND location_id = ? AND deleted", [
+        barcodePrefix,
+        `${barcodePrefix}\u007f`,
+        locationId,
+      ]),
     // The unary plus stops the query planner from scanning the project's index.
     listRecordsByBarcode: (projectId, barcode) =>
       queryRecords(

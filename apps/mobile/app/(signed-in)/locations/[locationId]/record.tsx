@@ -1,0 +1,1 @@
+export { RecordFormScreen as default } from "@rockhead/mobile/src/features/records/record-form-screen";

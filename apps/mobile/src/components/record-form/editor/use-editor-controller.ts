@@ -1,0 +1,81 @@
+import type { Action } from "@rockhead/ui/button";
+import { getSingularLabel } from "@rockhead/domain/tables";
+import { useToast } from "@rockhead/ui/toast";
+import { useState } from "react";
+
+import { useDeleteRow } from "../../../queries/use-delete-row";
+import { useDraftWriter } from "../../../queries/use-draft";
+import { openCamera } from "../../photos/open-camera";
+import { openRecordForm } from "../open-record-form";
+import type { FormStore } from "../state/form-store";
+import type { EditorFormProps, SaveReceipt } from "./editor-types";
+import { useEditorForm } from "./use-editor-form";
+import { useFormSave } from "./use-form-save";
+
+export interface EditorController {
+  readonly form: FormStore;
+  readonly saveError: Error | null;
+  /** Open the linked records that the previous save offered. */
+  readonly offerActions: readonly Action[];
+  readonly saveAndClose: () => void;
+  readonly saveAndContinue: () => void;
+  readonly takePhoto: () => void;
+  readonly discardDraft: () => void;
+  readonly deleteRecord: () => void;
+  readonly closeForm: () => void;
+}
+
+export function useEditorController(props: EditorFormProps): EditorController {
+  const { loadedForm, step, onAdvance, onClose } = props;
+  const { recordId, source, draftKey } = loadedForm;
+  const newRequest = { locationId: source.location.id, tableKey: source.table.key };
+  const form = useEditorForm(props);
+  const { saveRecord, saveError } = useFormSave(form, props);
+  const { deleteDraft } = useDraftWriter(draftKey);
+  const deleteRow = useDeleteRow();
+  const showToast = useToast();
+  const [pendingOffers, setPendingOffers] = useState(step.receipt?.offers ?? []);
+
+  function closeForm(): void {
+    form.clearFocus();
+    onClose();
+  }
+
+  function createOfferAction(offer: SaveReceipt["offers"][number]): Action {
+    return {
+      label: offer.label,
+      onPress() {
+        setPendingOffers((offers) => offers.filter((other) => other !== offer));
+        form.clearFocus();
+        openRecordForm(offer.request);
+      },
+    };
+  }
+
+  return {
+    form,
+    saveError,
+    closeForm,
+    offerActions: pendingOffers.map(createOfferAction),
+    saveAndClose: () =>
+      saveRecord(({ message, offers: [offer] }) => {
+        closeForm();
+        showToast({ message, action: offer && createOfferAction(offer) });
+      }),
+    saveAndContinue: () => saveRecord((receipt) => onAdvance({ request: newRequest, receipt })),
+    takePhoto() {
+      form.clearFocus();
+      if (source.storedRecord) return openCamera("record", recordId);
+      saveRecord(() => {
+        onAdvance({ request: { ...newRequest, recordId } });
+        openCamera("record", recordId);
+      });
+    },
+    discardDraft: () => void deleteDraft().then(() => onAdvance({ request: step.request })),
+    deleteRecord: () =>
+      deleteRow.mutate(
+        { rowType: "record", rowId: recordId, name: getSingularLabel(source.table) },
+        { onSuccess: () => void deleteDraft().then(closeForm) },
+      ),
+  };
+}

@@ -1,0 +1,24 @@
+import { ToggleRow } from "@rockhead/ui/toggle-row";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useForm, useFormSlice } from "../state/form-context";
+
+export function BoundaryOffer(): ReactElement | null {
+  const form = useForm();
+  const title = useFormSlice(({ evaluation }) =>
+    evaluation.boundaryMoves.map(({ label }) => label).join(". "),
+  );
+  const movesNeighbours = useFormSlice(({ entries }) => entries.movesNeighbours);
+  if (title === "") return null;
+  return (
+    <View className="overflow-hidden rounded-xl border border-border bg-card">
+      <ToggleRow
+        role="checkbox"
+        title={title}
+        isChecked={movesNeighbours}
+        onChange={(isChecked) => form.setMovesNeighbours(isChecked)}
+      />
+    </View>
+  );
+}
