@@ -7,6 +7,9 @@ declare const nodeNetworking: object;
 Object.assign(globalThis, nodeNetworking);
 configure({ asyncUtilTimeout: 30_000 });
 
+// The app syncs and prints in the background, so state changes outside `act` are expected.
+beforeAll(() => Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
 jest.mock("react-native-keyboard-controller", () =>
