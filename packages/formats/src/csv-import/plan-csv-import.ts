@@ -20,6 +20,7 @@ interface RowFormat extends Pick<CsvTable, "columns"> {
   readonly positionSource: CsvPositionSource;
 }
 
+const MAX_CELL_LENGTH = 200;
 const SUMMARY_LABEL_PATTERN = /^((grand |sub-?)?totals?|sum|average|mean):?$/i;
 /** Punctuation alone, a comment, a "Name: value" pair, or four words and more. */
 const NOTE_PATTERN = /^[^\p{L}\p{N}]+$|^[#*]|: |^(\S+ ){3}/u;
@@ -78,6 +79,11 @@ function readLocationRow(row: DelimitedRow, format: RowFormat): Result<LocationR
   };
   for (const cell of cells) {
     if (cell.property === undefined) continue;
+    if (cell.text.length > MAX_CELL_LENGTH) {
+      return createFailure(
+        `Line ${lineNumber} has over ${MAX_CELL_LENGTH} characters under ${cell.header}.`,
+      );
+    }
     const { value, problem } = parseCsvCell(cell.text, cell, format.decimalMark);
     if (problem) {
       return createFailure(`Line ${lineNumber}: “${cell.text}” under ${cell.header} ${problem}`);
@@ -99,7 +105,7 @@ function describeDefect(
   { columns }: RowFormat,
 ): string | null {
   if (isUnterminated) {
-    return "opens a quotation mark that is never closed, so the lines from there on are not read.";
+    return "opens a quotation mark that is never closed, so lines after it are missing too.";
   }
   if (!cells.slice(columns.length).every(isBlankCell)) {
     return (

@@ -18,7 +18,7 @@ export interface CsvTable extends CsvHeader {
 }
 
 const DELIMITERS = [",", ";", "\t", "|"];
-const HEADER_SEARCH_LENGTH = 16 * 1024;
+const HEADER_SEARCH_LENGTH = 8 * 1024;
 /** The first bytes of an .xlsx or .ods file, and of an .xls file. */
 const WORKBOOK_SIGNATURES = [
   [0x50, 0x4b, 0x03, 0x04],

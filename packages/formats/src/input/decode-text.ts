@@ -4,12 +4,12 @@ import { detect } from "chardet";
 import { createFailure, type Result } from "./failure";
 import { checkFileSize } from "./file-size";
 
-const HEAD_BYTE_COUNT = 512;
+const HEAD_BYTE_COUNT = 256;
 const BLOCK_BYTE_COUNT = 64;
-const SAMPLE_BYTE_COUNT = 4096;
+const SAMPLE_BYTE_COUNT = 2048;
 const MAX_ASCII_BYTE = 0x7f;
 
-/** The text has LF line ends, no byte-order mark, and no NUL, which the server would refuse. */
+/** The text has LF line ends, no byte-order marks, and no NUL, which the server would refuse. */
 export function decodeText(bytes: Uint8Array): Result<{ readonly text: string }> {
   if (bytes.length === 0) return createFailure("This file is empty.");
   const sizeFailure = checkFileSize(bytes.length);
@@ -20,7 +20,10 @@ export function decodeText(bytes: Uint8Array): Result<{ readonly text: string }>
     return createFailure("The text in this file cannot be read. Save it as UTF-8 and try again.");
   }
   const text = new TextDecoder(encoding).decode(bytes);
-  return { ok: true, text: text.replace(/\r\n?/g, "\n").replaceAll("\0", "") };
+  return {
+    ok: true,
+    text: text.replace(/\r\n?/g, "\n").replaceAll("\0", "").replaceAll("\uFEFF", ""),
+  };
 }
 
 /**

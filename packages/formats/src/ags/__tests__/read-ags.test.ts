@@ -46,6 +46,20 @@ test("keeps an inch mark that was not doubled", async () => {
   expect(listGroupRows(groups, "GEOL")[0]?.GEOL_DESC).toBe('A 6" clay pipe');
 });
 
+test.each(["C:\\new\\u0041", "A\ttab", 'Marked "",""'])("keeps the cell text %j", async (text) => {
+  const { groups } = await readLines([`"DATA","BH1","0.00","${text}"`]);
+
+  expect(listGroupRows(groups, "GEOL")[0]?.GEOL_DESC).toBe(text.replaceAll('""', '"'));
+});
+
+test("reads two files that were joined, each with its byte-order mark", async () => {
+  const dataLine = '"DATA","BH1","0.00","CLAY"';
+
+  const { groups } = await readLines([dataLine, `\uFEFF${HEADER_LINES.join("\r\n")}`, dataLine]);
+
+  expect(listGroupRows(groups, "GEOL")).toHaveLength(2);
+});
+
 test("names the line of a damaged row, counting line breaks inside cells", async () => {
   const file = await readLines(['"DATA","BH1","0.00","CLAY', 'with roots"', '"DATA","BH1","1.00"']);
 

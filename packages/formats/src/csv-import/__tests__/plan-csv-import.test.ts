@@ -102,6 +102,7 @@ test.each([
   ["ID,Lat\nBH1,433623", "Line 2: “433623” under Lat is not a latitude."],
   ["ID,Depth\nBH1,3,5", "Line 2 has 3 values, but the header has 2 columns."],
   ['ID,Depth\n"BH1,3\nBH2,4', "Line 2 opens a quotation mark"],
+  [`ID,Depth\nBH1,${"1".repeat(201)}`, "Line 2 has over 200 characters under Depth."],
   ["ID,Depth\n,3", "Line 2 has no location ID."],
   ["ID,Depth\nBH1,3\nBH1,4", "Line 3 repeats BH1 from line 2."],
 ])("a row of %j is skipped with a message", async (content, expectedText) => {
