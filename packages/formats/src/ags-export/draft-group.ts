@@ -19,6 +19,8 @@ export interface DraftGroup {
 
 const PATTERN_BY_TYPE: Readonly<Record<string, RegExp>> = {
   DT: /^\d{4}-\d\d-\d\d(T\d\d:\d\d)?$/,
+  // ABBR cannot declare a code that is only spaces.
+  PA: /^(?!.*\+ +\+)/,
   T: /^\d{2,}(:[0-5]\d){1,2}$/,
   YN: /^[YN]$/,
 };

@@ -4,7 +4,7 @@ import { toAgsText } from "../ags";
 import { groupBy } from "../project-data";
 import { allocateGroupName, allocateHeading } from "./custom-names";
 import { type ColumnDefinition, findStandardColumns } from "./dictionary";
-import { PARENT_BY_GROUP } from "./dictionary-headings";
+import { PARENT_BY_GROUP, RESERVED_GROUPS } from "./dictionary-headings";
 import { adaptStandardColumn, createCustomColumn } from "./field-columns";
 import { SPT_GROUP, SPT_HEADINGS } from "./spt-cells";
 
@@ -37,7 +37,6 @@ export const WARNINGS_SUFFIX = "_WARN";
 
 const GROUP_NAME_PATTERN = /^[A-Z][A-Z\d]{3}$/;
 const HEADING_PATTERN = /^[A-Z\d]{4}_[A-Z\d]{1,4}$/;
-const RESERVED_GROUPS = ["PROJ", "TRAN", "LOCA", "ABBR", "DICT", "FILE", "TYPE", "UNIT"];
 
 export function buildGroupMappings(tables: readonly TableDef[]): GroupMapping[] {
   const takenNames = new Set(tables.flatMap((table) => table.agsGroup ?? []));

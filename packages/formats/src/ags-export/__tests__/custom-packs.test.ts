@@ -26,6 +26,15 @@ test("a table without a group becomes a custom group with numbered rows", async 
   ]);
 });
 
+test.each(["LOCA", "ICBR"])("a table cannot take the reserved group name %s", async (agsGroup) => {
+  const file = await exportProject({
+    packs: buildVersions(buildTable([buildField("torque")], { agsGroup })),
+    records: [buildTableRecord("probes", { torque: 5 })],
+  });
+
+  expect(file.listRows("XPRO")).toMatchObject([{ XPRO_TORQ: "5" }]);
+});
+
 test("fields whose keys abbreviate alike get different headings", async () => {
   const file = await exportProject({
     packs: buildVersions(buildTable([buildField("methane"), buildField("method")])),
