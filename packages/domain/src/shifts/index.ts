@@ -1,2 +1,3 @@
 export * from "./daily-record";
+export * from "./shift-defaults";
 export * from "./shift-summary";

@@ -2,7 +2,7 @@ import type { LogRecord } from "@rockhead/api-client";
 import { differenceInMinutes, endOfMinute, startOfMinute } from "date-fns";
 
 import { roundNumber } from "../numbers";
-import { getLoggedDepth, parseDateValue, sortByDepth } from "../records";
+import { getLoggedDepth, getRecordTime, parseDateValue, sortByDepth } from "../records";
 import { selectTableRecords } from "../strip-log";
 import { FIELD_KEYS, getNumberValue, getTextValue, TABLE_KEYS } from "../tables";
 
@@ -86,8 +86,7 @@ function findStartDepth(
 }
 
 function getStartDate(shift: LogRecord): Date {
-  const value = getTextValue(shift.values, FIELD_KEYS.shifts.startedAt);
-  return parseDateValue(value ?? "") ?? new Date(shift.createdAt);
+  return getRecordTime(shift, FIELD_KEYS.shifts.startedAt);
 }
 
 function sumDurations(

@@ -13,9 +13,12 @@ export interface LogSource {
   readonly depthUnit: DepthUnit;
 }
 
+export function getRecordPack(source: LogSource, record: LogRecord): PackDefinition {
+  return source.packsByVersion?.get(record.packVersion) ?? source.pack;
+}
+
 export function findRecordTable(source: LogSource, record: LogRecord): TableDef | undefined {
-  const pack = source.packsByVersion?.get(record.packVersion) ?? source.pack;
-  return findTable(pack, record.activityCode, record.tableKey);
+  return findTable(getRecordPack(source, record), record.activityCode, record.tableKey);
 }
 
 /** The undeleted `records` of the table `tableKey`, in depth order. */

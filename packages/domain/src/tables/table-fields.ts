@@ -1,7 +1,14 @@
 import type { FieldDef, TableDef } from "@rockhead/api-client";
 
+import type { RecordValues } from "./record-values";
+
 export function findField(table: TableDef, fieldKey: string): FieldDef | undefined {
   return table.fields.find((field) => field.key === fieldKey);
+}
+
+/** The entries of `values` for which `table` has a field. */
+export function selectTableValues(table: TableDef, values: RecordValues): RecordValues {
+  return Object.fromEntries(Object.entries(values).filter(([key]) => findField(table, key)));
 }
 
 /** The fields in form order. */

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 
 import { HeaderActions } from "./components/header-actions";
 import { LogPanes } from "./components/log-panes";
+import { LogSheets } from "./components/log-sheets";
 import { type ActivityLog, readActivityLog } from "./read-activity-log";
 import { useActivityLogController } from "./use-activity-log-controller";
 import { ScreenLoader } from "../../components/screen-loader";
@@ -40,6 +41,7 @@ function LoadedActivityLog({ log }: { readonly log: ActivityLog }): ReactElement
       headerActions={<HeaderActions controller={controller} />}
     >
       <LogPanes controller={controller} />
+      <LogSheets controller={controller} />
     </Screen>
   );
 }

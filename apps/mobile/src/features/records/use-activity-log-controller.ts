@@ -1,9 +1,12 @@
 import type { LogRecord, TableDef } from "@rockhead/api-client";
 import { toDepthValues } from "@rockhead/domain/records";
+import { findOpenShift, supportsOpenShifts } from "@rockhead/domain/shifts";
 import type { DepthRange, LogSource } from "@rockhead/domain/strip-log";
 import { TABLE_KEYS } from "@rockhead/domain/tables";
+import type { Action } from "@rockhead/ui/button";
 import { type PaneCount, usePaneCount } from "@rockhead/ui/pane-count";
 import { router, useLocalSearchParams } from "expo-router";
+import HardHat from "lucide-react-native/icons/hard-hat";
 import { useState } from "react";
 
 import { type ActivityLog, toLogSource } from "./read-activity-log";
@@ -16,6 +19,8 @@ import { useSettings } from "../../services/app-context";
 /** No table has this key, since a table key cannot contain a hyphen. */
 export const LOG_TAB_KEY = "strip-log";
 
+type SheetName = "shift" | "split" | "completion";
+
 export interface ActivityLogController {
   readonly log: ActivityLog;
   readonly source: LogSource;
@@ -24,12 +29,18 @@ export interface ActivityLogController {
   readonly selectedTable: TableDef | undefined;
   /** The form that is open in a pane. */
   readonly editorRequest: RecordFormRequest | null;
+  readonly sheetName: SheetName | null;
+  /** Start shift or End shift. Null if the location's tables do not support them. */
+  readonly shiftAction: Action | null;
   readonly selectTab: (tabKey: string) => void;
   /** Opens the form in a pane, or as a screen if there is room for only one pane. */
   readonly openForm: (request: Omit<RecordFormRequest, "locationId">) => void;
   readonly openRecord: (record: Pick<LogRecord, "id" | "tableKey">) => void;
   readonly fillGap: (tableKey: string, gap: DepthRange) => void;
   readonly closeEditor: () => void;
+  readonly editLocation: () => void;
+  readonly openSheet: (sheetName: SheetName) => void;
+  readonly closeSheet: () => void;
 }
 
 export interface ControllerProps {
@@ -41,6 +52,7 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
   const { depthUnit } = useSettings();
   const paneCount = usePaneCount();
   const [editorRequest, setEditorRequest] = useState<RecordFormRequest | null>(null);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const findTab = (key?: string): TableDef | undefined =>
     log.tables.find((table) => table.key === key);
   const selectTab = (tableKey: string): void => router.setParams({ tableKey });
@@ -52,6 +64,12 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
     setEditorRequest(request);
   };
 
+  const shiftAction = {
+    label: findOpenShift(log.records) ? "End shift" : "Start shift",
+    icon: HardHat,
+    onPress: () => setSheetName("shift"),
+  };
+
   return {
     log,
     source: toLogSource(log, depthUnit),
@@ -59,6 +77,8 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
     selectedTable:
       tabKey === LOG_TAB_KEY && paneCount === 1 ? undefined : (findTab(tabKey) ?? log.tables[0]),
     editorRequest,
+    sheetName,
+    shiftAction: supportsOpenShifts(log.tables) ? shiftAction : null,
     selectTab,
     openForm,
     openRecord({ id, tableKey }) {
@@ -70,5 +90,11 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
       openForm({ tableKey, prefill: table && toDepthValues(table, gap) });
     },
     closeEditor: () => setEditorRequest(null),
+    editLocation: () => router.push(`/locations/${log.location.id}/edit`),
+    openSheet(name) {
+      setEditorRequest(null);
+      setSheetName(name);
+    },
+    closeSheet: () => setSheetName(null),
   };
 }

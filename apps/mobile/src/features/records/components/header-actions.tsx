@@ -1,11 +1,14 @@
+import { TABLE_KEYS } from "@rockhead/domain/tables";
 import { Badge } from "@rockhead/ui/badge";
 import { IconButton } from "@rockhead/ui/icon-button";
 import { MenuButton, type MenuItem } from "@rockhead/ui/menu-button";
 import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import FileText from "lucide-react-native/icons/file-text";
 import History from "lucide-react-native/icons/history";
 import MapPin from "lucide-react-native/icons/map-pin";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
@@ -17,6 +20,7 @@ import { LOCATION_STATUS_BADGES } from "../../../presentation/locations";
 import { useDeleteRow } from "../../../queries/use-delete-row";
 import { navigateBack } from "../../../services/navigate-back";
 import type { ActivityLogController, ControllerProps } from "../use-activity-log-controller";
+import { useUpdateLocation } from "../use-update-location";
 
 export function HeaderActions({ controller }: ControllerProps): ReactElement {
   const { location, pendingCount } = controller.log;
@@ -40,15 +44,21 @@ export function HeaderActions({ controller }: ControllerProps): ReactElement {
 }
 
 function useMenuItems(controller: ActivityLogController): MenuItem[] {
-  const { id, locId, projectId } = controller.log.location;
+  const { location } = controller.log;
+  const { id, locId, projectId } = location;
+  const updateLocation = useUpdateLocation(location);
   const deleteRow = useDeleteRow();
+  const hasShifts = controller.log.tables.some(({ key }) => key === TABLE_KEYS.shifts);
   const items: (MenuItem | null)[] = [
-    { label: "Edit location", icon: MapPin, onPress: () => router.push(`/locations/${id}/edit`) },
-    {
-      label: "Daily record",
-      icon: FileText,
-      onPress: () => router.push(`/locations/${id}/daily-record`),
-    },
+    { label: "Edit location", icon: MapPin, onPress: controller.editLocation },
+    controller.shiftAction,
+    hasShifts
+      ? {
+          label: "Daily record",
+          icon: FileText,
+          onPress: () => router.push(`/locations/${id}/daily-record`),
+        }
+      : null,
     {
       label: "Export log",
       icon: Share,
@@ -59,6 +69,17 @@ function useMenuItems(controller: ActivityLogController): MenuItem[] {
       icon: History,
       onPress: () => router.push(`/history?rowType=location&rowId=${id}`),
     },
+    location.status === "complete"
+      ? {
+          label: "Reopen location",
+          icon: RotateCcw,
+          onPress: () => updateLocation.mutate({ status: "active" }),
+        }
+      : {
+          label: "Complete location",
+          icon: CircleCheck,
+          onPress: () => controller.openSheet("completion"),
+        },
     {
       label: "Delete location",
       icon: Trash,

@@ -2,34 +2,25 @@ import { Notice } from "@rockhead/ui/notice";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import type { ActivityLog } from "../read-activity-log";
+import type { ControllerProps } from "../use-activity-log-controller";
 
-export function LocationNotices({ log }: { readonly log: ActivityLog }): ReactElement {
-  const { location, positionConflictId } = log;
+export function LocationNotices({ controller }: ControllerProps): ReactElement {
+  const { location, hasDuplicateLocId, positionConflictId } = controller.log;
+  const openConflict = (): void => router.push(`/conflicts/${positionConflictId}`);
   return (
     <>
-      {log.hasDuplicateLocId && (
+      {hasDuplicateLocId && (
         <Notice
           tone="critical"
           message={`Another location is also called ${location.locId}.`}
-          actions={[
-            {
-              label: "Rename or merge",
-              onPress: () => router.push(`/locations/${location.id}/edit`),
-            },
-          ]}
+          actions={[{ label: "Rename or merge", onPress: controller.editLocation }]}
         />
       )}
       {positionConflictId !== null && (
         <Notice
           tone="warning"
           message={`${location.locId} has two positions.`}
-          actions={[
-            {
-              label: "Choose position",
-              onPress: () => router.push(`/conflicts/${positionConflictId}`),
-            },
-          ]}
+          actions={[{ label: "Choose position", onPress: openConflict }]}
         />
       )}
     </>

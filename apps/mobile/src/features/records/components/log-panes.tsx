@@ -1,15 +1,60 @@
-import type { ReactElement } from "react";
+import type { LogRecord } from "@rockhead/api-client";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { View } from "react-native";
+import { createStore, type StoreApi, useStore } from "zustand";
 
+import { RecordEditor } from "../../../components/record-form/record-editor";
 import type { ControllerProps } from "../use-activity-log-controller";
+import { OverviewPane } from "./overview-pane";
 import { RecordsPane } from "./records-pane";
 import { StripLogCard } from "./strip-log-card";
 
+interface DraftState {
+  readonly draft: LogRecord | undefined;
+  readonly setDraft: (draft: LogRecord | undefined) => void;
+}
+
+/** The strip log, the records and the form. Where only two fit, an open form replaces the records. */
 export function LogPanes({ controller }: ControllerProps): ReactElement {
-  return (
-    <View className="flex-1 flex-row gap-4 md:px-4 md:pb-safe-offset-4">
-      {controller.paneCount > 1 && <StripLogCard controller={controller} />}
-      <RecordsPane controller={controller} />
+  const { paneCount, editorRequest, closeEditor } = controller;
+  // Only the strip log subscribes to the draft, so a keystroke does not re-render the records.
+  const [draftStore] = useState(createDraftStore);
+  const setDraft = useStore(draftStore, (state) => state.setDraft);
+  const editorPane = editorRequest && (
+    <View className="flex-6 overflow-hidden rounded-t-2xl bg-card pb-safe md:rounded-2xl md:pb-0">
+      <RecordEditor
+        request={editorRequest}
+        isInPane
+        onClose={closeEditor}
+        onDraftChange={setDraft}
+      />
     </View>
   );
+
+  return (
+    <View className="flex-1 flex-row gap-4 md:px-4 md:pb-safe-offset-4">
+      {paneCount > 1 && (
+        <View className={paneCount === 2 ? "w-2/5" : "w-1/4 min-w-76"}>
+          <DraftStripLog controller={controller} draftStore={draftStore} />
+        </View>
+      )}
+      <RecordsPane controller={controller}>{paneCount < 3 ? editorPane : null}</RecordsPane>
+      {paneCount === 3 && (editorPane ?? <OverviewPane controller={controller} />)}
+    </View>
+  );
+}
+
+function DraftStripLog({
+  controller,
+  draftStore,
+}: ControllerProps & { readonly draftStore: StoreApi<DraftState> }): ReactElement {
+  const draft = useDeferredValue(useStore(draftStore, (state) => state.draft));
+  return <StripLogCard controller={controller} draft={draft} />;
+}
+
+function createDraftStore(): StoreApi<DraftState> {
+  return createStore((setState) => ({
+    draft: undefined,
+    setDraft: (draft) => setState({ draft }),
+  }));
 }

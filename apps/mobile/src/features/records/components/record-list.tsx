@@ -1,9 +1,13 @@
 import type { TableDef } from "@rockhead/api-client";
 import type { StoredRecord } from "@rockhead/client-core/storage";
+import { isSplittableTable } from "@rockhead/domain/splitting";
 import { findRecordTable } from "@rockhead/domain/strip-log";
+import { getRecordNoun } from "@rockhead/domain/tables";
 import { findOverlaps } from "@rockhead/domain/validation";
+import { Button } from "@rockhead/ui/button";
 import { EmptyState } from "@rockhead/ui/empty-state";
 import { ListCell } from "@rockhead/ui/list-group";
+import Scissors from "lucide-react-native/icons/scissors";
 import { type ReactElement, useRef } from "react";
 import { FlatList } from "react-native";
 
@@ -45,6 +49,18 @@ export function RecordList({ controller, table }: RecordListProps): ReactElement
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={scrollToAppendedRecord}
       contentContainerClassName="px-4 pb-4 md:px-0 md:pb-0"
+      ListFooterComponent={
+        isSplittableTable(table) ? (
+          <Button
+            label={`Split ${getRecordNoun(table)}`}
+            icon={Scissors}
+            variant="plain"
+            size="compact"
+            onPress={() => controller.openSheet("split")}
+            className="mt-1 self-center"
+          />
+        ) : null
+      }
       renderItem={({ item: record, index }) => (
         <ListCell index={index} rowCount={records.length}>
           <RecordRow

@@ -1,32 +1,48 @@
 import type { TableDef } from "@rockhead/api-client";
-import { findTable } from "@rockhead/domain/tables";
+import { findTable, TABLE_KEYS } from "@rockhead/domain/tables";
+import { findTimedReadingsTable } from "@rockhead/domain/water";
 import { ActionBar } from "@rockhead/ui/action-bar";
 import { type Action, Button } from "@rockhead/ui/button";
 import { EmptyState } from "@rockhead/ui/empty-state";
-import { router } from "expo-router";
 import Layers from "lucide-react-native/icons/layers";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 
 import { describeAddAction } from "../table-presentation";
 import type { ActivityLogController, ControllerProps } from "../use-activity-log-controller";
 import { LocationNotices } from "./location-notices";
 import { RecordList } from "./record-list";
+import { ShiftStatus } from "./shift-status";
 import { StripLogCard } from "./strip-log-card";
 import { TableTabs } from "./table-tabs";
+import { WaterTimer } from "./water-timer";
 
-/** The tabs, the selected tab's content and its main action. On a phone it is the whole screen. */
-export function RecordsPane({ controller }: ControllerProps): ReactElement {
+/** On a phone it is the whole screen. `children` replace everything but the water timer. */
+export function RecordsPane({
+  controller,
+  children,
+}: PropsWithChildren<ControllerProps>): ReactElement {
+  const readingsTable = findTimedReadingsTable(controller.log.tables);
+  return (
+    <View className="flex-5">
+      {readingsTable && <WaterTimer controller={controller} readingsTable={readingsTable} />}
+      {children ?? <TabContent controller={controller} />}
+    </View>
+  );
+}
+
+function TabContent({ controller }: ControllerProps): ReactElement {
   const { log, paneCount, selectedTable, editorRequest } = controller;
   const actionTable = selectedTable ?? log.tables[0];
-  if (!actionTable) return <NoTablesState locationId={log.location.id} />;
+  if (!actionTable) return <NoTablesState controller={controller} />;
 
   const action = getMainAction(controller, actionTable);
   return (
-    <View className="flex-1">
+    <>
       <View className="gap-2 px-4 pb-2 md:px-0">
-        <LocationNotices log={log} />
+        <LocationNotices controller={controller} />
+        <ShiftStatus controller={controller} />
         <TableTabs controller={controller} />
       </View>
       {selectedTable ? (
@@ -44,28 +60,26 @@ export function RecordsPane({ controller }: ControllerProps): ReactElement {
       {action && paneCount > 1 && (
         <Button {...action} variant={editorRequest ? "soft" : "primary"} className="mt-2" />
       )}
-    </View>
+    </>
   );
 }
 
-function NoTablesState({ locationId }: { readonly locationId: string }): ReactElement {
+function NoTablesState({ controller }: ControllerProps): ReactElement {
   return (
     <EmptyState
       icon={Layers}
       title="Nothing to log for this activity"
       message="The project’s pack has no tables for it. Choose another activity."
-      action={{
-        label: "Edit location",
-        onPress: () => router.push(`/locations/${locationId}/edit`),
-      }}
+      action={{ label: "Edit location", onPress: controller.editLocation }}
     />
   );
 }
 
 /** Null for a table that the project's pack version no longer has. */
 function getMainAction(controller: ActivityLogController, table: TableDef): Action | null {
-  const { log, source, openForm } = controller;
+  const { log, source, shiftAction, openForm } = controller;
   if (!findTable(log.pack, log.location.activityCode, table.key)) return null;
+  if (table.key === TABLE_KEYS.shifts && shiftAction) return shiftAction;
   const lastRecord = log.records.filter((record) => record.tableKey === table.key).pop();
   return {
     label: describeAddAction(table, lastRecord, source.depthUnit),

@@ -1,0 +1,58 @@
+import { Button } from "@rockhead/ui/button";
+import { Notice } from "@rockhead/ui/notice";
+import { type ReactElement, useCallback, useRef } from "react";
+import { ScrollView, View } from "react-native";
+
+import { ErrorNotice } from "../../../components/error-notice";
+import { FieldRow } from "../../../components/record-form/field-row";
+import { FindingList } from "../../../components/record-form/findings/finding-list";
+import { arrangeFieldRows } from "../../../components/record-form/form-presentation";
+import { FormContext, useFormSlice } from "../../../components/record-form/state/form-context";
+import { type ShiftControllerInput, useShiftController } from "../use-shift-controller";
+
+interface ShiftFormBodyProps extends ShiftControllerInput {
+  readonly submitLabel: string;
+}
+
+export function ShiftFormBody({ submitLabel, ...input }: ShiftFormBodyProps): ReactElement {
+  const { sectionForms, isSaving, saveError, submitForms } = useShiftController(input);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  const scrollToRow = useCallback((row: View) => {
+    if (!contentRef.current) return;
+    row.measureLayout(contentRef.current, (_, y) => scrollViewRef.current?.scrollTo({ y }));
+  }, []);
+
+  return (
+    <>
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <View ref={contentRef} collapsable={false} className="gap-3 px-4 pb-4">
+          {input.draft && <Notice message="Unsaved entry restored" />}
+          {sectionForms.map(({ table, form }) => (
+            <FormContext key={table.key} value={form}>
+              <FieldRows scrollToRow={scrollToRow} />
+              <FindingList fieldKeys={[null]} />
+            </FormContext>
+          ))}
+        </View>
+      </ScrollView>
+      <View className="gap-2 border-t border-border px-4 py-3">
+        <ErrorNotice error={saveError} />
+        <Button label={submitLabel} isBusy={isSaving} onPress={submitForms} />
+      </View>
+    </>
+  );
+}
+
+function FieldRows({ scrollToRow }: { readonly scrollToRow: (row: View) => void }): ReactElement[] {
+  const visibleFields = useFormSlice(({ evaluation }) => evaluation.visibleFields);
+  return arrangeFieldRows(visibleFields).map((fields) => (
+    <FieldRow
+      key={fields[0].key}
+      fields={fields}
+      scrollToRow={scrollToRow}
+      onDescriptionLayout={() => undefined}
+    />
+  ));
+}
