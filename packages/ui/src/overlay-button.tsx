@@ -7,7 +7,6 @@ import { Pressable } from "./pressable";
 interface OverlayButtonProps extends Required<Action> {
   /** Makes the button a switch. */
   readonly isChecked?: boolean;
-  readonly isDisabled?: boolean;
 }
 
 /** A round icon button that stays legible over a viewfinder or a photo, in both themes. */
@@ -16,14 +15,12 @@ export function OverlayButton({
   icon,
   onPress,
   isChecked,
-  isDisabled,
 }: OverlayButtonProps): ReactElement {
   return (
     <Pressable
       role={isChecked === undefined ? "button" : "switch"}
       aria-label={label}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={() => onPress()}
       className={`size-14 items-center justify-center rounded-full border border-paper/40 ${isChecked ? "bg-paper" : "bg-ink/70"}`}
     >

@@ -6,7 +6,7 @@ import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 
 const UPLOAD_BADGES: Record<UploadState, Required<BadgeProps>> = {
-  pending: { label: "Waiting to upload", tone: "info", icon: CloudUpload },
+  pending: { label: "Pending", tone: "info", icon: CloudUpload },
   uploaded: { label: "Uploaded", tone: "success", icon: Check },
   failed: { label: "Upload failed", tone: "warning", icon: CloudAlert },
 };

@@ -1,8 +1,14 @@
+import type { PrintQueue } from "@rockhead/client-core/printing";
 import { useToast } from "@rockhead/ui/toast";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { useSettings } from "../services/app-context";
 import { useSessionServices } from "../services/session-services";
+
+const KEY_PREFIX = "printQueue";
 
 /** Call the result after a sample's first save. It never rejects, because the save has succeeded. */
 export function useAutoPrint(): (sampleId: string) => Promise<void> {
@@ -25,4 +31,26 @@ export function useAutoPrint(): (sampleId: string) => Promise<void> {
 
 export function usePrintJobCount(): number {
   return useStore(useSessionServices().printQueue.state, (state) => state.jobCount);
+}
+
+/** Reads the print queue, and again after each change to it while the screen is focused. */
+export function usePrintQueueQuery<Data>(
+  key: readonly unknown[],
+  readData: (printQueue: PrintQueue) => Promise<Data>,
+): UseQueryResult<Data> {
+  const { printQueue } = useSessionServices();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    const filter = { queryKey: [KEY_PREFIX] };
+    return printQueue.state.subscribe(() => {
+      void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+    });
+  }, [printQueue, queryClient]);
+
+  return useQuery({
+    queryKey: [KEY_PREFIX, ...key],
+    queryFn: () => readData(printQueue),
+    enabled: useIsFocused(),
+  });
 }

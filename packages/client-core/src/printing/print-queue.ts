@@ -21,6 +21,7 @@ import type { PrinterPairing } from "./printer-pairing";
 
 /** Keeps a mistyped container count from using up the roll. */
 const MAX_DEFAULT_LABEL_COUNT = 20;
+const MAX_PRINTED_JOB_COUNT = 5;
 
 const STORAGE_ERROR_MESSAGE =
   "The print queue could not be updated. Check that this device has free storage, then try again.";
@@ -41,6 +42,8 @@ export interface PrintQueueState extends PrintJobSummary {
 export interface PrintQueue {
   /** Also notifies whenever the result of `listJobs` or `getSampleSummary` may have changed. */
   readonly state: StoreApi<PrintQueueState>;
+  /** The last few labels printed in this session, newest first, each listed once. */
+  readonly printedJobs: StoreApi<readonly PrintJob[]>;
   /**
    * Queues a first print or a reprint of `containerNumbers`, by default the sample's first 20.
    * Resolves once the jobs are stored; printing continues in the background.
@@ -66,6 +69,7 @@ export function startPrintQueue(options: PrintQueueOptions): PrintQueue {
     error: null,
     isPrinting: false,
   }));
+  const printedJobs = createStore<readonly PrintJob[]>(() => []);
   const runSerially = createSerialExecutor();
   let scheduledRun: Promise<void> | null = null;
   let isStopped = false;
@@ -76,9 +80,7 @@ export function startPrintQueue(options: PrintQueueOptions): PrintQueue {
   ): Promise<void> {
     const sample = await store.records.findRecord(sampleId);
     if (!sample) throw new Error(`No record has sampleId ${sampleId}`);
-    const labelCount = Math.min(getContainerCount(sample), MAX_DEFAULT_LABEL_COUNT);
-    const defaultNumbers = Array.from({ length: labelCount }, (_, index) => index + 1);
-    await jobs.insertJobs(sampleId, containerNumbers ?? defaultNumbers);
+    await jobs.insertJobs(sampleId, containerNumbers ?? listContainerNumbers(sample));
     await refreshState();
     void printJobs();
   }
@@ -127,6 +129,7 @@ export function startPrintQueue(options: PrintQueueOptions): PrintQueue {
     // The job is deleted last: a crash before that prints a duplicate instead of losing a label.
     await markLabelPrinted(store, job.sample, clock.getCurrentTime());
     await jobs.deleteJob(job.id);
+    printedJobs.setState(prependJob(job, printedJobs.getState()), true);
     return true;
   }
 
@@ -146,6 +149,7 @@ export function startPrintQueue(options: PrintQueueOptions): PrintQueue {
 
   return {
     state,
+    printedJobs,
     enqueueLabels,
     printJobs,
     listJobs: jobs.listJobs,
@@ -159,4 +163,18 @@ export function startPrintQueue(options: PrintQueueOptions): PrintQueue {
       return runSerially(() => Promise.resolve());
     },
   };
+}
+
+/** The containers that get a label by default. */
+export function listContainerNumbers(sample: LabelSource["sample"]): number[] {
+  const labelCount = Math.min(getContainerCount(sample), MAX_DEFAULT_LABEL_COUNT);
+  return Array.from({ length: labelCount }, (_, index) => index + 1);
+}
+
+function prependJob(job: PrintJob, printedJobs: readonly PrintJob[]): PrintJob[] {
+  const otherJobs = printedJobs.filter(
+    ({ sample, containerNumber }) =>
+      sample.id !== job.sample.id || containerNumber !== job.containerNumber,
+  );
+  return [job, ...otherJobs].slice(0, MAX_PRINTED_JOB_COUNT);
 }

@@ -1,5 +1,5 @@
 import { OverlayButton } from "@rockhead/ui/overlay-button";
-import { Text } from "@rockhead/ui/text";
+import { OverlayLabel } from "@rockhead/ui/overlay-label";
 import { useIsFocused } from "expo-router";
 import Flashlight from "lucide-react-native/icons/flashlight";
 import { type ReactElement, useState } from "react";
@@ -29,10 +29,8 @@ export function ScannerViewfinder({ onDetect }: ScannerViewfinderProps): ReactEl
         />
       )}
       <View className="h-2/5 max-h-44 w-5/6 max-w-md rounded-2xl border-2 border-paper" />
-      <View className="absolute top-3 rounded-full bg-ink/80 px-3 py-1.5">
-        <Text variant="label" color="paper">
-          Point at a sample label
-        </Text>
+      <View className="absolute top-3">
+        <OverlayLabel label="Point at a sample label" />
       </View>
       <View className="absolute right-3 bottom-3">
         <OverlayButton

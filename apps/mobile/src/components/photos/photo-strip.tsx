@@ -17,7 +17,7 @@ interface PhotoStripProps {
   readonly parentId: string;
 }
 
-/** The photos of a saved location or record, newest first, after a tile that opens the camera. */
+/** The photos of a saved location or record, oldest first, after a tile that opens the camera. */
 export function PhotoStrip({ parentType, parentId }: PhotoStripProps): ReactElement {
   const { data: photos = [], error } = useParentPhotos(parentId);
   return (
@@ -26,7 +26,7 @@ export function PhotoStrip({ parentType, parentId }: PhotoStripProps): ReactElem
       <ErrorNotice error={error} />
       <FlatList
         horizontal
-        data={[...photos].reverse()}
+        data={photos}
         keyExtractor={(photo) => photo.id}
         renderItem={({ item }) => <PhotoThumbnail photo={item} className="ml-2 size-24" />}
         ListHeaderComponent={<AddPhotoTile onPress={() => openCamera(parentType, parentId)} />}

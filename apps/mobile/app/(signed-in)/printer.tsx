@@ -1,0 +1,1 @@
+export { PrinterScreen as default } from "@rockhead/mobile/src/features/printing/printer-screen";

@@ -1,0 +1,1 @@
+export { ScannerScreen as default } from "@rockhead/mobile/src/features/samples/scanner-screen";
