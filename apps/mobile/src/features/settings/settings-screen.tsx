@@ -1,4 +1,3 @@
-import { formatLabelSize, LABEL_SIZES } from "@rockhead/domain/labels";
 import { Columns } from "@rockhead/ui/columns";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
@@ -10,10 +9,10 @@ import { router } from "expo-router";
 import Printer from "lucide-react-native/icons/printer";
 import Ruler from "lucide-react-native/icons/ruler";
 import SunMoon from "lucide-react-native/icons/sun-moon";
-import Tag from "lucide-react-native/icons/tag";
 import Zap from "lucide-react-native/icons/zap";
 import type { ReactElement } from "react";
 
+import { LabelSizeRow } from "../../components/label-size-row";
 import { useSettings, useUpdateSettings } from "../../services/app-context";
 import { AccountGroup } from "./components/account-group";
 
@@ -27,11 +26,6 @@ const THEME_OPTIONS = [
   { value: "light", label: "Light", description: "Easiest to read in the sun" },
   { value: "dark", label: "Dark", description: "For night shifts" },
 ] as const;
-
-const LABEL_SIZE_OPTIONS = LABEL_SIZES.map(formatLabelSize).map((label) => ({
-  value: label,
-  label,
-}));
 
 export function SettingsScreen(): ReactElement {
   return (
@@ -77,12 +71,6 @@ function DisplayGroup(): ReactElement {
 function LabelGroup(): ReactElement {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
-
-  function selectLabelSize(label: string): void {
-    const labelSize = LABEL_SIZES.find((size) => formatLabelSize(size) === label);
-    if (labelSize) updateSettings({ labelSize });
-  }
-
   return (
     <ListGroup title="Labels">
       <ListRow
@@ -90,13 +78,7 @@ function LabelGroup(): ReactElement {
         title="Printer and print queue"
         onPress={() => router.push("/printer")}
       />
-      <SelectRow
-        icon={Tag}
-        title="Label size"
-        options={LABEL_SIZE_OPTIONS}
-        value={formatLabelSize(settings.labelSize)}
-        onChange={selectLabelSize}
-      />
+      <LabelSizeRow />
       <ToggleRow
         role="switch"
         icon={Zap}
