@@ -7,6 +7,7 @@ import {
   unwrapResponse,
 } from "@rockhead/api-client";
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useId } from "react";
 
 import { useRemoteQuery } from "./use-remote-query";
 
@@ -19,7 +20,8 @@ export interface Organization {
 }
 
 export function useOrganization(): UseQueryResult<Organization> {
-  return useRemoteQuery(["organization"], fetchOrganization);
+  // A key for each caller, so that a form never starts from what the screen beneath it fetched.
+  return useRemoteQuery(["organization", useId()], fetchOrganization);
 }
 
 async function fetchOrganization(api: ApiClient): Promise<Organization> {

@@ -1,13 +1,20 @@
-export interface SignInDraft {
+import type { FormErrors } from "../../components/use-validated-form";
+import { isEmailAddress } from "../../presentation/text-checks";
+
+export interface EmailDraft {
   readonly email: string;
+}
+
+export interface SignInDraft extends EmailDraft {
   readonly password: string;
 }
 
-export type SignInErrors = Partial<Record<keyof SignInDraft, string>>;
+export function validateEmailDraft({ email }: EmailDraft): FormErrors<EmailDraft> {
+  return isEmailAddress(email) ? {} : { email: "Enter your e-mail address." };
+}
 
-export function validateSignInDraft({ email, password }: SignInDraft): SignInErrors {
-  const errors: SignInErrors = {};
-  if (!email.includes("@")) errors.email = "Enter your e-mail address.";
-  if (password === "") errors.password = "Enter your password.";
+export function validateSignInDraft(draft: SignInDraft): FormErrors<SignInDraft> {
+  const errors: FormErrors<SignInDraft> = validateEmailDraft(draft);
+  if (draft.password === "") errors.password = "Enter your password.";
   return errors;
 }

@@ -1,12 +1,12 @@
 import { Button } from "@rockhead/ui/button";
 import { Notice } from "@rockhead/ui/notice";
-import { TextField } from "@rockhead/ui/text-field";
 import { router } from "expo-router";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Lock from "lucide-react-native/icons/lock";
 import { type ReactElement, useRef } from "react";
 import { type TextInput, View } from "react-native";
 
+import { EmailField } from "../../components/email-field";
 import { ErrorNotice } from "../../components/error-notice";
 import { AuthPage } from "./components/auth-page";
 import { PasswordField } from "./components/password-field";
@@ -24,18 +24,14 @@ export function SignInScreen(): ReactElement {
       {controller.unsentWork.map((work) => (
         <Notice key={work.userId} icon={CloudUpload} message={describeUnsentWork(work)} />
       ))}
-      <TextField
-        label="E-mail"
+      <EmailField
         value={draft.email}
         error={errors.email}
         onChangeText={(email) => updateDraft({ email })}
         onSubmitEditing={() => passwordRef.current?.focus()}
         submitBehavior="submit"
         enterKeyHint="next"
-        inputMode="email"
         autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
       />
       <PasswordField
         ref={passwordRef}
@@ -53,7 +49,9 @@ export function SignInScreen(): ReactElement {
           label="Forgot password"
           variant="plain"
           size="compact"
-          onPress={() => router.push("/reset-password")}
+          onPress={() =>
+            router.push({ pathname: "/reset-password", params: { email: draft.email } })
+          }
         />
         <Button
           label="Accept invitation"

@@ -1,0 +1,1 @@
+export { MemberScreen as default } from "@rockhead/mobile/src/features/crew/member-screen";

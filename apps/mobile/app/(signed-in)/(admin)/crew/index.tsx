@@ -1,0 +1,1 @@
+export { CrewScreen as default } from "@rockhead/mobile/src/features/crew/crew-screen";

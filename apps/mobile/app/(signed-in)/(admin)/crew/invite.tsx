@@ -1,0 +1,1 @@
+export { InviteScreen as default } from "@rockhead/mobile/src/features/crew/invite-screen";

@@ -1,0 +1,35 @@
+import type { Project } from "@rockhead/api-client";
+import type { ReactElement } from "react";
+
+import { CheckboxGroup } from "../../../components/checkbox-group";
+
+interface ProjectGroupProps {
+  readonly projects: readonly Project[];
+  readonly isAdmin: boolean;
+  readonly values: readonly string[];
+  readonly onChange: (projectIds: string[]) => void;
+}
+
+export function ProjectGroup({
+  projects,
+  isAdmin,
+  ...groupProps
+}: ProjectGroupProps): ReactElement {
+  return (
+    <CheckboxGroup
+      title="Projects"
+      footnote={
+        isAdmin
+          ? "Admins can open any project. These ones download without being asked for."
+          : "They see only these projects."
+      }
+      emptyMessage="No projects yet. You can add people when you create one."
+      options={projects.map(({ id, code, name }) => ({
+        value: id,
+        label: name,
+        description: code,
+      }))}
+      {...groupProps}
+    />
+  );
+}
