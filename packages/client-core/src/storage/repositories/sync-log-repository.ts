@@ -24,6 +24,8 @@ export interface SyncLog extends SyncRun {
 export interface SyncLogRepository {
   /** Newest first. */
   listSyncLogs(limit: number): Promise<SyncLog[]>;
+  /** Newest first. */
+  listSyncLogsWithConflicts(limit: number): Promise<SyncLog[]>;
   findSyncLog(syncLogId: string): Promise<SyncLog | null>;
   /** Replaces the latest entry if it holds only the same errors, so retries do not fill the log. */
   logErrors(run: SyncRun, errors: readonly SyncErrorCode[]): Promise<void>;
@@ -43,6 +45,12 @@ export function createSyncLogRepository({
 }: StoreContext): SyncLogRepository {
   return {
     listSyncLogs: (limit) => querySyncLogs(database, "ORDER BY rowid DESC LIMIT ?", [limit]),
+    listSyncLogsWithConflicts: (limit) =>
+      querySyncLogs(
+        database,
+        "WHERE id IN (SELECT sync_log_id FROM conflicts) ORDER BY rowid DESC LIMIT ?",
+        [limit],
+      ),
     findSyncLog: async (syncLogId) =>
       (await querySyncLogs(database, "WHERE id = ?", [syncLogId]))[0] ?? null,
     logErrors: (run, errors) =>

@@ -1,0 +1,1 @@
+export { SyncScreen as default } from "@rockhead/mobile/src/features/sync/sync-screen";

@@ -1,0 +1,1 @@
+export { PositionConflictScreen as default } from "@rockhead/mobile/src/features/sync/position-conflict-screen";

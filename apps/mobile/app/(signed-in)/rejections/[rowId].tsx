@@ -1,0 +1,1 @@
+export { RejectionScreen as default } from "@rockhead/mobile/src/features/sync/rejection-screen";

@@ -1,0 +1,1 @@
+export { SyncLogScreen as default } from "@rockhead/mobile/src/features/sync/sync-log-screen";

@@ -1,0 +1,28 @@
+import type { Conflict, Location, LogRecord, Photo } from "@rockhead/api-client";
+
+import { containsFields, flattenRow } from "../../presentation/field-differences";
+
+export interface ConflictStatus {
+  readonly note?: string;
+  readonly action?: "choose" | "restore" | "delete";
+  readonly isRestored?: boolean;
+}
+
+/** What a user can still do about `conflict`, given its `row` as it is now. */
+export function getConflictStatus(
+  conflict: Conflict,
+  row: Location | LogRecord | Photo,
+): ConflictStatus {
+  const fields = flattenRow(row);
+  if (conflict.isOpen) return { action: "choose" };
+  if (row.deleted) return { note: "It has been deleted since." };
+  if (conflict.kind === "delete") return { action: "delete" };
+  if (containsFields(fields, conflict.loser.fields)) return { isRestored: true };
+  if ("barcode" in conflict.loser.fields)
+    return { note: "The barcode follows the location ID and the sample’s ref." };
+  if (containsFields(fields, conflict.winner.fields)) return { action: "restore" };
+  return {
+    action: "restore",
+    note: "It has been changed again since. Restoring replaces that newer value.",
+  };
+}

@@ -1,0 +1,98 @@
+import type { SyncLog } from "@rockhead/client-core/storage";
+import { Card } from "@rockhead/ui/card";
+import { EmptyState } from "@rockhead/ui/empty-state";
+import { ListTitle } from "@rockhead/ui/list-group";
+import { Notice } from "@rockhead/ui/notice";
+import { Text } from "@rockhead/ui/text";
+import { useLocalSearchParams } from "expo-router";
+import History from "lucide-react-native/icons/history";
+import type { ReactElement } from "react";
+import { FlatList, View } from "react-native";
+
+import { ConflictCard } from "./components/conflict-card";
+import { SyncErrorNotice } from "./components/sync-error-notice";
+import { DetailFrame, DetailLoader } from "../../components/list-detail";
+import { formatDayAndTime } from "../../presentation/dates";
+import { useLocalQuery } from "../../queries/use-local-query";
+import { useServices } from "../../services/app-context";
+
+const TITLE = "Sync log";
+
+export function SyncLogScreen(): ReactElement {
+  const { syncLogId } = useLocalSearchParams<{ syncLogId: string }>();
+  return <SyncLogDetail syncLogId={syncLogId} />;
+}
+
+export function SyncLogDetail({ syncLogId }: { readonly syncLogId: string }): ReactElement {
+  const { clock } = useServices();
+  const query = useLocalQuery(["syncLog", syncLogId], (store) =>
+    store.syncLogs.findSyncLog(syncLogId),
+  );
+  return (
+    <DetailLoader
+      title={TITLE}
+      query={query}
+      emptyState={
+        <EmptyState
+          icon={History}
+          title="Tried again since"
+          message="A newer attempt has taken this one’s place on Sync."
+        />
+      }
+    >
+      {(log) => (
+        <DetailFrame
+          title={TITLE}
+          subtitle={formatDayAndTime(log.startedAt, clock.getCurrentTime())}
+        >
+          <FlatList
+            data={log.conflicts}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <ConflictCard conflict={item} />}
+            ListHeaderComponent={<SyncLogSummary log={log} />}
+            contentContainerClassName="gap-2 px-4 pb-safe-offset-6"
+          />
+        </DetailFrame>
+      )}
+    </DetailLoader>
+  );
+}
+
+function SyncLogSummary({
+  log: { pushed, pulled, errors, conflicts },
+}: {
+  readonly log: SyncLog;
+}): ReactElement {
+  return (
+    <View className="gap-4">
+      <View className="flex-row gap-2">
+        <CountCard label="Sent" count={pushed} />
+        <CountCard label="Received" count={pulled} />
+      </View>
+      {errors.map((code) => (
+        <SyncErrorNotice key={code} code={code} />
+      ))}
+      {conflicts.length > 0 && <ListTitle title="Changed on two devices" />}
+      {conflicts.length + errors.length === 0 && (
+        <Notice tone="success" message="No values were replaced." />
+      )}
+    </View>
+  );
+}
+
+function CountCard({
+  label,
+  count,
+}: {
+  readonly label: string;
+  readonly count: number;
+}): ReactElement {
+  return (
+    <Card className="flex-1 gap-0 py-3">
+      <Text variant="label">{label}</Text>
+      <Text variant="heading" className="text-2xl">
+        {count.toLocaleString("en-GB")}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Location, PositionSource } from "@rockhead/api-client";
+import { formatNumber } from "@rockhead/domain/numbers";
+import { convertFromMetres, type DepthUnit } from "@rockhead/domain/units";
+
+export type Coordinates = Pick<Location, "lat" | "lon" | "easting" | "northing">;
+
+export const POSITION_SOURCE_LABELS: Record<PositionSource, string> = {
+  planned: "Planned",
+  gps: "GPS",
+  manual: "Typed in",
+  survey: "Surveyed",
+};
+
+/** "E 451200.50, N 206300.00", or else "51.752000°, -1.257700°". */
+export function formatCoordinates({ lat, lon, easting, northing }: Coordinates): string {
+  if (easting !== null && northing !== null) {
+    return `E ${formatGridCoordinate(easting)}, N ${formatGridCoordinate(northing)}`;
+  }
+  return lat === null || lon === null
+    ? "No position"
+    : `${formatDegrees(lat)}, ${formatDegrees(lon)}`;
+}
+
+export function formatDegrees(degrees: number): string {
+  return `${formatNumber(degrees, 6)}°`;
+}
+
+/** A grid is in metres, whatever the units setting. */
+export function formatGridCoordinate(metres: number): string {
+  return formatNumber(metres, 2);
+}
+
+/** "6.2 m" */
+export function formatDistance(metres: number, depthUnit: DepthUnit): string {
+  return `${formatNumber(convertFromMetres(metres, depthUnit), 1)} ${depthUnit}`;
+}
+
+/** "±3.0 m" */
+export function formatAccuracy(metres: number, depthUnit: DepthUnit): string {
+  return `±${formatDistance(metres, depthUnit)}`;
+}
