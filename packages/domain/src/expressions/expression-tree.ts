@@ -1,7 +1,13 @@
 import type jsep from "jsep";
 
 import type { ExpressionValue } from "./expression-value";
-import { BINARY_OPERATORS, FUNCTIONS, UNARY_OPERATORS, type Operation } from "./operations";
+import {
+  BINARY_OPERATORS,
+  FUNCTION_NAMES,
+  FUNCTIONS,
+  UNARY_OPERATORS,
+  type Operation,
+} from "./operations";
 import { assertDepthWithinLimit, ExpressionError } from "./syntax";
 
 export type ExpressionNode =
@@ -79,9 +85,8 @@ function buildCall(callee: jsep.Expression, operands: readonly ExpressionNode[])
   }
   const definition = FUNCTIONS.get(callee.name);
   if (!definition) {
-    const functionNames = [...FUNCTIONS.keys()].join(", ");
     throw new ExpressionError(
-      `There is no function “${callee.name}”. Use one of ${functionNames}.`,
+      `There is no function “${callee.name}”. Use one of ${FUNCTION_NAMES.join(", ")}.`,
     );
   }
   const { operation, minArgumentCount, maxArgumentCount, example } = definition;

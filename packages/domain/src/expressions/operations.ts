@@ -86,6 +86,8 @@ export const FUNCTIONS: ReadonlyMap<string, FunctionDefinition> = new Map(
   }),
 );
 
+export const FUNCTION_NAMES: readonly string[] = [...FUNCTIONS.keys()];
+
 function defineArithmetic(
   calculate: (...numbers: number[]) => number | typeof DIVISION_BY_ZERO,
 ): Operation {

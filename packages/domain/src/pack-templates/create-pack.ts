@@ -52,7 +52,7 @@ const PIT_TABLES = [
   BACKFILL_TABLE,
 ];
 
-const STANDARD_PROFILES: readonly ActivityProfile[] = [
+export const STANDARD_PROFILES: readonly ActivityProfile[] = [
   {
     code: "CP",
     name: "Cable percussion",

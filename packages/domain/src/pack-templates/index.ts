@@ -1,1 +1,2 @@
 export * from "./create-pack";
+export * from "./standard-rules";

@@ -5,14 +5,9 @@ import { FIELD_TYPE_LABELS } from "./field-type-labels";
 import type { TableScope } from "./pack-problem";
 
 /** A field key keeps one type and one unit across a table's profiles and published versions. */
-export function checkFieldConsistency(
-  field: FieldDef,
-  { pack, publishedVersions, table }: TableScope,
-): string | null {
-  const publishedTables = publishedVersions.flatMap((version) =>
-    getTableVariants(version, table.key),
-  );
-  const publishedFields = findFields(publishedTables, field.key);
+export function checkFieldConsistency(field: FieldDef, scope: TableScope): string | null {
+  const { pack, table } = scope;
+  const publishedFields = listPublishedFields(field.key, scope);
   const isPublished = publishedFields.length > 0;
   const otherFields = isPublished
     ? publishedFields
@@ -22,6 +17,15 @@ export function checkFieldConsistency(
   return isPublished
     ? `This field was published as ${describeType(conflict)}. Change it back, and add a new field for the new type or unit.`
     : `Another profile has this field as ${describeType(conflict)}. Use one type and unit in every profile.`;
+}
+
+/** The field as each profile of each published version defines it, oldest first. */
+export function listPublishedFields(
+  fieldKey: string,
+  { publishedVersions, table }: TableScope,
+): FieldDef[] {
+  const tables = publishedVersions.flatMap((version) => getTableVariants(version, table.key));
+  return findFields(tables, fieldKey);
 }
 
 function findFields(tables: readonly TableDef[], fieldKey: string): FieldDef[] {

@@ -2,7 +2,6 @@ import type { ActivityProfile, PackDefinition } from "@rockhead/api-client";
 
 import { getTableVariants } from "../tables";
 import { checkField } from "./check-field";
-import { checkFieldConsistency } from "./check-field-consistency";
 import { checkRuleExpression } from "./check-rule";
 import { checkTable } from "./check-table";
 import { isRepeated, toProblems, type PackProblem, type TableScope } from "./pack-problem";
@@ -56,22 +55,13 @@ function findTableProblems(scope: TableScope): PackProblem[] {
 
 function findFieldProblems(scope: TableScope): PackProblem[] {
   const { profile, table } = scope;
-  return table.fields.flatMap((field, index) => {
-    const isHeadingRepeated =
-      Boolean(field.agsHeading) && isRepeated(table.fields, index, "agsHeading");
-    const results = [
-      isRepeated(table.fields, index, "key") &&
-        `Another field in this table is also called “${field.key}” in formulas.`,
-      isHeadingRepeated && `Another field in this table has the AGS heading ${field.agsHeading}.`,
-      ...checkField(field, table),
-      checkFieldConsistency(field, scope),
-    ];
-    return toProblems(
+  return table.fields.flatMap((field) =>
+    toProblems(
       { kind: "field", profileCode: profile.code, tableKey: table.key, fieldKey: field.key },
       [profile.name, table.label, field.label],
-      results,
-    );
-  });
+      checkField(field, scope),
+    ),
+  );
 }
 
 function findRuleProblems(pack: PackDefinition): PackProblem[] {

@@ -3,7 +3,7 @@ import type { LinkedRecordTemplate, TableDef } from "@rockhead/api-client";
 import { checkCondition, checkExpression } from "../expressions";
 import { findField, findTable } from "../tables";
 import { isOverlapForbidden } from "../validation";
-import { prefixMessage, type CheckResults, type TableScope } from "./pack-problem";
+import { collectErrors, prefixMessage, type CheckResults, type TableScope } from "./pack-problem";
 
 const AGS_GROUP_PATTERN = /^[A-Z0-9]{0,4}$/;
 
@@ -11,14 +11,44 @@ const AGS_GROUP_PATTERN = /^[A-Z0-9]{0,4}$/;
 export function checkTable(scope: TableScope): CheckResults {
   const { table } = scope;
   return [
-    (table.label.trim() === "" || table.key.trim() === "") && "Give this table a name.",
-    table.fields.length === 0 && "Add at least one field.",
-    checkDepthKeys(table),
-    !AGS_GROUP_PATTERN.test(table.agsGroup ?? "") &&
-      "Write the AGS group like SAMP, in capitals and with at most 4 characters.",
+    ...Object.values(getTableErrors(table)),
     ...(table.linkedRecordTemplates ?? []).flatMap((template) =>
       checkLinkedRecordTemplate(template, scope),
     ),
+  ];
+}
+
+/** What is wrong with each setting of `table`, apart from its linked records. */
+export function getTableErrors(table: TableDef): Partial<Record<keyof TableDef, string>> {
+  return collectErrors({
+    label: (table.label.trim() === "" || table.key.trim() === "") && "Give this table a name.",
+    fields: table.fields.length === 0 && "Add at least one field.",
+    depthKeys: checkDepthKeys(table),
+    agsGroup:
+      !AGS_GROUP_PATTERN.test(table.agsGroup ?? "") &&
+      "Write the AGS group like SAMP, in capitals and with at most 4 characters.",
+  });
+}
+
+export function checkLinkedRecordTemplate(
+  { tableKey, values, offeredWhen = "" }: LinkedRecordTemplate,
+  { pack, profile, table }: TableScope,
+): CheckResults {
+  const targetTable = findTable(pack, profile.code, tableKey);
+  if (!targetTable) return ["The record offered after saving is in a table that no longer exists."];
+  const prefix = `Offer in ${targetTable.label}`;
+  const sourceKeys = table.fields.map(({ key }) => key);
+  const valueResults = Object.entries(values).map(([fieldKey, expression]) => {
+    const targetField = findField(targetTable, fieldKey);
+    if (!targetField) return `${prefix}: that table has no field “${fieldKey}”.`;
+    return prefixMessage(
+      `${prefix}, ${targetField.label}`,
+      checkExpression(expression, sourceKeys),
+    );
+  });
+  return [
+    offeredWhen.trim() !== "" && prefixMessage(prefix, checkCondition(offeredWhen, sourceKeys)),
+    ...valueResults,
   ];
 }
 
@@ -39,26 +69,4 @@ function checkDepthKey(table: TableDef, edge: "top" | "base"): string | null {
   if (!field) return `The field that held the ${edge} depth is no longer here. Choose another.`;
   if (field.type === "number" && field.unit === "m") return null;
   return `${field.label} holds the ${edge} depth, so it must be a number in m.`;
-}
-
-function checkLinkedRecordTemplate(
-  { tableKey, values, offeredWhen = "" }: LinkedRecordTemplate,
-  { pack, profile, table }: TableScope,
-): CheckResults {
-  const targetTable = findTable(pack, profile.code, tableKey);
-  if (!targetTable) return ["The record offered after saving is in a table that no longer exists."];
-  const prefix = `Offer in ${targetTable.label}`;
-  const sourceKeys = table.fields.map(({ key }) => key);
-  const valueResults = Object.entries(values).map(([fieldKey, expression]) => {
-    const targetField = findField(targetTable, fieldKey);
-    if (!targetField) return `${prefix}: that table has no field “${fieldKey}”.`;
-    return prefixMessage(
-      `${prefix}, ${targetField.label}`,
-      checkExpression(expression, sourceKeys),
-    );
-  });
-  return [
-    offeredWhen.trim() !== "" && prefixMessage(prefix, checkCondition(offeredWhen, sourceKeys)),
-    ...valueResults,
-  ];
 }

@@ -39,6 +39,14 @@ export function toProblems(
   return results.flatMap((message) => (message ? [{ address, subject, message }] : []));
 }
 
+/** `results` without the checks that passed. */
+export function collectErrors<Property extends string>(
+  results: Readonly<Record<Property, CheckResults[number]>>,
+): Partial<Record<Property, string>> {
+  const failures = Object.entries(results).filter(([, message]) => message);
+  return Object.fromEntries(failures) as Partial<Record<Property, string>>;
+}
+
 export function prefixMessage(prefix: string, message: string | null): string | null {
   return message && `${prefix}: ${message}`;
 }
