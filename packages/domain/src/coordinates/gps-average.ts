@@ -1,7 +1,5 @@
 import { calculateDistanceM, normalizeLongitude, type GeographicPosition } from "./positions";
 
-export const GPS_AVERAGING_DURATION_MS = 10_000;
-
 const MAX_GOOD_ACCURACY_M = 10;
 
 export interface GpsFix extends GeographicPosition {
@@ -22,7 +20,7 @@ export interface GpsAverage extends GeographicPosition {
  * the larger of their median accuracy and their scatter.
  */
 export function averageFixes(fixes: readonly GpsFix[], startTimeMs: number): GpsAverage | null {
-  const validFixes = fixes.filter((fix) => fix.timestampMs >= startTimeMs && isValidFix(fix));
+  const validFixes = selectValidFixes(fixes, startTimeMs);
   const [firstFix] = validFixes;
   if (!firstFix) return null;
 
@@ -48,7 +46,11 @@ export function isAccuracyPoor(accuracyM: number): boolean {
   return accuracyM > MAX_GOOD_ACCURACY_M;
 }
 
-function isValidFix({ lat, lon, accuracyM }: GpsFix): boolean {
+export function selectValidFixes(fixes: readonly GpsFix[], startTimeMs: number): GpsFix[] {
+  return fixes.filter((fix) => fix.timestampMs >= startTimeMs && isValidFix(fix));
+}
+
+export function isValidFix({ lat, lon, accuracyM }: GpsFix): boolean {
   return [lat, lon, accuracyM].every(Number.isFinite) && accuracyM > 0;
 }
 

@@ -11,7 +11,8 @@ export interface NationalGrid {
   readonly name: string;
   /**
    * What conversion from WGS 84 can add to a fix's own error. The British figure is the worst at
-   * Ordnance Survey's test points; the others are the nominal accuracy of the datum transformation.
+   * Ordnance Survey's test points; the others are not measured, but the accuracy that the EPSG
+   * dataset (v11.022) states for transformations 1954, 1678, 1565, 1825 and 8450. UTM needs none.
    */
   readonly conversionErrorM: number;
   readonly proj4Definition: string;

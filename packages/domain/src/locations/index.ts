@@ -1,2 +1,4 @@
 export * from "./create-location";
 export * from "./loc-ids";
+export * from "./location-position";
+export * from "./merge-details";

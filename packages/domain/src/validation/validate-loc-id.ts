@@ -5,7 +5,7 @@ import { normalizeLocId } from "../locations";
 import { UNENCODABLE_TEXT_MESSAGE } from "./barcode-checks";
 import type { Finding } from "./findings";
 
-type LocationIdentity = Pick<Location, "id" | "locId" | "deleted">;
+type LocationIdentity = Pick<Location, "id" | "locId"> & { readonly deleted?: boolean };
 
 /** Checks a typed `locId` against the project's `locations`. A new location has no `storedLocation`. */
 export function validateLocId(

@@ -1,4 +1,5 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
+import { getPosition } from "@rockhead/domain/locations";
 import isEqual from "fast-deep-equal";
 
 import type { SyncedRow } from "../row-types";
@@ -78,9 +79,4 @@ function selectField<Row, Key extends keyof Row>(
   key: Key,
 ): RowVersions<Row[Key]> {
   return { before: before[key], after: after[key], current: current[key] };
-}
-
-function getPosition(location: Location): Partial<Location> {
-  const { lat, lon, easting, northing, gpsAccuracyM, positionSource } = location;
-  return { lat, lon, easting, northing, gpsAccuracyM, positionSource };
 }

@@ -1,4 +1,5 @@
-import { averageFixes, calculateDistanceM, isAccuracyPoor, type GpsFix } from "..";
+import { calculateDistanceM, isAccuracyPoor, type GpsFix } from "..";
+import { averageFixes } from "../gps-average";
 
 const START_TIME_MS = 1_000;
 

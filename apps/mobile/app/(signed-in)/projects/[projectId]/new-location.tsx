@@ -1,0 +1,1 @@
+export { NewLocationScreen as default } from "@rockhead/mobile/src/features/locations/location-editor-screen";

@@ -1,0 +1,118 @@
+import type { LocalStore } from "@rockhead/client-core/storage";
+import { ActionBar } from "@rockhead/ui/action-bar";
+import { Button } from "@rockhead/ui/button";
+import { Columns } from "@rockhead/ui/columns";
+import { Screen } from "@rockhead/ui/screen";
+import { ScrollBody } from "@rockhead/ui/scroll-body";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactElement, useId } from "react";
+import { View } from "react-native";
+
+import { DetailsSection } from "./components/details-section";
+import { PositionSection } from "./components/position-section";
+import { ReprintDialog } from "./components/reprint-dialog";
+import { StoredLocationActions } from "./components/stored-location-actions";
+import { type EditorScope, readNewLocationScope, readStoredLocationScope } from "./editor-scope";
+import type { LocationDraft } from "./form-types";
+import {
+  type LocationEditorProps,
+  useLocationEditorController,
+} from "./use-location-editor-controller";
+import { CompletedLocationNotice } from "../../components/completed-location-notice";
+import { ErrorNotice } from "../../components/error-notice";
+import { RestoredDraftNotice } from "../../components/restored-draft-notice";
+import { ScreenLoader } from "../../components/screen-loader";
+import { joinDetails } from "../../presentation/details";
+import { readDraft } from "../../queries/use-draft";
+import { useLocalQuery } from "../../queries/use-local-query";
+import { navigateBack } from "../../services/navigate-back";
+
+export function NewLocationScreen(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  return (
+    <EditorLoader
+      title="New location"
+      draftKey={`new-location/${projectId}`}
+      readScope={(store) => readNewLocationScope(store, projectId)}
+    />
+  );
+}
+
+export function EditLocationScreen(): ReactElement {
+  const { locationId } = useLocalSearchParams<{ locationId: string }>();
+  return (
+    <EditorLoader
+      title="Edit location"
+      draftKey={`location/${locationId}`}
+      readScope={(store) => readStoredLocationScope(store, locationId)}
+    />
+  );
+}
+
+interface EditorLoaderProps {
+  readonly title: string;
+  readonly draftKey: string;
+  readonly readScope: (store: LocalStore) => Promise<EditorScope | null>;
+}
+
+function EditorLoader({ title, draftKey, readScope }: EditorLoaderProps): ReactElement {
+  // With `useId` in the key, no editor starts from a draft that an earlier one has cached.
+  const query = useLocalQuery(["locationEditor", draftKey, useId()], async (store) => {
+    const scope = await readScope(store);
+    return scope && { scope, storedDraft: await readDraft<LocationDraft>(store, draftKey) };
+  });
+  return (
+    <ScreenLoader title={title} query={query}>
+      {(data) => <LocationEditor key={draftKey} title={title} draftKey={draftKey} {...data} />}
+    </ScreenLoader>
+  );
+}
+
+function LocationEditor({
+  title,
+  ...props
+}: LocationEditorProps & { readonly title: string }): ReactElement {
+  const controller = useLocationEditorController(props);
+  const { draftSavedAt, saveError, outdatedSamples } = controller;
+  const { project, location } = props.scope;
+  return (
+    <Screen
+      isForm
+      title={title}
+      subtitle={joinDetails(location?.locId, project.name)}
+      onBack={navigateBack}
+    >
+      {saveError && (
+        <View className="px-4 pb-2">
+          <ErrorNotice error={saveError} />
+        </View>
+      )}
+      <ScrollBody>
+        {draftSavedAt && (
+          <RestoredDraftNotice savedAt={draftSavedAt} onDiscard={controller.discardDraft} />
+        )}
+        {location && <CompletedLocationNotice location={location} />}
+        <Columns
+          start={<DetailsSection controller={controller} />}
+          end={
+            <>
+              <PositionSection controller={controller} />
+              {location && <StoredLocationActions location={location} />}
+            </>
+          }
+        />
+      </ScrollBody>
+      <ActionBar>
+        <Button
+          label="Save location"
+          isBusy={controller.isSaving}
+          onPress={controller.saveForm}
+          className="flex-1"
+        />
+      </ActionBar>
+      {outdatedSamples.length > 0 && (
+        <ReprintDialog samples={outdatedSamples} onClose={navigateBack} />
+      )}
+    </Screen>
+  );
+}

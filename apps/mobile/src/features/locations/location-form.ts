@@ -1,0 +1,111 @@
+import type { Location, PackDefinition } from "@rockhead/api-client";
+import { createLocation, hasCoordinates, suggestNextLocId } from "@rockhead/domain/locations";
+import type { DepthUnit } from "@rockhead/domain/units";
+import { validateLocId } from "@rockhead/domain/validation";
+
+import type { EditorScope } from "./editor-scope";
+import type { FieldErrors, FormFields, LocationDraft } from "./form-types";
+import { formatNumberField, NUMBER_KEYS, type NumberKey, parseNumberField } from "./number-fields";
+import { COORDINATE_KEYS, derivePositionFields, findIncompletePairs } from "./position-form";
+
+export interface FormContext extends Pick<EditorScope, "outlines"> {
+  readonly project: Pick<EditorScope["project"], "id" | "crs" | "epsgCode">;
+  readonly pack: PackDefinition;
+}
+
+export interface LocationForm {
+  readonly fields: FormFields;
+  readonly errors: FieldErrors;
+  /** What a save stores if there are no `errors`. A new location has no `id` yet. */
+  readonly location: Location;
+}
+
+export function evaluateDraft(draft: LocationDraft, context: FormContext): LocationForm {
+  const { before, edits, depthUnit } = draft;
+  const initial = before ?? createInitialLocation(context, edits.activityCode);
+  const fields = {
+    ...formatFields(initial, depthUnit),
+    type: getFollowingType(initial, edits.activityCode, context.pack),
+    ...edits,
+  };
+  const { numbers, errors } = parseNumbers(fields, initial, depthUnit);
+  const location = {
+    ...initial,
+    ...fields,
+    ...numbers,
+    locId: edits.locId?.trim() ?? initial.locId,
+  };
+
+  const locIdFinding = validateLocId(location.locId, context.outlines, before ?? undefined);
+  if (locIdFinding && !locIdFinding.isPreexisting) errors.locId = locIdFinding.message;
+
+  const isMoved = COORDINATE_KEYS.some((key) => location[key] !== initial[key]);
+  if (!isMoved) return { fields, errors, location: clearUnusedSource(location, initial) };
+  return {
+    fields,
+    errors: { ...findIncompletePairs(fields), ...errors },
+    location: { ...location, ...derivePositionFields(location, context.project) },
+  };
+}
+
+/** A pack that lists no types uses its activity codes. */
+export function listLocationTypes({ locationTypes = [], profiles }: PackDefinition): string[] {
+  return locationTypes.length > 0 ? locationTypes : profiles.map(({ code }) => code);
+}
+
+function createInitialLocation(
+  { project, pack, outlines }: FormContext,
+  activityCode = pack.profiles[0]?.code ?? "",
+): Location {
+  return createLocation({
+    id: "",
+    projectId: project.id,
+    locId: suggestNextLocId(outlines, activityCode),
+    activityCode,
+    type: findActivityType(pack, activityCode) ?? pack.locationTypes?.[0] ?? "",
+    updatedAt: "",
+    updatedBy: "",
+  });
+}
+
+/** A type that matched the old activity follows a change of activity. Any other type stays. */
+function getFollowingType(
+  initial: Location,
+  activityCode: string | undefined,
+  pack: PackDefinition,
+): string {
+  if (activityCode === undefined || initial.type !== initial.activityCode) return initial.type;
+  return findActivityType(pack, activityCode) ?? initial.type;
+}
+
+function findActivityType(pack: PackDefinition, activityCode: string): string | undefined {
+  return listLocationTypes(pack).find((type) => type === activityCode);
+}
+
+/** A coordinate that was typed and then removed leaves no source behind. */
+function clearUnusedSource(location: Location, { positionSource }: Location): Location {
+  return hasCoordinates(location) ? location : { ...location, positionSource };
+}
+
+function formatFields(location: Location, depthUnit: DepthUnit): FormFields {
+  const { locId, activityCode, type, status, positionSource, gpsAccuracyM } = location;
+  const texts = Object.fromEntries(
+    NUMBER_KEYS.map((key) => [key, formatNumberField(key, location[key], depthUnit)]),
+  ) as Record<NumberKey, string>;
+  return { locId, activityCode, type, status, positionSource, gpsAccuracyM, ...texts };
+}
+
+function parseNumbers(
+  fields: FormFields,
+  initial: Location,
+  depthUnit: DepthUnit,
+): { numbers: Pick<Location, NumberKey>; errors: FieldErrors } {
+  const numbers = {} as Pick<Location, NumberKey>;
+  const errors: FieldErrors = {};
+  for (const key of NUMBER_KEYS) {
+    const { value, error } = parseNumberField(key, fields[key], initial[key], depthUnit);
+    numbers[key] = value;
+    if (error) errors[key] = error;
+  }
+  return { numbers, errors };
+}

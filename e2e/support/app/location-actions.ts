@@ -1,0 +1,33 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import type { AppDevice } from "./app-device";
+import { fillFields } from "./record-actions";
+import { pressButton } from "./user-actions";
+
+const AVERAGING_TITLE = "Hold still over the hole";
+
+/** From Project home to the new location's activity log. The ID defaults to the suggested one. */
+export async function addLocation(textByLabel: Readonly<Record<string, string>> = {}) {
+  await pressButton("Add location");
+  await fillFields(textByLabel);
+  await saveLocationForm();
+}
+
+/** From the activity log. */
+export async function openLocationEditor() {
+  await pressButton("More actions");
+  await pressButton("Edit location");
+}
+
+/** Presses Save location and waits for the editor to close. */
+export async function saveLocationForm() {
+  await pressButton("Save location");
+  await waitFor(() => expect(screen.queryAllByLabelText("Save location").length).toBe(0));
+}
+
+/** Waits for the first fix of a started measurement, then skips to its end. */
+export async function finishGpsMeasurement({ clock }: AppDevice) {
+  await screen.findByText(AVERAGING_TITLE);
+  clock.advanceTime(10_000);
+  await waitFor(() => expect(screen.queryAllByText(AVERAGING_TITLE).length).toBe(0));
+}

@@ -1,0 +1,3 @@
+export * from "./location-outlines";
+export * from "./merge-locations";
+export * from "./save-location";
