@@ -1,0 +1,1 @@
+export { ProfileSettingsScreen as default } from "@rockhead/mobile/src/features/packs/editor/screens/profile-settings-screen";

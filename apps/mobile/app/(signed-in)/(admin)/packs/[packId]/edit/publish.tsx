@@ -1,0 +1,1 @@
+export { PublishScreen as default } from "@rockhead/mobile/src/features/packs/editor/screens/publish-screen";

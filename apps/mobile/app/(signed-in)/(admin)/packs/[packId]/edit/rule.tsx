@@ -1,0 +1,1 @@
+export { RuleScreen as default } from "@rockhead/mobile/src/features/packs/editor/screens/rule-screen";

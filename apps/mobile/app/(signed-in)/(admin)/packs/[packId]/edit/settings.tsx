@@ -1,0 +1,1 @@
+export { PackSettingsScreen as default } from "@rockhead/mobile/src/features/packs/editor/screens/pack-settings-screen";

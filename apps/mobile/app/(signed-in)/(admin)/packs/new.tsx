@@ -1,0 +1,1 @@
+export { NewPackScreen as default } from "@rockhead/mobile/src/features/packs/new-pack-screen";

@@ -1,0 +1,67 @@
+import type { TableDef } from "@rockhead/api-client";
+import { applyChanges } from "@rockhead/domain/pack-edits";
+import { getOrderedFields } from "@rockhead/domain/tables";
+import { isOverlapForbidden } from "@rockhead/domain/validation";
+import { ChoiceField } from "@rockhead/ui/choice-field";
+import { ListGroup } from "@rockhead/ui/list-group";
+import { ListRow } from "@rockhead/ui/list-row";
+import { ToggleRow } from "@rockhead/ui/toggle-row";
+import type { ReactElement } from "react";
+
+import { ProblemNotice } from "./problem-notice";
+
+const OVERLAP_WORDING = {
+  title: "No overlaps",
+  subtitle: "Blocks a record that runs into another",
+};
+
+interface DepthSettingsProps {
+  readonly table: TableDef;
+  readonly error: string | undefined;
+  readonly onChange: (changes: Partial<TableDef>) => void;
+}
+
+export function DepthSettings({ table, error, onChange }: DepthSettingsProps): ReactElement {
+  const { depthKeys } = table;
+  const lengthFields = getOrderedFields(table).filter(
+    ({ type, unit }) => type === "number" && unit === "m",
+  );
+  const options = [
+    { value: "", label: "None" },
+    ...lengthFields.map(({ key, label }) => ({ value: key, label })),
+  ];
+
+  return (
+    <>
+      <ChoiceField
+        label="Field that holds the top depth"
+        options={options}
+        value={depthKeys?.top ?? ""}
+        onChange={(top) => onChange({ depthKeys: top ? { ...depthKeys, top } : undefined })}
+      />
+      {depthKeys && (
+        <ChoiceField
+          label="Field that holds the base depth"
+          options={options}
+          value={depthKeys.base ?? ""}
+          onChange={(base) =>
+            onChange({ depthKeys: applyChanges(depthKeys, { base: base || undefined }) })
+          }
+        />
+      )}
+      <ProblemNotice message={error} />
+      <ListGroup>
+        {isOverlapForbidden({ key: table.key }) ? (
+          <ListRow {...OVERLAP_WORDING} value="Always" />
+        ) : (
+          <ToggleRow
+            role="switch"
+            {...OVERLAP_WORDING}
+            isChecked={isOverlapForbidden(table)}
+            onChange={(isChecked) => onChange({ forbidsOverlap: isChecked || undefined })}
+          />
+        )}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { Notice } from "@rockhead/ui/notice";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import type { ReactElement } from "react";
+
+import { useIsOnline } from "../../../../services/use-is-online";
+import { StaleDraftNotice } from "./stale-draft-notice";
+
+/** What stands between the draft and the server. */
+export function DraftNotices(): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {!isOnline && (
+        <Notice
+          tone="neutral"
+          icon={CloudOff}
+          message="Offline. Your changes are kept on this device. Saving and publishing need a connection."
+        />
+      )}
+      <StaleDraftNotice />
+    </>
+  );
+}

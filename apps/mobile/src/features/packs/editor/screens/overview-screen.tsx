@@ -1,0 +1,146 @@
+import { ActionBar } from "@rockhead/ui/action-bar";
+import { Badge } from "@rockhead/ui/badge";
+import { Button } from "@rockhead/ui/button";
+import { EmptyState } from "@rockhead/ui/empty-state";
+import { Notice } from "@rockhead/ui/notice";
+import { usePaneCount } from "@rockhead/ui/pane-count";
+import { Screen } from "@rockhead/ui/screen";
+import { ScrollBody } from "@rockhead/ui/scroll-body";
+import { useToast } from "@rockhead/ui/toast";
+import Eye from "lucide-react-native/icons/eye";
+import History from "lucide-react-native/icons/history";
+import Layers from "lucide-react-native/icons/layers";
+import Upload from "lucide-react-native/icons/upload";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { formatDayAndTime } from "../../../../presentation/dates";
+import { useServices } from "../../../../services/app-context";
+import { navigateBack } from "../../../../services/navigate-back";
+import { getNextVersion, isDraftStale } from "../../pack-draft";
+import { describeDraft, listDistinctProblems } from "../../pack-presentation";
+import { getProblemCountBadge } from "../components/badges";
+import { DraftNotices } from "../components/draft-notices";
+import { PackOutline } from "../components/pack-outline";
+import { PreviewPane } from "../components/preview-pane";
+import { ProfilePane } from "../components/profile-pane";
+import {
+  useOpenEditorRoute,
+  usePackEditor,
+  useSelectedProfile,
+  useSelectedTableScope,
+} from "../editor-context";
+import { useDraftRequest } from "../use-draft-request";
+
+const FIRST_PROFILE_MESSAGE =
+  "Add a profile for each way you make a hole, such as cable percussion. It holds the tables that the crew fills in.";
+
+export function OverviewScreen(): ReactElement {
+  const { pack, draft, problems, changeCount, restoredAt, discardLocalEdits } = usePackEditor();
+  const { clock } = useServices();
+  const isPhone = usePaneCount() === 1;
+
+  return (
+    <Screen
+      title={pack.name.trim() || "Pack"}
+      subtitle={describeDraft(getNextVersion(draft), changeCount)}
+      onBack={navigateBack}
+      headerActions={
+        <View className="flex-row items-center gap-3 pr-2">
+          <Badge {...getProblemCountBadge(listDistinctProblems(problems).length)} />
+          {!isPhone && <DraftActions size="compact" />}
+        </View>
+      }
+    >
+      <View className="flex-1 flex-row">
+        <View className={isPhone ? "flex-1" : "w-80"}>
+          <ScrollBody className={isPhone ? undefined : "pr-0"}>
+            <DraftNotices />
+            {restoredAt !== null && (
+              <Notice
+                icon={History}
+                message={`Restored your unsaved changes (${formatDayAndTime(restoredAt, clock.getCurrentTime())}).`}
+              />
+            )}
+            {isPhone && pack.profiles.length === 0 && <Notice message={FIRST_PROFILE_MESSAGE} />}
+            <PackOutline />
+            {draft.localEdits && (
+              <Button
+                label="Discard unsaved changes"
+                variant="plain"
+                size="compact"
+                onPress={() => discardLocalEdits("Unsaved changes discarded")}
+              />
+            )}
+          </ScrollBody>
+        </View>
+        {!isPhone && <TabletPanes />}
+      </View>
+      {isPhone && (
+        <ActionBar>
+          <DraftActions size="regular" />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}
+
+function DraftActions({ size }: { readonly size: "regular" | "compact" }): ReactElement {
+  const { draft, draftStore } = usePackEditor();
+  const openRoute = useOpenEditorRoute();
+  const showToast = useToast();
+  const save = useDraftRequest(draftStore.saveDraft);
+  const confirmSave = (): void =>
+    showToast({ message: "Draft saved. Crews see it once it’s published." });
+
+  return (
+    <>
+      {draft.localEdits && (
+        <Button
+          label="Save draft"
+          variant="soft"
+          size={size}
+          isBusy={save.isPending}
+          isDisabled={isDraftStale(draft)}
+          onPress={() => save.mutate(undefined, { onSuccess: confirmSave })}
+          className="shrink"
+        />
+      )}
+      <Button
+        label={`Publish v${getNextVersion(draft)}`}
+        icon={Upload}
+        size={size}
+        isDisabled={save.isPending}
+        onPress={() => openRoute("publish")}
+        className="shrink grow"
+      />
+    </>
+  );
+}
+
+function TabletPanes(): ReactElement {
+  const openRoute = useOpenEditorRoute();
+  const profile = useSelectedProfile();
+  const scope = useSelectedTableScope();
+  const hasPreviewPane = usePaneCount() === 3;
+
+  if (!profile)
+    return <EmptyState icon={Layers} title="No profiles yet" message={FIRST_PROFILE_MESSAGE} />;
+  return (
+    <>
+      <View className="flex-1">
+        <ProfilePane profile={profile} />
+        {scope && !hasPreviewPane && (
+          <Button
+            label="Try the form"
+            icon={Eye}
+            variant="outline"
+            onPress={() => openRoute("profile")}
+            className="mx-4 mt-2 mb-safe-offset-4"
+          />
+        )}
+      </View>
+      {scope && hasPreviewPane && <PreviewPane table={scope.table} />}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { TextField } from "@rockhead/ui/text-field";
+import type { ReactElement } from "react";
+
+import { MAX_NAME_LENGTH } from "../../../../presentation/text-checks";
+import { EditorFormPage } from "../components/editor-page";
+import { TextListEditor } from "../components/option-list-editor";
+import { usePackEditor } from "../editor-context";
+
+export function PackSettingsScreen(): ReactElement {
+  const { pack, editPack } = usePackEditor();
+  return (
+    <EditorFormPage
+      title="Pack settings"
+      start={
+        <TextField
+          label="Pack name"
+          hint="Crews see it on each project that uses the pack."
+          value={pack.name}
+          error={pack.name.trim() === "" ? "Give the pack a name." : undefined}
+          onChangeText={(name) => editPack((current) => ({ ...current, name }))}
+          maxLength={MAX_NAME_LENGTH}
+        />
+      }
+      end={
+        <TextListEditor
+          title="Types offered for a new location"
+          itemName="location type"
+          items={pack.locationTypes ?? []}
+          onChange={(locationTypes, undoMessage) =>
+            editPack((current) => ({ ...current, locationTypes }), undoMessage)
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { PackSummary } from "@rockhead/api-client";
+import { TextField } from "@rockhead/ui/text-field";
+import type { ReactElement } from "react";
+
+import { QueryBoundary } from "../../components/query-boundary";
+import { RadioGroup } from "../../components/radio-group";
+import { RemoteFormScreen } from "../../components/remote-form-screen";
+import { ScreenLoader } from "../../components/screen-loader";
+import { MAX_NAME_LENGTH } from "../../presentation/text-checks";
+import { PackContents } from "./components/pack-contents";
+import { listSourceOptions } from "./new-pack-form";
+import { useNewPackController } from "./use-new-pack-controller";
+import { usePackList } from "./use-pack-list";
+
+export function NewPackScreen(): ReactElement {
+  return (
+    <ScreenLoader title="New pack" query={usePackList()}>
+      {(packs) => <NewPackForm packs={packs} />}
+    </ScreenLoader>
+  );
+}
+
+function NewPackForm({ packs }: { readonly packs: readonly PackSummary[] }): ReactElement {
+  const { form, name, sourceQuery, creation, submitDraft } = useNewPackController(packs);
+  return (
+    <RemoteFormScreen
+      title="New pack"
+      form={form}
+      mutation={creation}
+      submitAction={{ label: "Create pack", onPress: submitDraft }}
+      start={
+        <>
+          <RadioGroup
+            title="Start from"
+            options={listSourceOptions(packs)}
+            value={form.draft.source}
+            onChange={(source) => form.updateDraft({ source })}
+          />
+          <TextField
+            label="Pack name"
+            value={name}
+            error={form.errors.name}
+            onChangeText={(text) => form.updateDraft({ name: text })}
+            maxLength={MAX_NAME_LENGTH}
+          />
+        </>
+      }
+      end={
+        <QueryBoundary query={sourceQuery}>
+          {(pack) => <PackContents title="What you start with" pack={pack} />}
+        </QueryBoundary>
+      }
+    />
+  );
+}
