@@ -34,6 +34,6 @@ export function scaleProgress(
 }
 
 /** Resolves in a later macrotask, so pending touches and renders run first. */
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
