@@ -1,9 +1,10 @@
-import type { Location, LogRecord } from "@rockhead/api-client";
+import type { Location, LogRecord, Project } from "@rockhead/api-client";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { startAtProjectHome } from "./project-setup";
 import { enterText, pressButton, pressControl } from "./user-actions";
+import type { TestOrganization } from "../server";
 
 interface LogSetup {
   readonly location?: Partial<Location>;
@@ -60,4 +61,22 @@ export async function addSample(textByLabel: Readonly<Record<string, string>>, t
   await fillFields(textByLabel);
   await pressControl("radio", typeLabel);
   await saveRecord();
+}
+
+/** Waits until the server's undeleted records match `expectedRecords`, in any order. */
+export async function expectServerRecords(
+  { organization, project }: { organization: TestOrganization; project: Project },
+  expectedRecords: readonly Partial<LogRecord>[],
+) {
+  await waitFor(
+    async () => {
+      const { records } = await organization.pullRows(project.id);
+      const liveRecords = records.filter((record) => !record.deleted);
+      expect(liveRecords).toEqual(
+        expect.arrayContaining(expectedRecords.map((record) => expect.objectContaining(record))),
+      );
+      expect(liveRecords).toHaveLength(expectedRecords.length);
+    },
+    { interval: 300 },
+  );
 }

@@ -12,7 +12,7 @@ import { useFormSlice } from "./state/form-context";
 
 export interface RowCallbacks {
   readonly scrollToRow: (row: View) => void;
-  readonly onDescriptionLayout: (field: FieldDef, layout: LayoutRectangle) => void;
+  readonly onDescriptionLayout?: (field: FieldDef, layout: LayoutRectangle) => void;
 }
 
 interface FieldRowProps extends RowCallbacks {
@@ -46,7 +46,7 @@ export function FieldRow({
       collapsable={false}
       onLayout={
         descriptionField &&
-        (({ nativeEvent }) => onDescriptionLayout(descriptionField, nativeEvent.layout))
+        (({ nativeEvent }) => onDescriptionLayout?.(descriptionField, nativeEvent.layout))
       }
       className="gap-3"
     >

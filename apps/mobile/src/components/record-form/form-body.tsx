@@ -98,7 +98,7 @@ export function FormBody({ header, footer }: FormBodyProps): ReactElement {
   );
 }
 
-const FieldRows = memo(function FieldRows(callbacks: RowCallbacks): ReactElement[] {
+export const FieldRows = memo(function FieldRows(callbacks: RowCallbacks): ReactElement[] {
   const visibleFields = useFormSlice(({ evaluation }) => evaluation.visibleFields);
   return arrangeFieldRows(visibleFields).map((fields) => (
     <FieldRow key={fields[0].key} fields={fields} {...callbacks} />

@@ -2,19 +2,18 @@ import type { LogRecord } from "@rockhead/api-client";
 import { toDepthValues } from "@rockhead/domain/records";
 import type { StripLogTarget } from "@rockhead/domain/strip-log";
 import { usePaneCount } from "@rockhead/ui/pane-count";
-import { Screen } from "@rockhead/ui/screen";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { View } from "react-native";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 import { parsePrefill } from "./parse-prefill";
-import { type ActivityLog, readActivityLog, toLogSource } from "./read-activity-log";
+import { readActivityLog, toLogSource } from "./read-activity-log";
 import {
   openRecordForm,
   type RecordFormRequest,
 } from "../../components/record-form/open-record-form";
 import { RecordEditor } from "../../components/record-form/record-editor";
-import { ScreenLoader } from "../../components/screen-loader";
 import { StripLog } from "../../components/strip-log/strip-log";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
@@ -27,65 +26,56 @@ type RouteParameters = {
   prefill?: string;
 };
 
-interface RequestProps {
+/** Holds the record as it is typed, so that a keystroke renders the log and not the whole screen. */
+type DraftStore = StoreApi<{ readonly draft?: LogRecord }>;
+
+interface LogPaneProps {
   readonly request: RecordFormRequest;
+  readonly draftStore: DraftStore;
 }
 
+/** The editor keeps its position in the tree at every width, so a rotation does not remount it. */
 export function RecordFormScreen(): ReactElement {
   const { locationId, tableKey, recordId, prefill } = useLocalSearchParams<RouteParameters>();
   const request = { locationId, tableKey, recordId, prefill: parsePrefill(prefill) };
-  return usePaneCount() === 1 ? (
-    <RecordEditor request={request} onClose={navigateBack} />
-  ) : (
-    <TabletScreen request={request} />
+  const showsLog = usePaneCount() > 1;
+  const [draftStore] = useState<DraftStore>(() => createStore(() => ({})));
+  return (
+    <View className="flex-1 flex-row bg-background">
+      {showsLog && <LogPane request={request} draftStore={draftStore} />}
+      <View className={showsLog ? "w-3/5 max-w-xl border-l border-border" : "flex-1"}>
+        <RecordEditor
+          request={request}
+          onClose={navigateBack}
+          onDraftChange={(draft) => draftStore.setState({ draft })}
+        />
+      </View>
+    </View>
   );
 }
 
-function TabletScreen({ request }: RequestProps): ReactElement {
+function LogPane({ request, draftStore }: LogPaneProps): ReactElement {
   const { locationId } = request;
-  const query = useLocalQuery(["activityLog", locationId], (store) =>
+  const { depthUnit } = useSettings();
+  const draft = useDeferredValue(useStore(draftStore).draft);
+  const { data: log } = useLocalQuery(["activityLog", locationId], (store) =>
     readActivityLog(store, locationId),
   );
-  return (
-    <ScreenLoader title="Location" query={query}>
-      {(log) => (
-        <Screen title={log.location.locId} subtitle={log.project.name} onBack={navigateBack}>
-          <FormBesideLog request={request} log={log} />
-        </Screen>
-      )}
-    </ScreenLoader>
-  );
-}
-
-function FormBesideLog({
-  request,
-  log,
-}: RequestProps & { readonly log: ActivityLog }): ReactElement {
-  const { depthUnit } = useSettings();
-  const [draft, setDraft] = useState<LogRecord>();
-  const deferredDraft = useDeferredValue(draft);
 
   function openTarget({ recordId, tableKey, top, base }: StripLogTarget): void {
-    if (recordId === request.recordId) return;
-    const table = log.tables.find(({ key }) => key === tableKey);
+    if (recordId === draft?.id) return;
+    const table = log?.tables.find(({ key }) => key === tableKey);
     const subject = recordId
       ? { recordId }
       : { prefill: table && toDepthValues(table, { top, base }) };
-    openRecordForm({ locationId: request.locationId, tableKey, ...subject });
+    openRecordForm({ locationId, tableKey, ...subject });
   }
 
   return (
-    <View className="flex-1 flex-row gap-4 px-4 pb-safe-offset-4">
-      <View className="flex-1 overflow-hidden rounded-2xl bg-card">
-        <StripLog
-          source={toLogSource(log, depthUnit)}
-          draft={deferredDraft}
-          onPressTarget={openTarget}
-        />
-      </View>
-      <View className="w-3/5 max-w-xl overflow-hidden rounded-2xl bg-card">
-        <RecordEditor isInPane request={request} onClose={navigateBack} onDraftChange={setDraft} />
-      </View>
+    <View className="flex-1 bg-card pt-safe-or-2 pb-safe pl-safe-or-2">
+      {log && (
+        <StripLog source={toLogSource(log, depthUnit)} draft={draft} onPressTarget={openTarget} />
+      )}
     </View>
   );
 }

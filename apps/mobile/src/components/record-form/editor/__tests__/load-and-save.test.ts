@@ -1,0 +1,121 @@
+import { randomUUID } from "node:crypto";
+
+import type { ConfigPack, LogRecord } from "@rockhead/api-client";
+import type { LocalStore } from "@rockhead/client-core/storage";
+import { openMemoryStore, saveNewRows } from "@rockhead/dev/fixtures/memory-store";
+import { STANDARD_PACK } from "@rockhead/dev/fixtures/pack-definitions";
+import { buildLocation, buildProject, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
+import type { RecordValues } from "@rockhead/domain/tables";
+
+import { FormStore } from "../../state/form-store";
+import { loadForm } from "../load-form";
+import { saveForm } from "../save-form";
+
+const now = new Date("2027-01-09T10:00:00Z");
+const project = buildProject();
+const location = buildLocation(project.id, { status: "planned" });
+const pack: ConfigPack = {
+  ...STANDARD_PACK,
+  id: project.packId,
+  orgId: project.orgId,
+  version: 1,
+  revision: 1,
+  status: "published",
+  publishedAt: null,
+};
+const sample = buildRecord(location, {
+  tableKey: "samples",
+  values: { top: 1, type: "B", ref: "S1" },
+  barcode: "P01-BH1-S1",
+});
+let store: LocalStore;
+
+beforeEach(async () => {
+  store = await openMemoryStore();
+  await store.projects.saveProject(project);
+  await store.packs.savePack(pack);
+  await saveNewRows(store, [location, sample]);
+});
+
+afterEach(() => store.close());
+
+async function openSampleForm(recordId?: string) {
+  const request = { locationId: location.id, tableKey: "samples", recordId };
+  const loadedForm = (await loadForm(store, request, {
+    now,
+    userName: "Erin",
+    depthUnit: "m",
+    generateId: randomUUID,
+  }))!;
+  const form = new FormStore({ ...loadedForm, dismissKeyboard: jest.fn() });
+  function saveValues(values: RecordValues) {
+    form.setValues(values);
+    return saveForm(store, loadedForm, form, { userId: randomUUID(), now });
+  }
+  return { ...loadedForm, saveValues };
+}
+
+function editSample(changes: Partial<LogRecord>) {
+  return store.saveChanges([
+    { rowType: "record", before: sample, after: { ...sample, ...changes } },
+  ]);
+}
+
+test("a new record makes a planned location active", async () => {
+  await (await openSampleForm()).saveValues({ top: 2 });
+
+  expect(await store.locations.findLocation(location.id)).toMatchObject({ status: "active" });
+});
+
+test("a deleted sample's ref is not suggested again", async () => {
+  await store.deleteRow("record", sample.id);
+
+  expect((await openSampleForm()).entries.values.ref).toBe("S2");
+});
+
+test("a barcode that another location gained while the form was open blocks the save", async () => {
+  const { saveValues } = await openSampleForm();
+  const otherLocation = buildLocation(project.id);
+  await saveNewRows(store, [
+    otherLocation,
+    buildRecord(otherLocation, { tableKey: "samples", barcode: "P01-BH1-S2" }),
+  ]);
+
+  expect(await saveValues({ top: 2 })).toBeNull();
+});
+
+test("a label printed while the form was open still scans after the ref changes", async () => {
+  const { saveValues } = await openSampleForm(sample.id);
+  await editSample({ labelPrintedAt: now.toISOString() });
+
+  await saveValues({ ref: "S9" });
+
+  expect(await store.records.findRecord(sample.id)).toMatchObject({
+    barcode: "P01-BH1-S9",
+    previousBarcodes: ["P01-BH1-S1"],
+    labelPrintedAt: null,
+  });
+});
+
+test("a value that changed while the form was open is kept", async () => {
+  const { saveValues } = await openSampleForm(sample.id);
+  await editSample({ values: { ...sample.values, type: "D" } });
+
+  await saveValues({ container: "Tub" });
+
+  expect((await store.records.findRecord(sample.id))?.values).toMatchObject({
+    type: "D",
+    container: "Tub",
+  });
+});
+
+test("a draft left behind by a completed save is not restored", async () => {
+  const { saveValues, draftKey, recordId, entries } = await openSampleForm();
+  await store.drafts.saveDraft(draftKey, {
+    value: { recordId, entries, depthUnit: "m" },
+    savedAt: now,
+  });
+  await saveValues({ top: 2 });
+
+  expect((await openSampleForm()).draftSavedAt).toBeUndefined();
+});

@@ -1,0 +1,128 @@
+import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
+
+import { createForm, LOCATION } from "./form-fixtures";
+import { FINDING_DELAY_MS, type FormStore } from "../form-store";
+
+jest.useFakeTimers();
+
+function listMessages(form: FormStore) {
+  return form.state.getState().visibleFindings.map(({ message }) => message);
+}
+
+function getValues(form: FormStore) {
+  return form.state.getState().evaluation.values;
+}
+
+describe("messages", () => {
+  test("a finding waits for a pause in typing", () => {
+    const form = createForm("strata", { top: 0 });
+
+    form.setText("base", "abc");
+    expect(listMessages(form)).toEqual([]);
+
+    jest.advanceTimersByTime(FINDING_DELAY_MS);
+    expect(listMessages(form)).toEqual(["Enter a number."]);
+  });
+
+  test("a base above the top is reported only after leaving the field", () => {
+    const form = createForm("strata", { top: 6.5 });
+    form.setActiveInput("base");
+
+    form.setText("base", "1");
+    jest.advanceTimersByTime(FINDING_DELAY_MS);
+    expect(listMessages(form)).toEqual([]);
+
+    form.moveFocus(1);
+    expect(listMessages(form)).toEqual(["The base can’t be above the top at 6.50 m."]);
+  });
+
+  test("a missing value is reported by a save, and cleared by the first digit", () => {
+    const form = createForm("strata", { top: 0 });
+    expect(listMessages(form)).toEqual([]);
+
+    expect(form.validateForSave()).toBe(false);
+    expect(listMessages(form)).toEqual(["Base is required."]);
+
+    form.setText("base", "1");
+    expect(listMessages(form)).toEqual([]);
+  });
+
+  test("bad text in a field that has become hidden does not block a save", () => {
+    const form = createForm("samples", { top: 1, ref: "S1", type: "U100" });
+    form.setText("blowCount", "abc");
+
+    form.setValues({ type: "B" });
+
+    expect(form.validateForSave()).toBe(true);
+  });
+});
+
+describe("reasons", () => {
+  function createOverriddenForm() {
+    const form = createForm("strata", { top: 0, base: 16 });
+    form.setReason("planned-depth", "Checked and correct");
+    return form;
+  }
+
+  test("a reason outlasts an edit of another field", () => {
+    const form = createOverriddenForm();
+
+    form.setText("remarks", "Slow drilling");
+
+    expect(form.validateForSave()).toBe(true);
+  });
+
+  test("a reason is needed again when the offending value changes", () => {
+    const form = createOverriddenForm();
+
+    form.setText("base", "160");
+
+    expect(form.validateForSave()).toBe(false);
+  });
+});
+
+describe("values", () => {
+  test("in feet, a typed depth is converted and an untouched one is exact", () => {
+    const storedRecord = buildRecord(LOCATION, { values: { top: 1.2, base: 2 } });
+    const form = createForm("strata", {}, { storedRecord, depthUnit: "ft" });
+
+    form.setText("base", "10");
+
+    expect(getValues(form)).toMatchObject({ top: 1.2, base: 3.048 });
+  });
+
+  test("in feet, a fix replaces the typed text with an exact depth", () => {
+    const form = createForm("strata", {}, { depthUnit: "ft" });
+    form.setText("top", "3");
+
+    form.setValues({ top: 1.2 });
+
+    expect(getValues(form).top).toBe(1.2);
+  });
+
+  test("an empty string clears a stored choice", () => {
+    const storedRecord = buildRecord(LOCATION, { values: { top: 1, container: "Tub" } });
+    const form = createForm("samples", {}, { storedRecord });
+
+    form.setValues({ container: "" });
+
+    expect(getValues(form)).toEqual({ top: 1 });
+  });
+
+  test("the legend follows the description", () => {
+    const form = createForm("strata");
+    form.setText("description", "CLAY");
+
+    form.setText("description", "Sandy CLAY");
+
+    expect(getValues(form).legendCode).toBe("203");
+  });
+
+  test("a legend that was chosen by hand stays", () => {
+    const form = createForm("strata", { description: "CLAY", legendCode: "220" });
+
+    form.setText("description", "Sandy CLAY");
+
+    expect(getValues(form).legendCode).toBe("220");
+  });
+});
