@@ -1,5 +1,6 @@
 import type { Location, LogRecord, PackDefinition } from "@rockhead/api-client";
 
+import { hasCoordinates } from "../locations";
 import { compareNumbers } from "../numbers";
 import { getLoggedDepth } from "../records";
 import { selectTableRecords, type DepthRange } from "../strip-log";
@@ -70,6 +71,6 @@ function findGapsToDepth(
 }
 
 function getPositionStatus(location: Location): CompletionStatus["position"] {
-  if (location.lat === null && location.easting === null) return "missing";
+  if (!hasCoordinates(location)) return "missing";
   return location.positionSource === "planned" ? "planned" : "measured";
 }

@@ -17,7 +17,9 @@ export const LABEL_HEIGHT = 24;
 const MARKER_SIZE = 6;
 const LANE_WIDTH = 7;
 const MAX_LANE_COUNT = 3;
-const LEADER_WIDTH = 6;
+const LABEL_GAP = 5;
+/** The room for leaders, as a fraction of the column's width. */
+const LEADER_FRACTION = 0.12;
 const BAR_HEIGHT = 5;
 const FULL_BAR_N_VALUE = 50;
 
@@ -26,6 +28,8 @@ interface PositionedLabel<Item> {
   /** The middle of the item's depth range. */
   readonly anchorY: number;
   readonly centerY: number;
+  readonly isDisplaced: boolean;
+  /** The label, or the item's whole depth range if the label is centred inside it. */
   readonly box: Box;
 }
 
@@ -33,16 +37,19 @@ interface PositionedLabel<Item> {
 export function layOutSampleColumn({ samples }: LogItems, column: LogColumn): LogElement[] {
   const markers = layOutMarkers(samples, column);
   const lanesEndX = markers.reduce((x, marker) => Math.max(x, marker.x), column.x) + MARKER_SIZE;
-  const textX = lanesEndX + LEADER_WIDTH;
+  const labels = positionLabels(samples, column);
+  const leaderWidth = labels.some((label) => label.isDisplaced)
+    ? column.width * LEADER_FRACTION
+    : 0;
+  const textX = lanesEndX + Math.max(LABEL_GAP, leaderWidth);
 
-  return positionLabels(samples, column).map(({ item, anchorY, centerY, box }, index) => {
+  return labels.map(({ item, anchorY, centerY, isDisplaced, box }, index) => {
     const marker = markers[index] ?? box;
-    const leaderStart: Point = [marker.x + MARKER_SIZE, anchorY];
-    const isDisplaced = Math.abs(centerY - anchorY) > 1;
+    const elbowX = (lanesEndX + textX) / 2 - 1;
+    // prettier-ignore
+    const leader: Point[] = [[marker.x, anchorY], [elbowX, anchorY], [elbowX, centerY], [textX - 2, centerY]];
     return createRecordElement(item, `Sample ${item.label}`, box, [
-      ...(isDisplaced
-        ? [createLine([leaderStart, [textX - 1, centerY]], { stroke: "muted" })]
-        : []),
+      ...(isDisplaced ? [createLine(leader, { stroke: "muted" })] : []),
       createPill(marker, { fill: getItemColor(item) }),
       ...createLabel(item, item.label, [textX, centerY], column),
     ]);
@@ -80,8 +87,9 @@ export function layOutCoreColumn({ coreRuns }: LogItems, column: LogColumn): Log
 
 function positionLabels<Item extends LogItem>(
   items: readonly Item[],
-  { x, width, scale }: LogColumn,
+  column: LogColumn,
 ): PositionedLabel<Item>[] {
+  const { x, width, scale } = column;
   const labels = items.map((item, index) => {
     const anchorY = getDepthY(scale, (item.top + item.base) / 2);
     return { item, index, anchorY, y: anchorY - LABEL_HEIGHT / 2, height: LABEL_HEIGHT };
@@ -90,7 +98,11 @@ function positionLabels<Item extends LogItem>(
   return spreadLabels(labels, scale.topY - LABEL_HEIGHT / 4, getDepthY(scale, scale.base))
     .sort((left, right) => left.index - right.index)
     .map(({ item, anchorY, y, height }) => {
-      return { item, anchorY, centerY: y + height / 2, box: { x, y, width, height } };
+      const rangeBox = getRangeBox(column, item);
+      const centerY = y + height / 2;
+      const isDisplaced = Math.abs(centerY - anchorY) > 1;
+      const box = !isDisplaced && rangeBox.height > height ? rangeBox : { x, y, width, height };
+      return { item, anchorY, centerY, isDisplaced, box };
     });
 }
 

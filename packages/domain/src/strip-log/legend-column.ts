@@ -6,7 +6,7 @@ import type { LayerItem, LogItems } from "./log-items";
 import { createRectangle, type Box, type ColorRole, type PathStyle, type Shape } from "./shapes";
 
 const DRAFT_OUTLINE: PathStyle = { stroke: "accent", strokeWidth: 2.5, isDashed: true };
-const DRAFT_OPACITY = 0.5;
+const DRAFT_OPACITY = 0.65;
 
 /** Hatched layers, with their gaps and overlaps marked. */
 export function layOutLegendColumn(items: LogItems, column: LogColumn): LogElement[] {

@@ -47,9 +47,9 @@ interface ColumnDefinition {
 const COLUMNS: readonly ColumnDefinition[] = [
   { heading: "Legend", weight: 68, layOut: layOutLegendColumn },
   { heading: "", weight: 24, layOut: layOutWaterColumn, itemKeys: ["waterStrikes"] },
-  { heading: "Samples", weight: 104, layOut: layOutSampleColumn },
-  { heading: "SPT", weight: 64, layOut: layOutSptColumn, itemKeys: ["sptTests"] },
-  { heading: "Core %", weight: 48, layOut: layOutCoreColumn, itemKeys: ["coreRuns"] },
+  { heading: "Samples", weight: 96, layOut: layOutSampleColumn },
+  { heading: "SPT", weight: 70, layOut: layOutSptColumn, itemKeys: ["sptTests"] },
+  { heading: "Core %", weight: 52, layOut: layOutCoreColumn, itemKeys: ["coreRuns"] },
   {
     heading: "Hole",
     weight: 36,
@@ -64,7 +64,7 @@ const AXIS_WIDTH = 32;
 const TICK_LENGTH = 5;
 const COLUMN_GAP = 5;
 const MIN_TICK_SPACING = 48;
-const AXIS_TEXT: TextStyle = { fontSize: 12, color: "muted", anchor: "end" };
+const AXIS_TEXT: TextStyle = { fontSize: 13, color: "muted", anchor: "end" };
 
 export function layOutStripLog(input: StripLogInput): StripLogLayout {
   const { width, viewportHeight, depthUnit } = input;
@@ -101,7 +101,7 @@ function positionColumns(
     ({ itemKeys }) => itemKeys?.some((key) => items[key].length > 0) ?? true,
   );
   const totalWeight = definitions.reduce((sum, { weight }) => sum + weight, 0);
-  const availableWidth = Math.max(1, logWidth - AXIS_WIDTH - COLUMN_GAP * (definitions.length - 1));
+  const availableWidth = Math.max(1, logWidth - AXIS_WIDTH - COLUMN_GAP * definitions.length);
   let nextX = AXIS_WIDTH;
   return definitions.map((definition) => {
     const x = nextX;

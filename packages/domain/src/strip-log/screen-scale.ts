@@ -4,8 +4,9 @@ import type { LogItem, LogItems } from "./log-items";
 
 const EMPTY_LOG_DEPTH = 5;
 const MIN_DEPTH = 1;
-/** Leaves room below the deepest item. */
-const DEPTH_MARGIN_FACTOR = 1.08;
+/** The room below the deepest item, as a fraction of its depth and at most in metres. */
+const MARGIN_FRACTION = 0.08;
+const MAX_MARGIN = 1;
 const MIN_PIXELS_PER_METRE = 28;
 /** The most that thin layers and crowded labels enlarge the scale to. */
 const MAX_PIXELS_PER_METRE = 120;
@@ -26,7 +27,8 @@ export function chooseScreenScale(
   const loggedDepth = [layers, ...labeledLists, waterStrikes, casings, backfill, pipes]
     .flat()
     .reduce((depth, item) => Math.max(depth, item.base), 0);
-  const base = Math.max(loggedDepth || EMPTY_LOG_DEPTH, MIN_DEPTH) * DEPTH_MARGIN_FACTOR;
+  const drawnDepth = Math.max(loggedDepth || EMPTY_LOG_DEPTH, MIN_DEPTH);
+  const base = drawnDepth + Math.min(drawnDepth * MARGIN_FRACTION, MAX_MARGIN);
 
   const legibleScale = [...layers.map(getLayerScale), ...labeledLists.flatMap(listLabelScales)]
     .map((scale) => Math.min(scale, MAX_PIXELS_PER_METRE))

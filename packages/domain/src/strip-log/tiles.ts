@@ -14,6 +14,8 @@ const HEADING_TILE_HEIGHT = 22;
 const TILE_HEIGHT = 540;
 /** The furthest that a stroke extends beyond its path. */
 const STROKE_MARGIN = 2;
+/** The fraction of the font size that is above the baseline. */
+const ASCENT = 0.75;
 
 /**
  * Android rasterizes each SVG into one bitmap, so a deep log is drawn as a list of tiles.
@@ -48,6 +50,6 @@ function getVerticalBounds(shape: Shape): readonly [minY: number, maxY: number] 
     case "path":
       return [shape.minY, shape.maxY];
     case "text":
-      return [shape.y - shape.fontSize, shape.y + shape.fontSize / 4];
+      return [shape.y - shape.fontSize * ASCENT, shape.y + shape.fontSize * (1 - ASCENT)];
   }
 }

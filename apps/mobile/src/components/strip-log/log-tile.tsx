@@ -23,7 +23,7 @@ export function LogTile({
 }: LogTileProps): ReactElement {
   const toStyle = ({ x, y, ...size }: Box): ViewStyle => ({ left: x, top: y - tile.y, ...size });
   return (
-    <View className="overflow-hidden bg-card" {...responderProps}>
+    <View testID="strip-log-tile" className="overflow-hidden bg-card" {...responderProps}>
       <View aria-hidden className="pointer-events-none">
         <ShapeDrawing
           shapes={tile.shapes}

@@ -52,13 +52,12 @@ function describeLocation(
   depthUnit: DepthUnit,
 ): string {
   const { activityCode, plannedDepth, groundLevel, status } = location;
-  const isWide = paneCount > 1;
+  const progress = describeDepthProgress(loggedDepth, plannedDepth, depthUnit);
+  if (paneCount === 1) return joinDetails(LOCATION_STATUS_BADGES[status].label, progress);
   return joinDetails(
-    isWide && project.name,
-    !isWide && status === "complete"
-      ? LOCATION_STATUS_BADGES.complete.label
-      : getActivityName(pack, activityCode),
-    describeDepthProgress(loggedDepth, plannedDepth, depthUnit),
+    project.name,
+    getActivityName(pack, activityCode),
+    progress,
     paneCount === 3 &&
       groundLevel !== null &&
       `ground level ${formatDepth(groundLevel, depthUnit)}`,

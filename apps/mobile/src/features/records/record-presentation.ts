@@ -1,22 +1,11 @@
 import type { LogRecord, TableDef } from "@rockhead/api-client";
-import { formatCount } from "@rockhead/domain/numbers";
 import { parseDateValue, summarizeRecord } from "@rockhead/domain/records";
 import { FIELD_KEYS, getSingularLabel, getTextValue, mergeValues } from "@rockhead/domain/tables";
 import { type DepthUnit, formatDepthRange } from "@rockhead/domain/units";
-import type { BadgeProps } from "@rockhead/ui/badge";
-import Camera from "lucide-react-native/icons/camera";
-import OctagonX from "lucide-react-native/icons/octagon-x";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
 import { formatDayAndTime, formatTime } from "../../presentation/dates";
 
 const { startedAt: START_KEY, endedAt: END_KEY } = FIELD_KEYS.shifts;
-
-export interface RecordFlags {
-  readonly isOverlapping: boolean;
-  readonly hasDuplicateBarcode: boolean;
-  readonly photoCount: number;
-}
 
 /** The title is the record's depths, or else its times, or else the name of its kind. */
 export function describeRecord(
@@ -40,17 +29,7 @@ export function describeRecord(
   };
 }
 
-/** In order of severity. */
-export function listRecordBadges(record: LogRecord, flags: RecordFlags): BadgeProps[] {
-  const badges: (BadgeProps | false)[] = [
-    flags.isOverlapping && { label: "Overlap", tone: "critical", icon: OctagonX },
-    flags.hasDuplicateBarcode && { label: "Duplicate barcode", tone: "critical", icon: OctagonX },
-    record.overriddenWarnings.length > 0 && {
-      label: "Warning overridden",
-      tone: "warning",
-      icon: TriangleAlert,
-    },
-    flags.photoCount > 0 && { label: formatCount(flags.photoCount, "photo"), icon: Camera },
-  ];
-  return badges.filter((badge) => badge !== false);
+/** Stops a line from breaking inside "RQD 38.0%". */
+export function keepLabelsWithNumbers(summary: string): string {
+  return summary.replace(/([A-Za-z]) (?=\d)/g, "$1\u00A0");
 }

@@ -74,7 +74,10 @@ function createEndSection(input: ShiftFormInput, shift: LogRecord): ShiftSection
     pack: getRecordPack(input, shift),
     table,
     storedRecord: shift,
-    askedFields: selectShiftFields(table, shifts.endedAt, [shifts.weather, shifts.materials]),
+    askedFields: selectShiftFields(table, shifts.endedAt, [
+      shifts.weather,
+      shifts.materials,
+    ]).filter(({ key }) => key !== shifts.startedAt),
     initialValues: { [shifts.endedAt]: toDateValue("datetime", input.now) },
     timeKey: shifts.endedAt,
   };

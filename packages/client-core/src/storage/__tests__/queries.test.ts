@@ -145,3 +145,19 @@ describe("a new photo", () => {
     expect(await store.photos.listPhotosToUpload()).toMatchObject([{ id: photo.id }]);
   });
 });
+
+test("a barcode is a duplicate only while another undeleted record of the project has it", async () => {
+  const otherLocation = buildLocation(project.id);
+  const duplicate = buildRecord(location, { barcode: "P01-BH1-S1" });
+  await saveNewRows(store, [
+    otherLocation,
+    duplicate,
+    buildRecord(otherLocation, { barcode: "P01-BH1-S1" }),
+    buildRecord(location, { barcode: "P01-BH1-S2" }),
+    buildRecord(otherLocation, { barcode: "P01-BH1-S2", deleted: true }),
+  ]);
+
+  expect(await store.records.listDuplicateBarcodeRecords(location.id)).toMatchObject([
+    { id: duplicate.id },
+  ]);
+});

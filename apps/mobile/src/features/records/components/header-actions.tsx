@@ -22,6 +22,11 @@ import { navigateBack } from "../../../services/navigate-back";
 import type { ActivityLogController, ControllerProps } from "../use-activity-log-controller";
 import { useUpdateLocation } from "../use-update-location";
 
+interface LogMenuItem extends MenuItem {
+  /** Also shown in the header where there is room. */
+  readonly isShortcut?: boolean;
+}
+
 export function HeaderActions({ controller }: ControllerProps): ReactElement {
   const { location, pendingCount } = controller.log;
   const menuItems = useMenuItems(controller);
@@ -38,19 +43,25 @@ export function HeaderActions({ controller }: ControllerProps): ReactElement {
         icon={Camera}
         onPress={() => openCamera("location", location.id)}
       />
+      {controller.paneCount === 3 &&
+        menuItems.map(
+          ({ label, icon, onPress, isShortcut }) =>
+            isShortcut &&
+            icon && <IconButton key={label} label={label} icon={icon} onPress={onPress} />,
+        )}
       <MenuButton title={location.locId} items={menuItems} />
     </>
   );
 }
 
-function useMenuItems(controller: ActivityLogController): MenuItem[] {
+function useMenuItems(controller: ActivityLogController): LogMenuItem[] {
   const { location } = controller.log;
   const { id, locId, projectId } = location;
   const updateLocation = useUpdateLocation(location);
   const deleteRow = useDeleteRow();
   const hasShifts = controller.log.tables.some(({ key }) => key === TABLE_KEYS.shifts);
-  const items: (MenuItem | null)[] = [
-    { label: "Edit location", icon: MapPin, onPress: controller.editLocation },
+  const items: (LogMenuItem | null)[] = [
+    { label: "Edit location", icon: MapPin, isShortcut: true, onPress: controller.editLocation },
     controller.shiftAction,
     hasShifts
       ? {
@@ -62,6 +73,7 @@ function useMenuItems(controller: ActivityLogController): MenuItem[] {
     {
       label: "Export log",
       icon: Share,
+      isShortcut: true,
       onPress: () => router.push(`/projects/${projectId}/export?locationId=${id}`),
     },
     {

@@ -1,4 +1,5 @@
 import type { LogRecord } from "@rockhead/api-client";
+import { findTimedReadingsTable } from "@rockhead/domain/water";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { createStore, type StoreApi, useStore } from "zustand";
@@ -8,6 +9,7 @@ import type { ControllerProps } from "../use-activity-log-controller";
 import { OverviewPane } from "./overview-pane";
 import { RecordsPane } from "./records-pane";
 import { StripLogCard } from "./strip-log-card";
+import { WaterTimer } from "./water-timer";
 
 interface DraftState {
   readonly draft: LogRecord | undefined;
@@ -20,16 +22,7 @@ export function LogPanes({ controller }: ControllerProps): ReactElement {
   // Only the strip log subscribes to the draft, so a keystroke does not re-render the records.
   const [draftStore] = useState(createDraftStore);
   const setDraft = useStore(draftStore, (state) => state.setDraft);
-  const editorPane = editorRequest && (
-    <View className="flex-6 overflow-hidden rounded-t-2xl bg-card pb-safe md:rounded-2xl md:pb-0">
-      <RecordEditor
-        request={editorRequest}
-        isInPane
-        onClose={closeEditor}
-        onDraftChange={setDraft}
-      />
-    </View>
-  );
+  const readingsTable = findTimedReadingsTable(controller.log.tables);
 
   return (
     <View className="flex-1 flex-row gap-4 md:px-4 md:pb-safe-offset-4">
@@ -38,8 +31,23 @@ export function LogPanes({ controller }: ControllerProps): ReactElement {
           <DraftStripLog controller={controller} draftStore={draftStore} />
         </View>
       )}
-      <RecordsPane controller={controller}>{paneCount < 3 ? editorPane : null}</RecordsPane>
-      {paneCount === 3 && (editorPane ?? <OverviewPane controller={controller} />)}
+      <View className="flex-1">
+        {readingsTable && <WaterTimer controller={controller} readingsTable={readingsTable} />}
+        <View className="flex-1 flex-row gap-4">
+          {(paneCount === 3 || !editorRequest) && <RecordsPane controller={controller} />}
+          {paneCount === 3 && !editorRequest && <OverviewPane controller={controller} />}
+          {editorRequest && (
+            <View className="flex-6 overflow-hidden rounded-t-2xl bg-card pb-safe md:rounded-2xl md:pb-0">
+              <RecordEditor
+                request={editorRequest}
+                isInPane
+                onClose={closeEditor}
+                onDraftChange={setDraft}
+              />
+            </View>
+          )}
+        </View>
+      </View>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { Button } from "@rockhead/ui/button";
 import { Card } from "@rockhead/ui/card";
+import { ListTitle } from "@rockhead/ui/list-group";
 import { ProgressBar } from "@rockhead/ui/progress-bar";
 import { Text } from "@rockhead/ui/text";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -19,7 +20,7 @@ export function OverviewPane({ controller }: ControllerProps): ReactElement {
     <View className="flex-6 gap-2">
       <ScrollView contentContainerClassName="gap-4">
         <Card>
-          <Text variant="label">Logged so far</Text>
+          <Text variant="label">Depth logged</Text>
           <Text variant="title">
             {describeDepthProgress(loggedDepth, location.plannedDepth, controller.source.depthUnit)}
           </Text>
@@ -34,7 +35,10 @@ export function OverviewPane({ controller }: ControllerProps): ReactElement {
         <Card>
           <PhotoStrip parentType="location" parentId={location.id} />
         </Card>
-        <Checklist controller={controller} />
+        <View className="gap-2">
+          <ListTitle title={isComplete ? "Checks" : "Before you leave site"} />
+          <Checklist controller={controller} />
+        </View>
       </ScrollView>
       {!isComplete && (
         <Button

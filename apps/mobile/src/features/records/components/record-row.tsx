@@ -9,7 +9,8 @@ import { View } from "react-native";
 import { RecordSwatch } from "./record-swatch";
 import { PENDING_BADGE } from "../../../presentation/badges";
 import { useServices, useSettings } from "../../../services/app-context";
-import { describeRecord, listRecordBadges, type RecordFlags } from "../record-presentation";
+import { listRecordBadges, type RecordFlags } from "../record-badges";
+import { describeRecord, keepLabelsWithNumbers } from "../record-presentation";
 
 interface RecordRowProps extends RecordFlags {
   readonly record: StoredRecord;
@@ -45,7 +46,7 @@ export function RecordRow({
         </View>
         {summary !== "" && (
           <Text variant="secondary" numberOfLines={2}>
-            {summary}
+            {keepLabelsWithNumbers(summary)}
           </Text>
         )}
         {badges.length > 0 && (

@@ -1,12 +1,11 @@
 import type { TableDef } from "@rockhead/api-client";
 import { findTable, TABLE_KEYS } from "@rockhead/domain/tables";
-import { findTimedReadingsTable } from "@rockhead/domain/water";
 import { ActionBar } from "@rockhead/ui/action-bar";
 import { type Action, Button } from "@rockhead/ui/button";
 import { EmptyState } from "@rockhead/ui/empty-state";
 import Layers from "lucide-react-native/icons/layers";
 import Plus from "lucide-react-native/icons/plus";
-import type { PropsWithChildren, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { describeAddAction } from "../table-presentation";
@@ -16,30 +15,16 @@ import { RecordList } from "./record-list";
 import { ShiftStatus } from "./shift-status";
 import { StripLogCard } from "./strip-log-card";
 import { TableTabs } from "./table-tabs";
-import { WaterTimer } from "./water-timer";
 
-/** On a phone it is the whole screen. `children` replace everything but the water timer. */
-export function RecordsPane({
-  controller,
-  children,
-}: PropsWithChildren<ControllerProps>): ReactElement {
-  const readingsTable = findTimedReadingsTable(controller.log.tables);
-  return (
-    <View className="flex-5">
-      {readingsTable && <WaterTimer controller={controller} readingsTable={readingsTable} />}
-      {children ?? <TabContent controller={controller} />}
-    </View>
-  );
-}
-
-function TabContent({ controller }: ControllerProps): ReactElement {
+/** The tabs, the selected tab's content and its main action. On a phone it is the whole screen. */
+export function RecordsPane({ controller }: ControllerProps): ReactElement {
   const { log, paneCount, selectedTable, editorRequest } = controller;
   const actionTable = selectedTable ?? log.tables[0];
   if (!actionTable) return <NoTablesState controller={controller} />;
 
   const action = getMainAction(controller, actionTable);
   return (
-    <>
+    <View className="flex-5">
       <View className="gap-2 px-4 pb-2 md:px-0">
         <LocationNotices controller={controller} />
         <ShiftStatus controller={controller} />
@@ -60,7 +45,7 @@ function TabContent({ controller }: ControllerProps): ReactElement {
       {action && paneCount > 1 && (
         <Button {...action} variant={editorRequest ? "soft" : "primary"} className="mt-2" />
       )}
-    </>
+    </View>
   );
 }
 

@@ -1,20 +1,19 @@
 import { Button } from "@rockhead/ui/button";
-import { Notice } from "@rockhead/ui/notice";
-import { type ReactElement, useCallback, useRef } from "react";
+import { type ReactElement, type ReactNode, useCallback, useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import { ErrorNotice } from "../../../components/error-notice";
-import { FieldRow } from "../../../components/record-form/field-row";
 import { FindingList } from "../../../components/record-form/findings/finding-list";
-import { arrangeFieldRows } from "../../../components/record-form/form-presentation";
-import { FormContext, useFormSlice } from "../../../components/record-form/state/form-context";
+import { FieldRows } from "../../../components/record-form/form-body";
+import { FormContext } from "../../../components/record-form/state/form-context";
 import { type ShiftControllerInput, useShiftController } from "../use-shift-controller";
 
 interface ShiftFormBodyProps extends ShiftControllerInput {
+  readonly header: ReactNode;
   readonly submitLabel: string;
 }
 
-export function ShiftFormBody({ submitLabel, ...input }: ShiftFormBodyProps): ReactElement {
+export function ShiftFormBody({ header, submitLabel, ...input }: ShiftFormBodyProps): ReactElement {
   const { sectionForms, isSaving, saveError, submitForms } = useShiftController(input);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -28,7 +27,7 @@ export function ShiftFormBody({ submitLabel, ...input }: ShiftFormBodyProps): Re
     <>
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View ref={contentRef} collapsable={false} className="gap-3 px-4 pb-4">
-          {input.draft && <Notice message="Unsaved entry restored" />}
+          {header}
           {sectionForms.map(({ table, form }) => (
             <FormContext key={table.key} value={form}>
               <FieldRows scrollToRow={scrollToRow} />
@@ -43,16 +42,4 @@ export function ShiftFormBody({ submitLabel, ...input }: ShiftFormBodyProps): Re
       </View>
     </>
   );
-}
-
-function FieldRows({ scrollToRow }: { readonly scrollToRow: (row: View) => void }): ReactElement[] {
-  const visibleFields = useFormSlice(({ evaluation }) => evaluation.visibleFields);
-  return arrangeFieldRows(visibleFields).map((fields) => (
-    <FieldRow
-      key={fields[0].key}
-      fields={fields}
-      scrollToRow={scrollToRow}
-      onDescriptionLayout={() => undefined}
-    />
-  ));
 }

@@ -5,7 +5,8 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { ShiftFormBody } from "./shift-form-body";
-import { useStoredDraft } from "../../../queries/use-draft";
+import { RestoredDraftNotice } from "../../../components/restored-draft-notice";
+import { useDraftWriter, useStoredDraft } from "../../../queries/use-draft";
 import { useLocalQuery } from "../../../queries/use-local-query";
 import { useServices } from "../../../services/app-context";
 import { useSession } from "../../../services/session-context";
@@ -45,6 +46,9 @@ function LoadedShiftSheet({
   // Typed depths are in `depthUnit`, so a draft is not restored under another unit.
   const draftKey = `shift/${openShiftId ?? locationId}/${source.depthUnit}`;
   const draftQuery = useStoredDraft<ShiftDraft>(draftKey);
+  const draft = draftQuery.data;
+  const { deleteDraft } = useDraftWriter(draftKey);
+  const discardDraft = (): void => void deleteDraft().then(() => draftQuery.refetch());
 
   function leaveSheet(): void {
     closeSheet();
@@ -55,10 +59,12 @@ function LoadedShiftSheet({
   return (
     <Sheet title={openShiftId ? "End shift" : "Start shift"} onClose={closeSheet}>
       <ShiftFormBody
+        key={draft?.savedAt}
+        header={draft && <RestoredDraftNotice savedAt={draft.savedAt} onDiscard={discardDraft} />}
         scope={log}
         sections={sections}
         draftKey={draftKey}
-        draft={draftQuery.data?.value}
+        draft={draft?.value}
         submitLabel={openShiftId ? "Save & end shift" : "Save & start shift"}
         onSaved={leaveSheet}
       />

@@ -42,11 +42,12 @@ function SplitForm({ controller, table }: SplitSheetProps): ReactElement {
       <NumberField
         label="Split at"
         unit={controller.source.depthUnit}
-        hint="Both parts keep the description, ready for you to change."
+        hint="Both parts keep the description."
         value={form.depthText}
         error={form.depthError}
         onChangeText={form.changeDepthText}
         onSubmitEditing={form.submitSplit}
+        selectTextOnFocus={false}
         autoFocus
       />
       {split.ok && <SplitPreview table={table} layer={split.layer} depth={split.depth} />}

@@ -1,4 +1,5 @@
 import type { LogRecord } from "@rockhead/api-client";
+import { Text } from "@rockhead/ui/text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -10,6 +11,7 @@ interface StripLogCardProps extends ControllerProps {
 }
 
 export function StripLogCard({ controller, draft }: StripLogCardProps): ReactElement {
+  const isBlank = controller.log.loggedDepth === 0 && !draft;
   return (
     <View className="flex-1 rounded-2xl bg-card pt-3 pr-3 pb-1 pl-1">
       <StripLog
@@ -20,6 +22,13 @@ export function StripLogCard({ controller, draft }: StripLogCardProps): ReactEle
           else controller.openRecord({ id: recordId, tableKey });
         }}
       />
+      {isBlank && (
+        <View className="pointer-events-none absolute inset-0 items-center justify-center pr-6 pl-12">
+          <Text color="muted-foreground" className="bg-card p-3 text-center">
+            The log is drawn here as you record the hole.
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -1,0 +1,51 @@
+import { randomUUID } from "node:crypto";
+
+import type { LogRecord } from "@rockhead/api-client";
+import { STANDARD_PACK } from "@rockhead/dev/fixtures/pack-definitions";
+import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
+
+import { createShiftSections } from "../shift-form";
+
+const NOW = new Date("2027-01-08T08:00:00Z");
+const USER = { id: randomUUID(), displayName: "Tom Hale" };
+
+function buildEndedShift(rig: string, updatedBy: string): LogRecord {
+  const values = { startedAt: "2027-01-07T08:00:00Z", endedAt: "2027-01-07T16:00:00Z", rig };
+  return buildRecord(buildLocation(randomUUID()), { tableKey: "shifts", values, updatedBy });
+}
+
+function createSections(overrides: Partial<Parameters<typeof createShiftSections>[0]>) {
+  return createShiftSections({
+    records: [],
+    recentShifts: [],
+    pack: STANDARD_PACK,
+    depthUnit: "m",
+    activityCode: "CP",
+    user: USER,
+    now: NOW,
+    ...overrides,
+  });
+}
+
+test("the first shift of a hole takes the rig of the user's own last shift", () => {
+  const recentShifts = [
+    buildEndedShift("Dando 3000", USER.id),
+    buildEndedShift("Comacchio", randomUUID()),
+  ];
+  expect(createSections({ recentShifts }).at(-1)?.initialValues).toEqual({
+    startedAt: NOW.toISOString(),
+    rig: "Dando 3000",
+  });
+});
+
+test("a later shift takes the rig that is already on the hole", () => {
+  const sections = createSections({
+    recentShifts: [buildEndedShift("Dando 3000", USER.id)],
+    records: [buildEndedShift("Comacchio", randomUUID())],
+  });
+  expect(sections.at(-1)?.initialValues.rig).toBe("Comacchio");
+});
+
+test("an activity without a Progress table saves only the shift", () => {
+  expect(createSections({ activityCode: "TP" }).map(({ table }) => table.key)).toEqual(["shifts"]);
+});
