@@ -3,7 +3,10 @@ import type { NetworkMonitor } from "@rockhead/client-core/platform";
 import { createFakeMonitor } from "@rockhead/dev/fakes/fake-monitor";
 
 /** Replaces one request. `sendRequest` passes it on to the server. */
-export type Interceptor = (sendRequest: () => Promise<Response>) => Promise<Response>;
+export type Interceptor = (
+  sendRequest: () => Promise<Response>,
+  request: Request,
+) => Promise<Response>;
 
 /** A path such as `/sync/push`, or an index into `requestLog`. */
 type RequestSelector = string | number;
@@ -40,7 +43,7 @@ export function createTestNetwork(): TestNetwork {
       const requestIndex = requestLog.push(`${request.method} ${pathname}`) - 1;
       if (!monitor.getState()) return dropRequest();
       const interceptor = takeInterceptor(requestIndex) ?? takeInterceptor(pathname);
-      return interceptor ? interceptor(() => fetch(request)) : fetch(request);
+      return interceptor ? interceptor(() => fetch(request), request) : fetch(request);
     },
   };
 }
@@ -54,6 +57,14 @@ export const dropResponse: Interceptor = async (sendRequest) => {
   await (await sendRequest()).arrayBuffer();
   return dropRequest();
 };
+
+/** The server receives only the body's bytes before `endIndex`, which may count from the end. */
+export function truncateRequest(endIndex: number): Interceptor {
+  return async (_sendRequest, request) => {
+    const body = (await request.clone().arrayBuffer()).slice(0, endIndex);
+    return dropResponse(() => fetch(request, { body }), request);
+  };
+}
 
 export function respondWith(status: number, body: string, contentType = "text/html"): Interceptor {
   return async () => new Response(body, { status, headers: { "Content-Type": contentType } });

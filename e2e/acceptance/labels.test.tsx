@@ -1,0 +1,143 @@
+import type { LogRecord } from "@rockhead/api-client";
+import { FAKE_PRINTER_DEVICE } from "@rockhead/dev/fakes/fake-printer";
+import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
+import { decodeLabels } from "@rockhead/dev/node/label-decoder";
+import { screen } from "@testing-library/react-native";
+
+import {
+  enterText,
+  launchApp,
+  openProject,
+  pressButton,
+  pressControl,
+  startAtProjectHome,
+} from "../support/app";
+import { scanBarcode } from "../support/app/camera-actions";
+import { addSample, startAtLocation } from "../support/app/record-actions";
+
+const SAMPLE = {
+  tableKey: "samples",
+  barcode: "P01-BH1-S3",
+  values: { top: 2.2, base: 2.65, ref: "S3", type: "U100" },
+} satisfies Partial<LogRecord>;
+
+function startWithSamples(...samples: Partial<LogRecord>[]) {
+  return startAtProjectHome({
+    buildRows({ id }) {
+      const location = buildLocation(id);
+      return {
+        locations: [location],
+        records: samples.map((sample) => buildRecord(location, sample)),
+      };
+    },
+  });
+}
+
+/** From the Printer screen. */
+async function pairPrinter() {
+  await pressButton("Scan for printers");
+  await pressButton(FAKE_PRINTER_DEVICE.name);
+  await screen.findByText("Connected");
+}
+
+test("check 8: a label queued without a printer prints once one is paired", async () => {
+  const { device } = await startAtLocation();
+  await addSample({ Top: "2.2", Ref: "S3" });
+  await pressButton("Back");
+  await pressButton("Print queue, 1 waiting");
+  await screen.findByText("BH1 · S3 · U100");
+
+  await pairPrinter();
+
+  await screen.findByText("No labels waiting");
+  expect(decodeLabels(device.labelPrinter.getLabels())).toMatchObject([{ barcode: "P01-BH1-S3" }]);
+});
+
+test("check 9: scanning a label from Project home opens its sample", async () => {
+  const { device } = await startWithSamples(SAMPLE);
+  await pressButton("Scan");
+
+  await scanBarcode(device, "P01-BH1-S3");
+
+  expect(await screen.findByRole("heading", { name: "Sample S3" })).toBeOnTheScreen();
+  expect(screen.getByRole("img", { name: "Barcode P01-BH1-S3" })).toBeOnTheScreen();
+});
+
+test("an unknown code is named, and the scanner stays ready", async () => {
+  const { device } = await startWithSamples(SAMPLE);
+  await pressButton("Scan");
+
+  await scanBarcode(device, "P01-BH9-S1");
+
+  await screen.findByText(/No sample on this device has the code P01-BH9-S1/);
+  await scanBarcode(device, "P01-BH1-S3");
+  expect(await screen.findByRole("heading", { name: "Sample S3" })).toBeOnTheScreen();
+});
+
+test("a code typed without camera permission lists each sample that has had it", async () => {
+  const { device } = await startWithSamples(SAMPLE, {
+    tableKey: "samples",
+    barcode: "P01-BH1-S4",
+    previousBarcodes: ["P01-BH1-S3"],
+    values: { top: 4, ref: "S4", type: "D" },
+  });
+  device.camera.setPermission("denied");
+  await pressButton("Scan");
+
+  await pressButton("Type code");
+  await enterText("Code", " p01-bh1-s3 ");
+  await pressButton("Use code");
+
+  await screen.findByRole("heading", { name: "2 samples match" });
+  await pressButton("Old label");
+  expect(await screen.findByText(/The printed label reads P01-BH1-S3/)).toBeOnTheScreen();
+});
+
+test("a failed print shows why, and prints once on retry", async () => {
+  const { device } = await startWithSamples(SAMPLE);
+  await pressButton("Print queue");
+  await pairPrinter();
+  await pressButton("Back");
+  await pressButton("Scan");
+  await scanBarcode(device, "P01-BH1-S3");
+  device.labelPrinter.injectFailure("paperOut");
+
+  await pressButton("Print label");
+  await screen.findByRole("alert", { name: /The printer is out of labels/ });
+  device.labelPrinter.clearFailure();
+  await pressButton("Try again");
+
+  await screen.findByText(/^Label printed/);
+  expect(device.labelPrinter.getLabels()).toHaveLength(1);
+});
+
+test("a label that is too small prints once a larger size is chosen", async () => {
+  const barcode = "P01-BH1-DUPLICATE-ES-A-B-C";
+  const { device } = await startWithSamples({ ...SAMPLE, barcode });
+  await pressButton("Scan");
+  await scanBarcode(device, barcode);
+  await pressButton("Print label");
+  await pressButton("Change label size");
+  await pairPrinter();
+  await screen.findByRole("alert", { name: /labels are too small/ });
+
+  await pressButton("Label size");
+  await pressControl("radio", "75 × 100 mm");
+
+  await screen.findByText("No labels waiting");
+  expect(device.labelPrinter.getLabels()).toEqual([expect.stringContaining(barcode)]);
+});
+
+test("the paired printer prints a test label after a restart", async () => {
+  const { device } = await startAtProjectHome();
+  await pressButton("Print queue");
+  await pairPrinter();
+  await launchApp(device);
+  await openProject();
+  await pressButton("Print queue");
+
+  await pressButton("Print test label");
+
+  await screen.findByText("Test label sent to the printer");
+  expect(device.labelPrinter.getLabels()).toEqual([expect.stringContaining("TEST-LABEL")]);
+});
