@@ -53,8 +53,8 @@ module.exports = defineConfig([
       "import/order": [
         "error",
         {
-          groups: ["builtin", ["external", "internal"], ["parent", "sibling", "index"]],
-          "newlines-between": "always",
+          groups: ["builtin", ["external", "internal"], "parent", ["sibling", "index"]],
+          "newlines-between": "ignore",
           alphabetize: { order: "asc" },
         },
       ],
