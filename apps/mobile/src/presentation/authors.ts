@@ -8,7 +8,7 @@ interface Edit {
   readonly editedAt: string;
 }
 
-export function getAuthorName({ participants }: Project, userId: string | null): string {
+export function getAuthorName({ participants }: Project, userId: string): string {
   return participants.find(({ id }) => id === userId)?.displayName ?? "A crew member";
 }
 

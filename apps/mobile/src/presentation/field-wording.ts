@@ -4,6 +4,7 @@ import type {
   LocationStatus,
   OverriddenWarning,
   PackDefinition,
+  Photo,
   PositionSource,
   Location,
   LogRecord,
@@ -28,6 +29,7 @@ export interface WordingContext {
   readonly pack: PackDefinition;
   readonly location: Location | null;
   readonly record: LogRecord | null;
+  readonly photo?: Photo | null;
   readonly table: TableDef | undefined;
   readonly depthUnit: DepthUnit;
 }
@@ -47,9 +49,14 @@ export function listFieldWordings(
   paths: readonly string[],
   context: WordingContext,
 ): FieldWording[] {
-  return [...listValueWordings(paths, context), ...listRowWordings(context)].filter(({ path }) =>
-    paths.includes(path),
-  );
+  // A record's `activityCode` only selects its form. A photo shares a location's `lat` and `lon`.
+  const locationWordings = context.record && !context.photo ? [] : listLocationWordings(context);
+  const wordings = [
+    ...listValueWordings(paths, context),
+    ...locationWordings,
+    ...listChildWordings(context),
+  ];
+  return wordings.filter(({ path }) => paths.includes(path));
 }
 
 function listValueWordings(
@@ -75,10 +82,8 @@ function listValueWordings(
   );
 }
 
-function listRowWordings(context: WordingContext): FieldWording[] {
-  const { pack, depthUnit } = context;
+function listLocationWordings({ pack, depthUnit }: WordingContext): FieldWording[] {
   const formatLength = (metres: number): string => formatDepth(metres, depthUnit);
-  const formatParent = (parentId: string): string => getParentName(parentId, context);
   return [
     defineWording("locId", "Location ID", String),
     defineWording("type", "Type", String),
@@ -103,6 +108,12 @@ function listRowWordings(context: WordingContext): FieldWording[] {
     defineWording("groundLevel", "Ground level", formatLength),
     defineWording("plannedDepth", "Planned depth", formatLength),
     defineWording("finalDepth", "Final depth", formatLength),
+  ];
+}
+
+function listChildWordings(context: WordingContext): FieldWording[] {
+  const formatParent = (parentId: string): string => getParentName(parentId, context);
+  return [
     defineWording("locationId", "Location", formatParent),
     defineWording("parentId", "Photo of", formatParent),
     defineWording("caption", "Caption", String),

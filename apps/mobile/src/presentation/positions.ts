@@ -1,8 +1,7 @@
-import type { Location, PositionSource } from "@rockhead/api-client";
+import type { PositionSource } from "@rockhead/api-client";
+import { type Coordinates, DEGREE_DECIMALS, formatLatLon } from "@rockhead/domain/coordinates";
 import { formatNumber } from "@rockhead/domain/numbers";
 import { convertFromMetres, type DepthUnit } from "@rockhead/domain/units";
-
-export type Coordinates = Pick<Location, "lat" | "lon" | "easting" | "northing">;
 
 export const POSITION_SOURCE_LABELS: Record<PositionSource, string> = {
   planned: "Planned",
@@ -11,18 +10,16 @@ export const POSITION_SOURCE_LABELS: Record<PositionSource, string> = {
   survey: "Surveyed",
 };
 
-/** "E 451200.50, N 206300.00", or else "51.752000°, -1.257700°". */
+/** "E 451200.50, N 206300.00", or else "51.752000, -1.257700". */
 export function formatCoordinates({ lat, lon, easting, northing }: Coordinates): string {
   if (easting !== null && northing !== null) {
     return `E ${formatGridCoordinate(easting)}, N ${formatGridCoordinate(northing)}`;
   }
-  return lat === null || lon === null
-    ? "No position"
-    : `${formatDegrees(lat)}, ${formatDegrees(lon)}`;
+  return lat === null || lon === null ? "No position" : formatLatLon(lat, lon);
 }
 
 export function formatDegrees(degrees: number): string {
-  return `${formatNumber(degrees, 6)}°`;
+  return `${formatNumber(degrees, DEGREE_DECIMALS)}°`;
 }
 
 /** A grid is in metres, whatever the units setting. */

@@ -25,6 +25,7 @@ import {
   createReplicationRepository,
   type ReplicationRepository,
 } from "./repositories/replication-repository";
+import { createReviewRepository, type ReviewRepository } from "./repositories/review-repository";
 import {
   createSyncLogRepository,
   type SyncLogRepository,
@@ -53,6 +54,7 @@ export interface LocalStore {
   readonly drafts: DraftRepository;
   readonly conflicts: ConflictRepository;
   readonly rejections: RejectionRepository;
+  readonly review: ReviewRepository;
   readonly syncLogs: SyncLogRepository;
   readonly outbox: OutboxRepository;
   readonly replication: ReplicationRepository;
@@ -107,6 +109,7 @@ function createLocalStore(
     drafts: createDraftRepository(context),
     conflicts: createConflictRepository(context),
     rejections: createRejectionRepository(context),
+    review: createReviewRepository(context),
     syncLogs: createSyncLogRepository(context),
     outbox: createOutboxRepository(context),
     replication: createReplicationRepository(context),

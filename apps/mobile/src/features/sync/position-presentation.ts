@@ -1,10 +1,16 @@
 import type { Conflict, ConflictSide, Location } from "@rockhead/api-client";
-import { calculateDistanceM, normalizeLongitude } from "@rockhead/domain/coordinates";
+import {
+  calculateBearing,
+  calculateDistanceM,
+  type Coordinates,
+  getGeographicPosition,
+  getGridPosition,
+  RADIANS_PER_DEGREE,
+} from "@rockhead/domain/coordinates";
 import type { DepthUnit } from "@rockhead/domain/units";
 
 import { joinDetails } from "../../presentation/details";
 import {
-  type Coordinates,
   formatAccuracy,
   formatDistance,
   POSITION_SOURCE_LABELS,
@@ -35,23 +41,19 @@ export function getSidePosition({ fields }: ConflictSide): Position {
 
 /** From the winner to the loser. Null if the two share no coordinate system. */
 export function measureOffset({ winner, loser }: Conflict): Offset | null {
-  const [from, to] = [getSidePosition(winner), getSidePosition(loser)];
-  if (
-    from.easting !== null &&
-    from.northing !== null &&
-    to.easting !== null &&
-    to.northing !== null
-  ) {
-    return { eastM: to.easting - from.easting, northM: to.northing - from.northing };
+  const positions = [winner, loser].map(getSidePosition);
+  const [fromGrid, toGrid] = positions.map(getGridPosition);
+  if (fromGrid && toGrid) {
+    return {
+      eastM: toGrid.easting - fromGrid.easting,
+      northM: toGrid.northing - fromGrid.northing,
+    };
   }
-  if (from.lat === null || from.lon === null || to.lat === null || to.lon === null) return null;
-  const origin = { lat: from.lat, lon: from.lon };
-  return {
-    eastM:
-      Math.sign(normalizeLongitude(to.lon - from.lon)) *
-      calculateDistanceM(origin, { ...origin, lon: to.lon }),
-    northM: Math.sign(to.lat - from.lat) * calculateDistanceM(origin, { ...origin, lat: to.lat }),
-  };
+  const [from, to] = positions.map(getGeographicPosition);
+  if (!from || !to) return null;
+  const distanceM = calculateDistanceM(from, to);
+  const bearing = calculateBearing(from, to) * RADIANS_PER_DEGREE;
+  return { eastM: distanceM * Math.sin(bearing), northM: distanceM * Math.cos(bearing) };
 }
 
 /** "6.2 m apart" */

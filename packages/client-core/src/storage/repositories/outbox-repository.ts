@@ -31,6 +31,8 @@ export interface MutationBatch {
 
 export interface OutboxRepository {
   getPendingSummary(): Promise<PendingSummary>;
+  /** Also true for a row whose `syncState` is `conflict`, if it has an unacknowledged mutation. */
+  isRowPending(rowId: string): Promise<boolean>;
   /** The oldest sendable mutations after `afterSequence`, as many as one push can hold. */
   readBatch(projectId: string, afterSequence: number): Promise<MutationBatch>;
   /** Settles exactly the mutations of `batch`. A later edit of the same row stays pending. */
@@ -40,6 +42,13 @@ export interface OutboxRepository {
 export function createOutboxRepository(context: StoreContext): OutboxRepository {
   return {
     getPendingSummary: () => getPendingSummary(context.database),
+    async isRowPending(rowId) {
+      const rows = await context.database.queryRows(
+        "SELECT 1 FROM unacknowledged_mutations WHERE row_id = ? LIMIT 1",
+        [rowId],
+      );
+      return rows.length > 0;
+    },
     readBatch: (projectId, afterSequence) => readBatch(context.database, projectId, afterSequence),
     acknowledgeBatch: (run, batch, response) => acknowledgeBatch(context, run, batch, response),
   };

@@ -4,6 +4,10 @@ import type { StoredRecord } from "../row-types";
 import type { StoreContext } from "../store-context";
 
 export const DEPTH_ORDER = "top NULLS LAST, created_at, rowid";
+export const HAS_DUPLICATE_BARCODE = `EXISTS (
+  SELECT 1 FROM records AS other
+  WHERE other.barcode = records.barcode AND other.id <> records.id
+    AND +other.project_id = records.project_id AND NOT other.deleted)`;
 
 /** Lists leave out deleted records. Without `tableKey` they cover every table. */
 export interface RecordRepository {
@@ -66,12 +70,8 @@ export function createRecordRepository({ database }: StoreContext): RecordReposi
         [barcode, barcode, projectId],
       ),
     listDuplicateBarcodeRecords: (locationId) =>
-      queryRecords(
-        `WHERE location_id = ? AND NOT deleted AND EXISTS (
-           SELECT 1 FROM records AS other
-           WHERE other.barcode = records.barcode AND other.id <> records.id
-             AND +other.project_id = records.project_id AND NOT other.deleted)`,
-        [locationId],
-      ),
+      queryRecords(`WHERE location_id = ? AND NOT deleted AND ${HAS_DUPLICATE_BARCODE}`, [
+        locationId,
+      ]),
   };
 }

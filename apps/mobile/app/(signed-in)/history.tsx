@@ -1,0 +1,1 @@
+export { HistoryScreen as default } from "@rockhead/mobile/src/features/history/history-screen";

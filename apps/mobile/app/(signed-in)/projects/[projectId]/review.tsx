@@ -1,0 +1,1 @@
+export { ReviewScreen as default } from "@rockhead/mobile/src/features/review/review-screen";

@@ -1,0 +1,90 @@
+import type { LogRecord, PackDefinition } from "@rockhead/api-client";
+
+import { type Contribution, listContributions } from "./contributions";
+import type { ReviewIssue } from "./review-issue";
+import { findTable } from "../tables";
+import { formatDepthRange } from "../units";
+import { findGaps, findOverlaps, validateRecord, type ValidationInput } from "../validation";
+
+export interface RecordsReviewInput extends Pick<
+  ValidationInput,
+  "location" | "projectCode" | "depthUnit"
+> {
+  /** The undeleted records of `location`. */
+  readonly records: readonly LogRecord[];
+  /** The pinned version, which also stands in for one that `packsByVersion` lacks. */
+  readonly pack: PackDefinition;
+  readonly packsByVersion: ReadonlyMap<number, PackDefinition>;
+}
+
+export interface RecordsReview {
+  readonly recordCount: number;
+  readonly contributions: readonly Contribution[];
+  readonly issues: readonly ReviewIssue[];
+}
+
+/** The part of a location's review that depends on no other location. */
+export function reviewRecords(input: RecordsReviewInput): RecordsReview {
+  const { records } = input;
+  return {
+    recordCount: records.length,
+    contributions: listContributions(records),
+    issues: [
+      ...listOverlapIssues(input),
+      ...records.flatMap((record) => listBrokenRuleIssues(record, input)),
+      ...records.flatMap(listOverrideIssues),
+      ...listGapIssues(input),
+    ],
+  };
+}
+
+function listOverlapIssues({ records, pack, depthUnit }: RecordsReviewInput): ReviewIssue[] {
+  return findOverlaps(records, pack).map(({ upperRecord, lowerRecord }) => ({
+    kind: "overlap",
+    severity: "critical",
+    message: `Overlaps the one at ${formatDepthRange(upperRecord.top, upperRecord.base, depthUnit)}.`,
+    record: lowerRecord,
+  }));
+}
+
+/** An import, or a merge of two valid edits, can leave a record that the form would have refused. */
+function listBrokenRuleIssues(record: LogRecord, input: RecordsReviewInput): ReviewIssue[] {
+  const { location, projectCode, depthUnit } = input;
+  const pack = input.packsByVersion.get(record.packVersion) ?? input.pack;
+  const table = findTable(pack, record.activityCode, record.tableKey);
+  if (!table) return [];
+  // `records` is empty because overlaps and duplicates are issues of their own kinds.
+  return validateRecord({
+    table,
+    rules: pack.rules,
+    values: record.values,
+    storedRecord: record,
+    records: [],
+    location,
+    projectCode,
+    depthUnit,
+  })
+    .filter(
+      ({ ruleId }) => !record.overriddenWarnings.some((override) => override.ruleId === ruleId),
+    )
+    .map(({ severity, message }) => ({ kind: "brokenRule", severity, message, record }));
+}
+
+function listOverrideIssues(record: LogRecord): ReviewIssue[] {
+  return record.overriddenWarnings.map(({ message, reason }) => ({
+    kind: "override",
+    severity: "warning",
+    message,
+    reason,
+    record,
+  }));
+}
+
+function listGapIssues({ records, depthUnit }: RecordsReviewInput): ReviewIssue[] {
+  return findGaps(records).map(({ top, base, lowerRecord }) => ({
+    kind: "gap",
+    severity: "warning",
+    message: `No stratum covers ${formatDepthRange(top, base, depthUnit)}.`,
+    record: lowerRecord,
+  }));
+}
