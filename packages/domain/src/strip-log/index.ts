@@ -1,6 +1,6 @@
 export * from "./depth-scale";
 export * from "./hit-testing";
-export { createFittedText, spreadLabels } from "./labels";
+export { createFittedText, estimateTextWidth, spreadLabels } from "./labels";
 export { layOutLegendColumn } from "./legend-column";
 export * from "./log-items";
 export * from "./log-source";

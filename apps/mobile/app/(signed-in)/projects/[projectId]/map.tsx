@@ -1,0 +1,1 @@
+export { MapScreen as default } from "@rockhead/mobile/src/features/map/map-screen";

@@ -1,0 +1,4 @@
+declare module "*.zip" {
+  const assetModule: number;
+  export default assetModule;
+}
