@@ -3,23 +3,20 @@ import type { LocationCount, LocationQuery } from "@rockhead/client-core/storage
 import type { Option } from "@rockhead/ui/option-sheet";
 
 import { formatCount } from "@rockhead/domain/numbers";
+import type { FilterMenu } from "../../components/filter-chips";
 import { getActivityName, LOCATION_STATUS_BADGES } from "../../presentation/locations";
 
 type FilterKey = "status" | "type" | "activityCode";
 
 export type LocationFilters = Pick<LocationQuery, FilterKey | "searchText">;
 
-export interface FilterMenu {
-  readonly key: FilterKey;
-  readonly label: string;
-  readonly options: readonly Option[];
-}
+export type LocationFilterMenu = FilterMenu<FilterKey>;
 
 /** Offers only the values that some location has. */
 export function buildFilterMenus(
   counts: readonly LocationCount[],
   pack: PackDefinition,
-): FilterMenu[] {
+): LocationFilterMenu[] {
   return [
     {
       key: "status",

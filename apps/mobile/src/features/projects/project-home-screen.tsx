@@ -9,12 +9,13 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { FilterChips } from "../../components/filter-chips";
 import { ScreenLoader } from "../../components/screen-loader";
 import { formatCount } from "@rockhead/domain/numbers";
 import { joinDetails } from "../../presentation/details";
 import { type ProjectScope, readProjectScope } from "../../queries/scopes";
 import { useLocalQuery } from "../../queries/use-local-query";
-import { FilterBar } from "./components/filter-bar";
+
 import { LocationList } from "./components/location-list";
 import { ProjectDownload } from "./components/project-download";
 import { ProjectMenu } from "./components/project-menu";
@@ -76,7 +77,13 @@ function ProjectHome({ scope }: { readonly scope: ProjectScope }): ReactElement 
         ) : (
           <ProjectShortcuts project={project} />
         )}
-        {project.locationCount > 0 && <FilterBar controller={controller} />}
+        {project.locationCount > 0 && (
+          <FilterChips
+            menus={controller.filterMenus}
+            values={controller.filters}
+            onChange={(key, value) => controller.updateFilters({ [key]: value })}
+          />
+        )}
       </View>
       <LocationList scope={scope} controller={controller} />
       <Button

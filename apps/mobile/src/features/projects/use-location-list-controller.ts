@@ -4,14 +4,18 @@ import { useState } from "react";
 
 import type { ProjectScope } from "../../queries/scopes";
 import { useLocalQuery } from "../../queries/use-local-query";
-import { buildFilterMenus, type FilterMenu, type LocationFilters } from "./location-filters";
+import {
+  buildFilterMenus,
+  type LocationFilterMenu,
+  type LocationFilters,
+} from "./location-filters";
 
 const PAGE_SIZE = 24;
 
 export interface LocationListController {
   readonly summariesQuery: UseQueryResult<LocationSummary[]>;
   readonly filters: LocationFilters;
-  readonly filterMenus: readonly FilterMenu[];
+  readonly filterMenus: readonly LocationFilterMenu[];
   readonly updateFilters: (changes: LocationFilters) => void;
   readonly clearFilters: () => void;
   /** `filters.searchText` is undefined while the search field is closed. */
