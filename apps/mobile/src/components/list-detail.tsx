@@ -11,6 +11,7 @@ import {
   type ReactElement,
   type ReactNode,
   use,
+  useState,
 } from "react";
 import { View } from "react-native";
 
@@ -40,6 +41,16 @@ interface DetailLoaderProps<Data> {
 
 export function useHasDetailPane(): boolean {
   return usePaneCount() > 1;
+}
+
+/** Which of `ids` the pane shows: the first, until another is selected. Undefined on a phone. */
+export function useSelectedId(ids: readonly string[]): [string | undefined, (id: string) => void] {
+  const hasDetailPane = useHasDetailPane();
+  const [storedId, setStoredId] = useState<string>();
+  const selectedId = hasDetailPane ? (ids.find((id) => id === storedId) ?? ids[0]) : undefined;
+  // The default is stored too, so a sync that reorders the list does not replace the pane's content.
+  if (selectedId !== storedId) setStoredId(selectedId);
+  return [selectedId, setStoredId];
 }
 
 /** A pane needs no closing: it follows the list's selection. */

@@ -14,13 +14,9 @@ import { formatDateValue, formatFieldValue } from "@rockhead/domain/records";
 import { getOrderedFields } from "@rockhead/domain/tables";
 import { type DepthUnit, formatDepth } from "@rockhead/domain/units";
 
+import { formatAccuracy } from "./distances";
 import { getActivityName, LOCATION_STATUS_BADGES } from "./locations";
-import {
-  formatAccuracy,
-  formatDegrees,
-  formatGridCoordinate,
-  POSITION_SOURCE_LABELS,
-} from "./positions";
+import { formatDegrees, formatGridCoordinate, POSITION_SOURCE_LABELS } from "./positions";
 import { getRowName } from "./row-names";
 
 export const VALUES_PATH_PREFIX = "values.";
@@ -102,9 +98,7 @@ function listLocationWordings({ pack, depthUnit }: WordingContext): FieldWording
       "Position source",
       (source: PositionSource) => POSITION_SOURCE_LABELS[source],
     ),
-    defineWording("gpsAccuracyM", "GPS accuracy", (metres: number) =>
-      formatAccuracy(metres, depthUnit),
-    ),
+    defineWording("gpsAccuracyM", "GPS accuracy", formatAccuracy),
     defineWording("groundLevel", "Ground level", formatLength),
     defineWording("plannedDepth", "Planned depth", formatLength),
     defineWording("finalDepth", "Final depth", formatLength),

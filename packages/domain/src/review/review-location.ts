@@ -2,7 +2,7 @@ import type { Location, LogRecord } from "@rockhead/api-client";
 
 import type { ReviewIssue } from "./review-issue";
 import type { RecordsReview } from "./review-records";
-import { getGeographicPosition, getGridPosition } from "../coordinates";
+import { hasCoordinates } from "../locations";
 
 export interface LocationReviewInput {
   readonly location: Location;
@@ -69,7 +69,6 @@ function describePositionProblem({
 }: LocationReviewInput): string | null {
   if (hasPositionConflict) return "Two positions are waiting for a choice.";
   if (location.status === "planned" && recordsReview.recordCount === 0) return null;
-  if (!getGridPosition(location) && !getGeographicPosition(location))
-    return "No position has been recorded.";
+  if (!hasCoordinates(location)) return "No position has been recorded.";
   return location.positionSource === "planned" ? "The position is still the planned one." : null;
 }

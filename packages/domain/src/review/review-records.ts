@@ -1,20 +1,15 @@
-import type { LogRecord, PackDefinition } from "@rockhead/api-client";
+import type { LogRecord } from "@rockhead/api-client";
 
 import { type Contribution, listContributions } from "./contributions";
 import type { ReviewIssue } from "./review-issue";
-import { findTable } from "../tables";
+import { findRecordTable, getRecordPack, type PackVersions } from "../tables";
 import { formatDepthRange } from "../units";
 import { findGaps, findOverlaps, validateRecord, type ValidationInput } from "../validation";
 
-export interface RecordsReviewInput extends Pick<
-  ValidationInput,
-  "location" | "projectCode" | "depthUnit"
-> {
+export interface RecordsReviewInput
+  extends PackVersions, Pick<ValidationInput, "location" | "projectCode" | "depthUnit"> {
   /** The undeleted records of `location`. */
   readonly records: readonly LogRecord[];
-  /** The pinned version, which also stands in for one that `packsByVersion` lacks. */
-  readonly pack: PackDefinition;
-  readonly packsByVersion: ReadonlyMap<number, PackDefinition>;
 }
 
 export interface RecordsReview {
@@ -50,13 +45,13 @@ function listOverlapIssues({ records, pack, depthUnit }: RecordsReviewInput): Re
 /** An import, or a merge of two valid edits, can leave a record that the form would have refused. */
 function listBrokenRuleIssues(record: LogRecord, input: RecordsReviewInput): ReviewIssue[] {
   const { location, projectCode, depthUnit } = input;
-  const pack = input.packsByVersion.get(record.packVersion) ?? input.pack;
-  const table = findTable(pack, record.activityCode, record.tableKey);
+  const { rules } = getRecordPack(input, record);
+  const table = findRecordTable(input, record);
   if (!table) return [];
   // `records` is empty because overlaps and duplicates are issues of their own kinds.
   return validateRecord({
     table,
-    rules: pack.rules,
+    rules,
     values: record.values,
     storedRecord: record,
     records: [],

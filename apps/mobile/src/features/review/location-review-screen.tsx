@@ -1,13 +1,15 @@
 import { Button } from "@rockhead/ui/button";
 import { EmptyState } from "@rockhead/ui/empty-state";
 import { ListCell } from "@rockhead/ui/list-group";
+import { usePaneCount } from "@rockhead/ui/pane-count";
 import { useLocalSearchParams } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { IssueRow } from "./components/issue-row";
+import { LogPreview } from "./components/log-preview";
 import { ReviewSummary } from "./components/review-summary";
 import { readLocationReview, type ScopedReview } from "./read-reviews";
 import { DetailFrame, DetailLoader } from "../../components/list-detail";
@@ -51,19 +53,31 @@ export function LocationReviewDetail({
           subtitle={describeLocationKind(scope.review.location, scope.pack)}
           actions={isAdmin && <ReviewMarkButton review={scope.review} />}
         >
-          <FlatList
-            data={scope.review.issues}
-            renderItem={({ item, index }) => (
-              <ListCell index={index} rowCount={scope.review.issues.length}>
-                <IssueRow issue={item} scope={scope} />
-              </ListCell>
-            )}
-            ListHeaderComponent={<ReviewSummary scope={scope} />}
-            contentContainerClassName="px-4 pb-safe-offset-6"
-          />
+          <ReviewBody scope={scope} />
         </DetailFrame>
       )}
     </DetailLoader>
+  );
+}
+
+function ReviewBody({ scope }: { readonly scope: ScopedReview }): ReactElement {
+  const { issues, recordCount } = scope.review;
+  const showsLog = usePaneCount() === 3 && recordCount > 0;
+  return (
+    <View className="flex-1 flex-row">
+      <FlatList
+        data={issues}
+        renderItem={({ item, index }) => (
+          <ListCell index={index} rowCount={issues.length}>
+            <IssueRow issue={item} scope={scope} />
+          </ListCell>
+        )}
+        ListHeaderComponent={<ReviewSummary scope={scope} />}
+        className="flex-1"
+        contentContainerClassName="px-4 pb-safe-offset-6"
+      />
+      {showsLog && <LogPreview scope={scope} />}
+    </View>
   );
 }
 

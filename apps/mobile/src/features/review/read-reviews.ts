@@ -1,9 +1,8 @@
-import type { Location } from "@rockhead/api-client";
+import type { ConfigPack, Location } from "@rockhead/api-client";
 import type { LocalStore, StoredLocation } from "@rockhead/client-core/storage";
 import {
   type LocationReview,
   type RecordsReview,
-  type RecordsReviewInput,
   reviewLocation,
   reviewRecords,
   sortByLatestRecord,
@@ -16,8 +15,10 @@ import { type ProjectScope, readLocationScope, readProjectScope } from "../../qu
 /** Bounds one read, so that a large project shows its first locations while the rest are checked. */
 export const MAX_CHECKS_PER_READ = 100;
 
-interface ReviewScope
-  extends ProjectScope, Pick<RecordsReviewInput, "packsByVersion" | "depthUnit"> {}
+interface ReviewScope extends ProjectScope {
+  readonly packsByVersion: ReadonlyMap<number, ConfigPack>;
+  readonly depthUnit: DepthUnit;
+}
 
 export interface ProjectReview extends ProjectScope {
   readonly reviews: readonly LocationReview[];
@@ -31,22 +32,26 @@ export interface ScopedReview extends ReviewScope {
 }
 
 /** By location id. An entry is valid while its location has the same `inputKey`. */
-export type ReviewCache = Map<
+type ReviewCache = Map<
   string,
   { readonly inputKey: string; readonly recordsReview: RecordsReview }
 >;
 
-/** Checks only the records of locations that have changed since `cache` last held them. */
+/** Lives as long as the store's record revisions do, so reopening Review checks nothing twice. */
+const cachesByStore = new WeakMap<LocalStore, ReviewCache>();
+
+/** Checks only the records of locations that have changed since the last read. */
 export async function readProjectReview(
   store: LocalStore,
   projectId: string,
   depthUnit: DepthUnit,
-  cache: ReviewCache,
 ): Promise<ProjectReview | null> {
   const projectScope = await readProjectScope(store, projectId);
   if (!projectScope) return null;
   const scope = await readReviewScope(store, projectScope, depthUnit);
   const locations = await store.locations.listLocations(projectId);
+  const cache: ReviewCache = cachesByStore.get(store) ?? new Map();
+  cachesByStore.set(store, cache);
   const uncheckedCount = await refreshCache(store, scope, locations, cache);
   const reviews = await reviewCachedLocations(store, projectId, locations, cache);
   return { ...projectScope, reviews: sortByLatestRecord(reviews), uncheckedCount };

@@ -82,7 +82,7 @@ export function listIssueBadges(issues: readonly ReviewIssue[]): BadgeProps[] {
   });
 }
 
-/** "Samples 12 · Strata 5". A table takes its label from the first of `packs` that has it. */
+/** "Samples (12) · Strata (5)". A table takes its label from the first of `packs` that has it. */
 export function describeContribution(
   { tableCounts }: Contribution,
   packs: readonly PackDefinition[],
@@ -90,7 +90,7 @@ export function describeContribution(
   return joinDetails(
     ...tableCounts.map(({ tableKey, recordCount }) => {
       const [table] = packs.flatMap((pack) => getTableVariants(pack, tableKey));
-      return `${table?.label ?? "Other"}\u00a0${recordCount}`;
+      return `${table?.label ?? "Other"}\u00a0(${recordCount})`;
     }),
   );
 }

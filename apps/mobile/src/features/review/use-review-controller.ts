@@ -3,9 +3,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
-import { type ProjectReview, readProjectReview, type ReviewCache } from "./read-reviews";
+import { type ProjectReview, readProjectReview } from "./read-reviews";
 import { buildFilterMenus, type ReviewFilterMenu } from "./review-presentation";
-import { useHasDetailPane } from "../../components/list-detail";
+import { useHasDetailPane, useSelectedId } from "../../components/list-detail";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
 
@@ -24,9 +24,8 @@ export interface ReviewController {
 export function useProjectReview(projectId: string): UseQueryResult<ProjectReview | null> {
   const { depthUnit } = useSettings();
   const isFocused = useIsFocused();
-  const [cache] = useState<ReviewCache>(() => new Map());
   const query = useLocalQuery(["projectReview", projectId, depthUnit], (store) =>
-    readProjectReview(store, projectId, depthUnit, cache),
+    readProjectReview(store, projectId, depthUnit),
   );
   const { data, dataUpdatedAt, refetch } = query;
 
@@ -39,12 +38,10 @@ export function useProjectReview(projectId: string): UseQueryResult<ProjectRevie
 export function useReviewController({ project, reviews }: ProjectReview): ReviewController {
   const hasDetailPane = useHasDetailPane();
   const [filters, setFilters] = useState<ReviewFilters>({});
-  const [requestedId, setRequestedId] = useState<string>();
   const matches = filterReviews(reviews, filters);
-  const selectedId = (matches.find(({ location }) => location.id === requestedId) ?? matches[0])
-    ?.location.id;
-  // Stored, so that a sync which reorders the list cannot change the location that is being marked.
-  if (selectedId !== requestedId) setRequestedId(selectedId);
+  const [selectedLocationId, selectLocation] = useSelectedId(
+    matches.map(({ location }) => location.id),
+  );
 
   return {
     matches,
@@ -52,9 +49,9 @@ export function useReviewController({ project, reviews }: ProjectReview): Review
     filterMenus: buildFilterMenus(reviews, project, filters),
     updateFilters: (changes) => setFilters({ ...filters, ...changes }),
     clearFilters: () => setFilters({}),
-    selectedLocationId: hasDetailPane ? selectedId : undefined,
+    selectedLocationId,
     openLocation(locationId) {
-      if (hasDetailPane) setRequestedId(locationId);
+      if (hasDetailPane) selectLocation(locationId);
       else router.push(`/locations/${locationId}/review`);
     },
   };

@@ -4,7 +4,7 @@ import { containsFields, flattenRow } from "../../presentation/field-differences
 
 export interface ConflictStatus {
   readonly note?: string;
-  readonly action?: "choose" | "restore" | "delete";
+  readonly action?: "choose" | "restore";
   readonly isRestored?: boolean;
 }
 
@@ -16,7 +16,8 @@ export function getConflictStatus(
   const fields = flattenRow(row);
   if (conflict.isOpen) return { action: "choose" };
   if (row.deleted) return { note: "It has been deleted since." };
-  if (conflict.kind === "delete") return { action: "delete" };
+  if (conflict.kind === "delete")
+    return { note: "If it should still go, open it and delete it again." };
   if (containsFields(fields, conflict.loser.fields)) return { isRestored: true };
   if ("barcode" in conflict.loser.fields)
     return { note: "The barcode follows the location ID and the sample’s ref." };

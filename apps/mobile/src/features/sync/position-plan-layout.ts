@@ -1,6 +1,5 @@
 import type { Conflict } from "@rockhead/api-client";
 import { formatNumber } from "@rockhead/domain/numbers";
-import { convertToMetres, type DepthUnit } from "@rockhead/domain/units";
 
 import { getSidePosition, measureOffset } from "./position-presentation";
 
@@ -28,11 +27,7 @@ export interface PlanLayout {
 }
 
 /** Fits both positions and their accuracy circles into `size`, at one scale on both axes. */
-export function layOutPlan(
-  conflict: Conflict,
-  size: Size,
-  depthUnit: DepthUnit,
-): PlanLayout | null {
+export function layOutPlan(conflict: Conflict, size: Size): PlanLayout | null {
   const offset = measureOffset(conflict);
   if (!offset || size.width <= 2 * PADDING) return null;
 
@@ -54,12 +49,11 @@ export function layOutPlan(
     radius: radius * pixelsPerMetre,
   });
 
-  const pixelsPerUnit = pixelsPerMetre * convertToMetres(1, depthUnit);
-  const step = roundDownToStep(size.height / 3 / pixelsPerUnit);
+  const step = roundDownToStep(size.height / 3 / pixelsPerMetre);
   return {
     winner: projectCircle(winner),
     loser: projectCircle(loser),
-    gridStep: { length: step * pixelsPerUnit, label: `${formatNumber(step)} ${depthUnit}` },
+    gridStep: { length: step * pixelsPerMetre, label: `${formatNumber(step)} m` },
   };
 }
 

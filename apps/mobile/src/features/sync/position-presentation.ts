@@ -1,32 +1,30 @@
-import type { Conflict, ConflictSide, Location } from "@rockhead/api-client";
+import type { Conflict, ConflictSide } from "@rockhead/api-client";
 import {
   calculateBearing,
   calculateDistanceM,
-  type Coordinates,
   getGeographicPosition,
   getGridPosition,
   RADIANS_PER_DEGREE,
 } from "@rockhead/domain/coordinates";
-import type { DepthUnit } from "@rockhead/domain/units";
+import type { LocationPosition } from "@rockhead/domain/locations";
+import { formatNumber } from "@rockhead/domain/numbers";
 
 import { joinDetails } from "../../presentation/details";
-import {
-  formatAccuracy,
-  formatDistance,
-  POSITION_SOURCE_LABELS,
-} from "../../presentation/positions";
+import { formatAccuracy, formatDistance } from "../../presentation/distances";
+import { POSITION_SOURCE_LABELS } from "../../presentation/positions";
 
 export const SIDE_NAMES = ["winner", "loser"] as const;
 export const SIDE_LETTERS = { winner: "A", loser: "B" } as const;
 
-type Position = Coordinates & Pick<Location, "gpsAccuracyM" | "positionSource">;
+/** Below this, a separation is given to 0.1 m so that it can be compared with the accuracies. */
+const MAX_PRECISE_SEPARATION_M = 100;
 
 interface Offset {
   readonly eastM: number;
   readonly northM: number;
 }
 
-const BLANK_POSITION: Position = {
+const BLANK_POSITION: LocationPosition = {
   lat: null,
   lon: null,
   easting: null,
@@ -35,7 +33,7 @@ const BLANK_POSITION: Position = {
   positionSource: null,
 };
 
-export function getSidePosition({ fields }: ConflictSide): Position {
+export function getSidePosition({ fields }: ConflictSide): LocationPosition {
   return { ...BLANK_POSITION, ...fields };
 }
 
@@ -57,18 +55,18 @@ export function measureOffset({ winner, loser }: Conflict): Offset | null {
 }
 
 /** "6.2 m apart" */
-export function describeSeparation(conflict: Conflict, depthUnit: DepthUnit): string | null {
+export function describeSeparation(conflict: Conflict): string | null {
   const offset = measureOffset(conflict);
-  return offset && `${formatDistance(Math.hypot(offset.eastM, offset.northM), depthUnit)} apart`;
+  if (!offset) return null;
+  const metres = Math.hypot(offset.eastM, offset.northM);
+  const isPrecise = metres < MAX_PRECISE_SEPARATION_M;
+  return isPrecise ? `${formatNumber(metres, 1)} m apart` : `${formatDistance(metres)} apart`;
 }
 
 /** "GPS · ±3.0 m" */
-export function describeSource(
-  { positionSource, gpsAccuracyM }: Position,
-  depthUnit: DepthUnit,
-): string {
+export function describeSource({ positionSource, gpsAccuracyM }: LocationPosition): string {
   return joinDetails(
     positionSource ? POSITION_SOURCE_LABELS[positionSource] : "Source not recorded",
-    gpsAccuracyM !== null && formatAccuracy(gpsAccuracyM, depthUnit),
+    gpsAccuracyM !== null && formatAccuracy(gpsAccuracyM),
   );
 }

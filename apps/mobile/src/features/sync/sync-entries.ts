@@ -25,7 +25,7 @@ import { getRowName } from "../../presentation/row-names";
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** Also the first segment of the detail's route. */
-export type DetailKind = "conflicts" | "rejections" | "pack-updates" | "sync-logs";
+type DetailKind = "conflicts" | "rejections" | "pack-updates" | "sync-logs";
 
 export interface SyncEntry {
   readonly id: string;
@@ -48,7 +48,7 @@ export function buildSyncEntries(
 ): SyncEntries {
   return {
     attention: [
-      ...overview.positionConflicts.map((conflict) => buildPositionEntry(conflict, depthUnit)),
+      ...overview.positionConflicts.map(buildPositionEntry),
       ...overview.rejections.map((rejection) => buildRejectionEntry(rejection, depthUnit)),
       ...(overview.omittedCount > 0 ? [buildOmissionEntry(overview.omittedCount)] : []),
       ...overview.packUpdates.map(buildPackUpdateEntry),
@@ -86,14 +86,11 @@ function summarizeSyncLog({ pushed, pulled, conflicts, errors }: SyncLog): strin
   );
 }
 
-function buildPositionEntry(
-  { conflict, project, location }: PositionConflict,
-  depthUnit: DepthUnit,
-): SyncEntry {
+function buildPositionEntry({ conflict, project, location }: PositionConflict): SyncEntry {
   return {
     id: conflict.id,
     title: `${location.locId} has two positions`,
-    subtitle: joinDetails(project.code, describeSeparation(conflict, depthUnit)),
+    subtitle: joinDetails(project.code, describeSeparation(conflict)),
     icon: MapPin,
     badge: { label: "Choose", tone: "warning" },
     detailKind: "conflicts",

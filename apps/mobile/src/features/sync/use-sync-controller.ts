@@ -4,7 +4,7 @@ import { useState } from "react";
 
 import { readSyncOverview, type SyncOverview } from "./read-sync-overview";
 import { buildSyncEntries, type SyncEntries, type SyncEntry } from "./sync-entries";
-import { useHasDetailPane } from "../../components/list-detail";
+import { useHasDetailPane, useSelectedId } from "../../components/list-detail";
 import { useCommand } from "../../queries/use-command";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useServices, useSettings } from "../../services/app-context";
@@ -31,7 +31,6 @@ export function useSyncController(): SyncController {
   const { depthUnit } = useSettings();
   const hasDetailPane = useHasDetailPane();
   const [syncLogLimit, setSyncLogLimit] = useState(INITIAL_SYNC_LOG_COUNT);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
   const manualSync = useCommand(() => sync.runSync());
   const overviewQuery = useLocalQuery(
     ["syncOverview", syncLogLimit],
@@ -43,14 +42,15 @@ export function useSyncController(): SyncController {
   const entries = overview
     ? buildSyncEntries(overview, depthUnit, clock.getCurrentTime())
     : NO_ENTRIES;
-  const selectableEntries = hasDetailPane
-    ? [...entries.attention, ...entries.history].filter(({ detailKind }) => detailKind)
-    : [];
+  const selectableEntries = [...entries.attention, ...entries.history].filter(
+    ({ detailKind }) => detailKind,
+  );
+  const [selectedId, setSelectedId] = useSelectedId(selectableEntries.map(({ id }) => id));
 
   return {
     overviewQuery,
     entries,
-    selectedEntry: selectableEntries.find(({ id }) => id === selectedId) ?? selectableEntries[0],
+    selectedEntry: selectableEntries.find(({ id }) => id === selectedId),
     openEntry({ id, detailKind }) {
       if (hasDetailPane) setSelectedId(id);
       else if (detailKind) router.push(`/${detailKind}/${id}`);

@@ -9,12 +9,7 @@ import {
   buildRecord,
 } from "@rockhead/dev/fixtures/synced-rows";
 
-import {
-  MAX_CHECKS_PER_READ,
-  readLocationReview,
-  readProjectReview,
-  type ReviewCache,
-} from "../read-reviews";
+import { MAX_CHECKS_PER_READ, readLocationReview, readProjectReview } from "../read-reviews";
 
 const project = buildProject();
 const borehole = buildLocation(project.id, { lat: 53, lon: -1 });
@@ -22,18 +17,16 @@ const pit = buildLocation(project.id, { locId: "TP1", lat: 53, lon: -1 });
 const stratum = buildRecord(borehole);
 
 let store: LocalStore;
-let cache: ReviewCache;
 
 beforeEach(async () => {
   store = await openProjectStore(project);
-  cache = new Map();
   await saveNewRows(store, [borehole, pit, stratum]);
 });
 
 afterEach(() => store.close());
 
 async function readProject() {
-  return (await readProjectReview(store, project.id, "m", cache))!;
+  return (await readProjectReview(store, project.id, "m"))!;
 }
 
 async function readReview({ id }: Location) {

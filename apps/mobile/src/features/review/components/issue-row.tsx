@@ -1,5 +1,5 @@
 import type { ReviewIssue } from "@rockhead/domain/review";
-import { findTable } from "@rockhead/domain/tables";
+import { findRecordTable } from "@rockhead/domain/tables";
 import { Icon } from "@rockhead/ui/icon";
 import { Pressable } from "@rockhead/ui/pressable";
 import { Text } from "@rockhead/ui/text";
@@ -22,10 +22,8 @@ export function IssueRow({
   issue: { kind, severity, message, reason, record },
   scope,
 }: IssueRowProps): ReactElement {
-  const { review, pack, packsByVersion, depthUnit, positionConflictId } = scope;
-  const table =
-    record &&
-    findTable(packsByVersion.get(record.packVersion) ?? pack, record.activityCode, record.tableKey);
+  const { review, depthUnit, positionConflictId } = scope;
+  const table = record && findRecordTable(scope, record);
 
   function openSubject(): void {
     if (kind === "position" && positionConflictId) router.push(`/conflicts/${positionConflictId}`);

@@ -5,7 +5,6 @@ import { Notice } from "@rockhead/ui/notice";
 import { Text } from "@rockhead/ui/text";
 import { router } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
-import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -17,7 +16,6 @@ import { joinDetails } from "../../../presentation/details";
 import { getRowName } from "../../../presentation/row-names";
 import { useRowSubject } from "../../../queries/row-subject";
 import { useCommand } from "../../../queries/use-command";
-import { useDeleteRow } from "../../../queries/use-delete-row";
 import { useServices, useSettings } from "../../../services/app-context";
 import { useSession } from "../../../services/session-context";
 import { type ConflictStatus, getConflictStatus } from "../conflict-presentation";
@@ -44,14 +42,13 @@ export function ConflictCard({ conflict }: { readonly conflict: Conflict }): Rea
 function LoadedConflictCard({ conflict, subject }: ConflictProps): ReactElement {
   const { depthUnit } = useSettings();
   const { project, row } = subject;
-  const rowName = getRowName(subject, depthUnit);
   const { action, note, isRestored = false } = getConflictStatus(conflict, row);
-  const actions = useConflictActions(conflict, rowName);
+  const actions = useConflictActions(conflict);
 
   return (
     <View className="rounded-2xl bg-card">
       <ListRow
-        title={rowName}
+        title={getRowName(subject, depthUnit)}
         subtitle={joinDetails(project.code, project.name)}
         onPress={row.deleted ? undefined : () => openRowEditor(row)}
       />
@@ -73,12 +70,9 @@ function LoadedConflictCard({ conflict, subject }: ConflictProps): ReactElement 
 
 function useConflictActions(
   conflict: Conflict,
-  name: string,
 ): Record<NonNullable<ConflictStatus["action"]>, Action> {
   const { store } = useSession();
   const { haptics } = useServices();
-  const { id, rowType, rowId } = conflict;
-  const deletion = useDeleteRow();
   const restoration = useCommand(async () => {
     await restoreValue(store, conflict);
     haptics.signalSuccess();
@@ -88,12 +82,7 @@ function useConflictActions(
     choose: {
       label: "Choose position",
       icon: MapPin,
-      onPress: () => router.push(`/conflicts/${id}`),
-    },
-    delete: {
-      label: "Delete it anyway",
-      icon: Trash,
-      onPress: () => deletion.mutate({ rowType, rowId, name }),
+      onPress: () => router.push(`/conflicts/${conflict.id}`),
     },
   };
 }

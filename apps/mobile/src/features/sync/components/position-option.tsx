@@ -9,7 +9,7 @@ import { View } from "react-native";
 
 import { describeEdit } from "../../../presentation/authors";
 import { formatCoordinates } from "../../../presentation/positions";
-import { useServices, useSettings } from "../../../services/app-context";
+import { useServices } from "../../../services/app-context";
 import { describeSource, getSidePosition } from "../position-presentation";
 
 interface PositionOptionProps {
@@ -28,7 +28,6 @@ export function PositionOption({
   onSelect,
 }: PositionOptionProps): ReactElement {
   const { clock } = useServices();
-  const { depthUnit } = useSettings();
   const position = getSidePosition(side);
   return (
     <Pressable
@@ -45,7 +44,7 @@ export function PositionOption({
         </Text>
       </View>
       <View className="flex-1">
-        <Text variant="strong">{describeSource(position, depthUnit)}</Text>
+        <Text variant="strong">{describeSource(position)}</Text>
         <Text variant="secondary">{formatCoordinates(position)}</Text>
         <Text variant="secondary">{describeEdit(project, side, clock.getCurrentTime())}</Text>
       </View>

@@ -6,7 +6,6 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
 
-import { useSettings } from "../../../services/app-context";
 import { layOutPlan, type PlanLayout } from "../position-plan-layout";
 import { describeSeparation, SIDE_LETTERS, SIDE_NAMES } from "../position-presentation";
 
@@ -25,10 +24,9 @@ interface PlanDrawingProps extends Pick<PositionPlanProps, "selectedSide"> {
 
 /** Both positions to scale, each inside its accuracy circle. Nothing is drawn if one is blank. */
 export function PositionPlan({ conflict, selectedSide }: PositionPlanProps): ReactElement | null {
-  const { depthUnit } = useSettings();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const separation = describeSeparation(conflict, depthUnit);
-  const layout = layOutPlan(conflict, size, depthUnit);
+  const separation = describeSeparation(conflict);
+  const layout = layOutPlan(conflict, size);
   if (separation === null) return null;
 
   return (
