@@ -6,10 +6,10 @@ import { Text } from "@rockhead/ui/text";
 import { type ReactElement, useState, useSyncExternalStore } from "react";
 import { ScrollView, View } from "react-native";
 
-import { CameraControls } from "./camera-controls";
 import type { FakeCamera } from "../fakes/fake-camera";
 import type { FakePrinter } from "../fakes/fake-printer";
 import { TEST_LOGINS } from "../seed/test-logins";
+import { CameraControls } from "./camera-controls";
 
 const PRINTER_FAULTS = [null, "paperOut", "headOpen", "outOfRange", "bluetoothOff"] as const;
 

@@ -141,3 +141,21 @@ test("the paired printer prints a test label after a restart", async () => {
   await screen.findByText("Test label sent to the printer");
   expect(device.labelPrinter.getLabels()).toEqual([expect.stringContaining("TEST-LABEL")]);
 });
+
+test("a forgotten printer leaves labels queued until they are removed", async () => {
+  const { device } = await startWithSamples(SAMPLE);
+  await pressButton("Print queue");
+  await pairPrinter();
+  await pressButton("More actions");
+  await pressButton("Forget printer");
+  await pressButton("Back");
+  await pressButton("Scan");
+  await scanBarcode(device, "P01-BH1-S3");
+  await pressButton("Print label");
+  await pressButton("Pair a printer");
+
+  await pressButton("Remove BH1 · S3 · U100");
+
+  await screen.findByText("No labels waiting");
+  expect(device.labelPrinter.getLabels()).toEqual([]);
+});

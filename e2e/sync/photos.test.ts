@@ -7,7 +7,6 @@ import type { SyncProgress } from "@rockhead/client-core/sync";
 import { createNodePhotoPlatform } from "@rockhead/dev/node/photo-platform";
 import { waitUntil } from "@rockhead/dev/node/wait-until";
 
-import { createCrew, createScenario, type Crew, type Scenario } from "./sync-scenario";
 import {
   disposeDevices,
   dropRequest,
@@ -21,6 +20,7 @@ import {
   truncateRequest,
 } from "../support/device";
 import { type IsolatedServer, startIsolatedServer } from "../support/server/isolated-server";
+import { createCrew, createScenario, type Crew, type Scenario } from "./sync-scenario";
 
 let server: IsolatedServer;
 let crew: Crew;

@@ -1,7 +1,7 @@
+import { createFakeCamera, type FakeCamera } from "../../fakes/fake-camera";
 import { drawCoreBoxScene } from "./core-box-scene";
 import { drawSampleLabelScene } from "./sample-label-scene";
 import { renderScene } from "./scene";
-import { createFakeCamera, type FakeCamera } from "../../fakes/fake-camera";
 
 const SCENES = { photo: drawCoreBoxScene, barcode: drawSampleLabelScene };
 /** Makes a picture larger than a stored photo, so that the real resizing code runs. */

@@ -2,8 +2,8 @@ import type { Page } from "@playwright/test";
 import type { LogRecord } from "@rockhead/api-client";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import { openProject, signIn } from "./page-actions";
 import { createTestOrganization } from "../server";
+import { openProject, signIn } from "./page-actions";
 
 /** A sample of BH1, for `openSampleProject`. */
 export function buildSample(

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
-const JPEG_QUALITY = 0.85;
+const JPEG_QUALITY = 0.8;
 
 export async function resizeImage(sourceUri: string, maxEdgePx: number): Promise<string> {
   const context = ImageManipulator.manipulate(sourceUri);

@@ -3,8 +3,8 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 
-import { QueryBoundary } from "./query-boundary";
 import { useServices } from "../services/app-context";
+import { QueryBoundary } from "./query-boundary";
 
 const QUERY_KEY = ["cameraPermission"];
 
@@ -44,7 +44,7 @@ export function CameraPermissionGate({
         ) : (
           <EmptyState
             icon={CameraOff}
-            title="Rockhead can’t use the camera"
+            title="Camera access is off"
             message={`To ${purpose}, open your device’s settings and allow Camera for Rockhead.`}
             action={{ label: "Open settings", onPress: openSystemSettings }}
           />

@@ -2,9 +2,9 @@ import type { StoredPhoto } from "@rockhead/client-core/storage";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { useLocalQuery } from "./use-local-query";
 import { useSession } from "../services/session-context";
 import { useSessionServices } from "../services/session-services";
+import { useLocalQuery } from "./use-local-query";
 
 /** Oldest first. */
 export function useParentPhotos(parentId: string): UseQueryResult<StoredPhoto[]> {

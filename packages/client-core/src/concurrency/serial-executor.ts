@@ -9,3 +9,21 @@ export function createSerialExecutor(): RunSerially {
     return result;
   };
 }
+
+/**
+ * Each call resolves with a run of `task` that started after the call. Calls made during one run
+ * share the next.
+ */
+export function coalesceCalls<Result>(
+  task: () => Promise<Result>,
+  runSerially: RunSerially = createSerialExecutor(),
+): () => Promise<Result> {
+  let queuedRun: Promise<Result> | null = null;
+  return () => {
+    queuedRun ??= runSerially(() => {
+      queuedRun = null;
+      return task();
+    });
+    return queuedRun;
+  };
+}

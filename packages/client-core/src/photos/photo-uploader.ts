@@ -2,7 +2,7 @@ import type { ApiClient } from "@rockhead/api-client";
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { createSerialExecutor } from "../concurrency";
+import { coalesceCalls } from "../concurrency";
 import type { LocalStore, StoredPhoto, SyncErrorCode } from "../storage";
 import { type SyncEngine, type SyncProgress, toSyncErrorCode } from "../sync";
 import type { FileStore } from "./photo-platform";
@@ -37,19 +37,13 @@ export interface PhotoUploader {
 /** Uploads after each sync that reached the server. The sync scheduler supplies the retries. */
 export function startPhotoUploader(options: PhotoUploaderOptions): PhotoUploader {
   const status = createStore<PhotoUploadStatus>(() => ({ progress: null, lastError: null }));
-  const runSerially = createSerialExecutor();
   const runLimited = pLimit(MAX_CONCURRENT_UPLOADS);
-  let scheduledRun: Promise<void> | null = null;
   let isStopped = false;
 
-  function uploadPhotos(): Promise<void> {
-    scheduledRun ??= runSerially(async () => {
-      scheduledRun = null;
-      const lastError = await uploadWaitingPhotos().then(() => null, toSyncErrorCode);
-      status.setState({ progress: null, lastError });
-    });
-    return scheduledRun;
-  }
+  const uploadPhotos = coalesceCalls(async () => {
+    const lastError = await uploadWaitingPhotos().then(() => null, toSyncErrorCode);
+    status.setState({ progress: null, lastError });
+  });
 
   /** Rejects with the first error, but only after every photo has been attempted. */
   async function uploadWaitingPhotos(): Promise<void> {

@@ -5,7 +5,7 @@ import {
 } from "@rockhead/domain/labels";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { createSerialExecutor } from "../concurrency";
+import { coalesceCalls, createSerialExecutor } from "../concurrency";
 import type { Clock } from "../platform";
 import type { LocalStore } from "../storage";
 import type { LabelPrinter } from "./label-printer";
@@ -71,7 +71,6 @@ export function startPrintQueue(options: PrintQueueOptions): PrintQueue {
   }));
   const printedJobs = createStore<readonly PrintJob[]>(() => []);
   const runSerially = createSerialExecutor();
-  let scheduledRun: Promise<void> | null = null;
   let isStopped = false;
 
   async function enqueueLabels(
@@ -85,15 +84,10 @@ export function startPrintQueue(options: PrintQueueOptions): PrintQueue {
     void printJobs();
   }
 
-  /** Calls made during a run share one further run. */
-  function printJobs(): Promise<void> {
-    scheduledRun ??= runSerially(async () => {
-      scheduledRun = null;
-      await drainQueue().catch(reportStorageError);
-      state.setState({ isPrinting: false });
-    });
-    return scheduledRun;
-  }
+  const printJobs = coalesceCalls(async () => {
+    await drainQueue().catch(reportStorageError);
+    state.setState({ isPrinting: false });
+  }, runSerially);
 
   async function drainQueue(): Promise<void> {
     await refreshState();

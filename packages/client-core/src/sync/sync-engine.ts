@@ -1,7 +1,7 @@
 import { type ApiClient, unwrapResponse } from "@rockhead/api-client";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { createSerialExecutor } from "../concurrency";
+import { coalesceCalls, createSerialExecutor } from "../concurrency";
 import type { Clock, GenerateId, Unsubscribe } from "../platform";
 import type { LocalStore, SyncErrorCode } from "../storage";
 import { downloadPacks } from "./download-packs";
@@ -43,20 +43,15 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   }));
   const listeners = new Set<ResultListener>();
   const enqueueTask = createSerialExecutor();
-  let queuedSync: Promise<SyncResult> | null = null;
 
-  function runSync(): Promise<SyncResult> {
-    queuedSync ??= enqueueTask(async () => {
-      queuedSync = null;
-      const result = await syncAndLog(options, (phase, progress) =>
-        status.setState({ phase, progress: progress ?? null }),
-      );
-      status.setState({ phase: "idle", progress: null, lastError: result.errors[0] ?? null });
-      for (const listener of listeners) listener(result);
-      return result;
-    });
-    return queuedSync;
-  }
+  const runSync = coalesceCalls(async () => {
+    const result = await syncAndLog(options, (phase, progress) =>
+      status.setState({ phase, progress: progress ?? null }),
+    );
+    status.setState({ phase: "idle", progress: null, lastError: result.errors[0] ?? null });
+    for (const listener of listeners) listener(result);
+    return result;
+  }, enqueueTask);
 
   return {
     status,

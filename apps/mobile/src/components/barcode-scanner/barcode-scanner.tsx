@@ -3,11 +3,11 @@ import Keyboard from "lucide-react-native/icons/keyboard";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { useServices } from "../../services/app-context";
+import { CameraPermissionGate } from "../camera-permission-gate";
 import { CodeEntrySheet } from "./code-entry-sheet";
 import { createRepeatLatch } from "./repeat-latch";
 import { ScannerViewfinder } from "./scanner-viewfinder";
-import { useServices } from "../../services/app-context";
-import { CameraPermissionGate } from "../camera-permission-gate";
 
 interface BarcodeScannerProps {
   /** Called once each time that a label comes into view or a code is typed. */

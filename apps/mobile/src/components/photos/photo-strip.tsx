@@ -7,10 +7,10 @@ import Camera from "lucide-react-native/icons/camera";
 import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
-import { openCamera } from "./open-camera";
-import { PhotoThumbnail } from "./photo-thumbnail";
 import { useParentPhotos } from "../../queries/use-photos";
 import { ErrorNotice } from "../error-notice";
+import { openCamera } from "./open-camera";
+import { PhotoThumbnail } from "./photo-thumbnail";
 
 interface PhotoStripProps {
   readonly parentType: PhotoParentType;

@@ -29,7 +29,7 @@ export function PhotoThumbnail({ photo, className }: PhotoThumbnailProps): React
       className={`items-center justify-center overflow-hidden rounded-2xl bg-muted ${className}`}
     >
       <ThumbnailImage photo={photo} />
-      <View className={`absolute right-1.5 bottom-1.5 rounded-full p-1 ${backgroundClass}`}>
+      <View className={`absolute right-1 bottom-1 rounded-full p-1 ${backgroundClass}`}>
         <Icon glyph={badge.icon} size={16} color={color} />
       </View>
     </Pressable>

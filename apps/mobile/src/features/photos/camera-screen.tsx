@@ -4,17 +4,21 @@ import { Screen } from "@rockhead/ui/screen";
 import { TextField } from "@rockhead/ui/text-field";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-import { CapturePanel } from "./components/capture-panel";
-import { describePhotoSubject, MAX_CAPTION_LENGTH } from "./photo-presentation";
-import { type PhotoParent, type PhotoSubject, readPhotoSubject } from "./photo-subject";
-import { useCameraController } from "./use-camera-controller";
 import { CameraPermissionGate } from "../../components/camera-permission-gate";
+import { DiscardGuard } from "../../components/discard-guard";
 import { ScreenLoader } from "../../components/screen-loader";
+import { getRowName } from "../../presentation/row-names";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";
+import { MAX_CAPTION_LENGTH } from "./caption-limit";
+import { CapturePanel } from "./components/capture-panel";
+import { type PhotoParent, type PhotoSubject, readPhotoSubject } from "./photo-subject";
+import { useCameraController } from "./use-camera-controller";
+
+const STACKED_LAYOUT_MIN_HEIGHT = 500;
 
 export function CameraScreen(): ReactElement {
   const parent = useLocalSearchParams<PhotoParent>();
@@ -26,11 +30,7 @@ export function CameraScreen(): ReactElement {
   return (
     <ScreenLoader title="Camera" query={query}>
       {(subject) => (
-        <Screen
-          title="Camera"
-          subtitle={describePhotoSubject(subject, depthUnit)}
-          onBack={navigateBack}
-        >
+        <Screen title="Camera" subtitle={getRowName(subject, depthUnit)} onBack={navigateBack}>
           <CameraPermissionGate purpose="take photos">
             <CameraBody subject={subject} />
           </CameraPermissionGate>
@@ -42,9 +42,12 @@ export function CameraScreen(): ReactElement {
 
 function CameraBody({ subject }: { readonly subject: PhotoSubject }): ReactElement {
   const controller = useCameraController(subject);
+  const { width, height } = useWindowDimensions();
+  // iOS crops a picture to the viewfinder's shape, so the caption must not flatten the viewfinder.
+  const isStacked = height >= Math.min(width, STACKED_LAYOUT_MIN_HEIGHT);
   return (
-    <>
-      <View className="gap-2 px-4 pb-3">
+    <View className={`flex-1 ${isStacked ? "" : "flex-row"}`}>
+      <View className={`gap-2 px-4 pb-3 ${isStacked ? "" : "w-56"}`}>
         <TextField
           label="Caption"
           value={controller.caption}
@@ -61,6 +64,7 @@ function CameraBody({ subject }: { readonly subject: PhotoSubject }): ReactEleme
         )}
       </View>
       <CapturePanel controller={controller} />
-    </>
+      <DiscardGuard isActive={controller.failedSaveCount > 0} />
+    </View>
   );
 }

@@ -6,15 +6,15 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
-import { PhotoDetails } from "./components/photo-details";
-import { PhotoPane } from "./components/photo-pane";
-import { describePhotoSubject } from "./photo-presentation";
-import { type PhotoSubject, readPhotoSubject } from "./photo-subject";
 import { ScreenLoader } from "../../components/screen-loader";
+import { getRowName } from "../../presentation/row-names";
 import { useDeleteRow } from "../../queries/use-delete-row";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";
+import { PhotoDetails } from "./components/photo-details";
+import { PhotoPane } from "./components/photo-pane";
+import { type PhotoSubject, readPhotoSubject } from "./photo-subject";
 
 interface PhotoScope {
   readonly photo: StoredPhoto;
@@ -48,7 +48,7 @@ function PhotoViewer({ photo, subject, photos }: PhotoScope): ReactElement {
   return (
     <Screen
       title={photos.length > 1 ? `Photo ${index + 1} of ${photos.length}` : "Photo"}
-      subtitle={describePhotoSubject(subject, depthUnit)}
+      subtitle={getRowName(subject, depthUnit)}
       onBack={navigateBack}
       headerActions={<IconButton label="Delete photo" icon={Trash} onPress={deletePhoto} />}
     >

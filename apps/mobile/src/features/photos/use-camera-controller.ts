@@ -5,13 +5,13 @@ import { useToast } from "@rockhead/ui/toast";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { describePhotoSubject } from "./photo-presentation";
-import { getPhotoParent, type PhotoSubject } from "./photo-subject";
-import { usePhotoPosition } from "./use-photo-position";
+import { getRowName } from "../../presentation/row-names";
 import { useParentPhotos } from "../../queries/use-photos";
 import { useServices, useSettings } from "../../services/app-context";
 import type { PhotoViewfinderHandle } from "../../services/camera";
 import { useSessionServices } from "../../services/session-services";
+import { getPhotoParent, type PhotoSubject } from "./photo-subject";
+import { usePhotoPosition } from "./use-photo-position";
 
 export interface CameraController {
   readonly caption: string;
@@ -34,7 +34,7 @@ export function useCameraController(subject: PhotoSubject): CameraController {
   const fix = usePhotoPosition();
   const parent = getPhotoParent(subject);
   const { data: photos = [] } = useParentPhotos(parent.parentId);
-  const [caption, setCaption] = useState(() => describePhotoSubject(subject, depthUnit));
+  const [caption, setCaption] = useState(() => getRowName(subject, depthUnit));
   const [failedCaptures, setFailedCaptures] = useState<readonly PhotoCapture[]>([]);
 
   function reportFailure(message: string): void {

@@ -1,20 +1,22 @@
 import { ActionBar } from "@rockhead/ui/action-bar";
 import { Button } from "@rockhead/ui/button";
 import { Columns } from "@rockhead/ui/columns";
+import { MenuButton } from "@rockhead/ui/menu-button";
 import { Notice } from "@rockhead/ui/notice";
 import { Screen } from "@rockhead/ui/screen";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import BluetoothSearching from "lucide-react-native/icons/bluetooth-searching";
 import Printer from "lucide-react-native/icons/printer";
+import Unlink from "lucide-react-native/icons/unlink";
 import { type ReactElement, useState } from "react";
 
+import { navigateBack } from "../../services/navigate-back";
 import { PairingSheet } from "./components/pairing-sheet";
 import { PrintedGroup } from "./components/printed-group";
 import { PrinterErrorNotice } from "./components/printer-error-notice";
 import { PrinterGroup } from "./components/printer-group";
 import { QueueGroup } from "./components/queue-group";
 import { type PrinterController, usePrinterController } from "./use-printer-controller";
-import { navigateBack } from "../../services/navigate-back";
 
 interface ControllerProps {
   readonly controller: PrinterController;
@@ -23,15 +25,22 @@ interface ControllerProps {
 export function PrinterScreen(): ReactElement {
   const controller = usePrinterController();
   const [isPairing, setIsPairing] = useState(false);
+  const { pairedPrinter, connectionState } = controller;
+  const menuItems = [
+    { label: "Change printer", icon: BluetoothSearching, onPress: () => setIsPairing(true) },
+    { label: "Forget printer", icon: Unlink, onPress: controller.forgetPrinter },
+  ];
 
   return (
-    <Screen title="Printer" onBack={navigateBack}>
+    <Screen
+      title="Printer"
+      onBack={navigateBack}
+      headerActions={pairedPrinter && <MenuButton title={pairedPrinter.name} items={menuItems} />}
+    >
       <ScrollBody>
         <FailureNotice controller={controller} />
         <Columns
-          start={
-            <PrinterGroup controller={controller} onChangePrinter={() => setIsPairing(true)} />
-          }
+          start={<PrinterGroup pairedPrinter={pairedPrinter} connectionState={connectionState} />}
           end={
             <>
               <QueueGroup jobCount={controller.queue.jobCount} />
@@ -41,7 +50,7 @@ export function PrinterScreen(): ReactElement {
         />
       </ScrollBody>
       <ActionBar>
-        {controller.pairedPrinter ? (
+        {pairedPrinter ? (
           <PrintButtons controller={controller} />
         ) : (
           <Button

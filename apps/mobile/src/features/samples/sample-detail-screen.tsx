@@ -6,6 +6,7 @@ import { IconButton } from "@rockhead/ui/icon-button";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
 import { Notice } from "@rockhead/ui/notice";
+import { usePaneCount } from "@rockhead/ui/pane-count";
 import { Screen } from "@rockhead/ui/screen";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { router, useLocalSearchParams } from "expo-router";
@@ -17,13 +18,6 @@ import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ContainerSheet } from "./components/container-sheet";
-import { DetailGroup } from "./components/detail-group";
-import { LabelNotice } from "./components/label-notice";
-import { LabelPreview } from "./components/label-preview";
-import { groupSampleDetails } from "./sample-presentation";
-import { readSampleScope, type SampleScope } from "./sample-scope";
-import { useSampleController } from "./use-sample-controller";
 import { openCamera } from "../../components/photos/open-camera";
 import { PhotoStrip } from "../../components/photos/photo-strip";
 import { ScreenLoader } from "../../components/screen-loader";
@@ -33,6 +27,13 @@ import { getSampleName } from "../../presentation/sample-names";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";
+import { ContainerSheet } from "./components/container-sheet";
+import { DetailGroup } from "./components/detail-group";
+import { LabelNotice } from "./components/label-notice";
+import { LabelPreview } from "./components/label-preview";
+import { groupSampleDetails } from "./sample-presentation";
+import { readSampleScope, type SampleScope } from "./sample-scope";
+import { useSampleController } from "./use-sample-controller";
 
 interface ScopeProps {
   readonly scope: SampleScope;
@@ -54,6 +55,8 @@ function SampleView({ scope }: ScopeProps): ReactElement {
   const { project, location, record, duplicateSampleId } = scope;
   const controller = useSampleController(scope);
   const { labelContent, containerNumbers } = controller;
+  const hasTwoColumns = usePaneCount() > 1;
+  const photoStrip = <PhotoStrip parentType="record" parentId={record.id} />;
 
   return (
     <Screen
@@ -85,10 +88,16 @@ function SampleView({ scope }: ScopeProps): ReactElement {
                   onReprint={() => controller.printLabels(containerNumbers)}
                 />
               </View>
-              <PhotoStrip parentType="record" parentId={record.id} />
+              {hasTwoColumns && photoStrip}
             </>
           }
-          end={<SampleFields scope={scope} />}
+          end={
+            <>
+              <SampleFields scope={scope} />
+              {!hasTwoColumns && photoStrip}
+              <HistoryRow scope={scope} />
+            </>
+          }
         />
       </ScrollBody>
       <ActionBar>
@@ -135,18 +144,23 @@ function SampleFields({ scope: { table, record } }: ScopeProps): ReactElement {
     <>
       <DetailGroup title="Sent to the laboratory" details={dispatch} />
       <DetailGroup title="Details" details={general} />
-      <ListGroup>
-        <ListRow
-          icon={History}
-          title="History"
-          subtitle="Who changed what"
-          trailing={record.syncState === "local" && <Badge {...PENDING_BADGE} />}
-          hasChevron
-          onPress={() =>
-            router.push({ pathname: "/history", params: { rowType: "record", rowId: record.id } })
-          }
-        />
-      </ListGroup>
     </>
+  );
+}
+
+function HistoryRow({ scope: { record } }: ScopeProps): ReactElement {
+  return (
+    <ListGroup>
+      <ListRow
+        icon={History}
+        title="History"
+        subtitle="Who changed what"
+        trailing={record.syncState === "local" && <Badge {...PENDING_BADGE} />}
+        hasChevron
+        onPress={() =>
+          router.push({ pathname: "/history", params: { rowType: "record", rowId: record.id } })
+        }
+      />
+    </ListGroup>
   );
 }

@@ -4,12 +4,12 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { MatchSheet } from "./components/match-sheet";
-import { useScannerController } from "./use-scanner-controller";
 import { BarcodeScanner } from "../../components/barcode-scanner";
 import { ScreenLoader } from "../../components/screen-loader";
 import { type ProjectScope, useProjectScope } from "../../queries/scopes";
 import { navigateBack } from "../../services/navigate-back";
+import { MatchSheet } from "./components/match-sheet";
+import { useScannerController } from "./use-scanner-controller";
 
 const TITLE = "Scan a label";
 

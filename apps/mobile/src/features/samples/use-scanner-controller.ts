@@ -1,11 +1,11 @@
 import { useToast } from "@rockhead/ui/toast";
 import { router } from "expo-router";
 
-import { findScannedSamples, isCurrentBarcode } from "./sample-scope";
 import type { RecordScope } from "../../queries/scopes";
 import { useCommand } from "../../queries/use-command";
 import { useServices } from "../../services/app-context";
 import { useSession } from "../../services/session-context";
+import { findScannedSamples, isCurrentBarcode } from "./sample-scope";
 
 export interface ScanResult {
   readonly barcode: string;

@@ -8,7 +8,7 @@ import { type ReactElement, useState } from "react";
 import { ErrorNotice } from "../../../components/error-notice";
 import { useServices } from "../../../services/app-context";
 import { useSession } from "../../../services/session-context";
-import { MAX_CAPTION_LENGTH } from "../photo-presentation";
+import { MAX_CAPTION_LENGTH } from "../caption-limit";
 
 interface CaptionSheetProps {
   readonly photo: StoredPhoto;

@@ -13,9 +13,9 @@ import { Keyboard, View } from "react-native";
 
 import { CameraFailure } from "../../../components/camera-failure";
 import { PhotoThumbnail } from "../../../components/photos/photo-thumbnail";
-import { useServices } from "../../../services/app-context";
+import { formatAccuracy } from "../../../presentation/positions";
+import { useServices, useSettings } from "../../../services/app-context";
 import type { PhotoViewfinderHandle } from "../../../services/camera";
-import { describeGpsState } from "../photo-presentation";
 import type { CameraController } from "../use-camera-controller";
 
 interface ControllerProps {
@@ -73,9 +73,14 @@ export function CapturePanel({ controller }: ControllerProps): ReactElement {
 }
 
 function StatusLabels({ controller: { fix, photos } }: ControllerProps): ReactElement {
+  const { depthUnit } = useSettings();
   return (
     <View className="flex-row flex-wrap justify-between gap-2 p-3">
-      <OverlayLabel label={describeGpsState(fix)} icon={fix ? MapPin : MapPinOff} />
+      {fix ? (
+        <OverlayLabel label={`GPS ${formatAccuracy(fix.accuracyM, depthUnit)}`} icon={MapPin} />
+      ) : (
+        <OverlayLabel label="No GPS position" icon={MapPinOff} />
+      )}
       {photos.length > 0 && <OverlayLabel label={`${formatCount(photos.length, "photo")} saved`} />}
     </View>
   );

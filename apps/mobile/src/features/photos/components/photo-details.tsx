@@ -8,12 +8,12 @@ import { Notice } from "@rockhead/ui/notice";
 import Pencil from "lucide-react-native/icons/pencil";
 import { type ReactElement, useState } from "react";
 
-import { CaptionSheet } from "./caption-sheet";
 import { formatDayAndTime } from "../../../presentation/dates";
 import { getUploadBadge } from "../../../presentation/photos";
 import { usePhotoUploadStatus } from "../../../queries/use-photo-uploads";
 import { useServices } from "../../../services/app-context";
 import { useSessionServices } from "../../../services/session-services";
+import { CaptionSheet } from "./caption-sheet";
 
 export function PhotoDetails({ photo }: { readonly photo: StoredPhoto }): ReactElement {
   const { clock } = useServices();

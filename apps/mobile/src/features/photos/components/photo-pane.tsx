@@ -8,9 +8,9 @@ import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ZoomableImage } from "./zoomable-image";
 import { QueryBoundary } from "../../../components/query-boundary";
 import { usePhotoUri } from "../../../queries/use-photos";
+import { ZoomableImage } from "./zoomable-image";
 
 interface PhotoPaneProps {
   readonly photo: StoredPhoto;

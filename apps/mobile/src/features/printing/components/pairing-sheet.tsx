@@ -9,8 +9,8 @@ import Bluetooth from "lucide-react-native/icons/bluetooth";
 import Printer from "lucide-react-native/icons/printer";
 import type { ReactElement } from "react";
 
-import { PrinterErrorNotice } from "./printer-error-notice";
 import { usePairingController } from "../use-pairing-controller";
+import { PrinterErrorNotice } from "./printer-error-notice";
 
 export function PairingSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   return (

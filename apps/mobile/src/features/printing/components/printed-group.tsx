@@ -3,9 +3,9 @@ import Printer from "lucide-react-native/icons/printer";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { JobRow } from "./job-row";
 import { useSessionServices } from "../../../services/session-services";
 import { useRequeueJob } from "../use-requeue-job";
+import { JobRow } from "./job-row";
 
 export function PrintedGroup(): ReactElement | null {
   const printedJobs = useStore(useSessionServices().printQueue.printedJobs);

@@ -8,7 +8,6 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 
-import { JobRow } from "./job-row";
 import { QueryBoundary } from "../../../components/query-boundary";
 import { joinDetails } from "../../../presentation/details";
 import { useCommand } from "../../../queries/use-command";
@@ -16,6 +15,7 @@ import { usePrintQueueQuery } from "../../../queries/use-print-queue";
 import { useSettings } from "../../../services/app-context";
 import { useSessionServices } from "../../../services/session-services";
 import { useRequeueJob } from "../use-requeue-job";
+import { JobRow } from "./job-row";
 
 const MAX_ROW_COUNT = 50;
 

@@ -6,8 +6,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-const BARCODE_HEIGHT = 64;
-
 /** Black on white in both themes, as the label prints. */
 export function LabelPreview({ content }: { readonly content: LabelContent }): ReactElement {
   return (
@@ -52,10 +50,15 @@ function Barcode({ text }: { readonly text: string }): ReactElement | null {
 
   const path = symbol.bars.map(({ x, width }) => `M${x} 0h${width}v1H${x}z`).join("");
   return (
-    <View accessible role="img" aria-label={`Barcode ${text}`} className="w-full max-w-sm">
+    <View
+      accessible
+      role="img"
+      aria-label={`Barcode ${text}`}
+      className="h-16 w-full md:h-28 xl:h-40"
+    >
       <Svg
         width="100%"
-        height={BARCODE_HEIGHT}
+        height="100%"
         viewBox={`0 0 ${symbol.moduleCount} 1`}
         preserveAspectRatio="none"
       >

@@ -1,0 +1,1 @@
+export const MAX_CAPTION_LENGTH = 500;
