@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { Location, LogRecord } from "@rockhead/api-client";
 import { createSptValue } from "@rockhead/domain/spt";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
@@ -103,10 +103,15 @@ test("Activity log of the seeded holes", async ({ page, context }) => {
 
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.getByRole("button", { name: "Complete BH1" }).waitFor();
+  await inspectScreen(page, "activity-log-overview");
   await pressButton(page, "Add stratum from 6.50 m");
   await enterText(page, "Base", "8.2");
   await enterText(page, "Description", "Stiff fissured dark bluish grey CLAY.");
+  const draftHatch = page.getByLabel("Strip log").locator('[fill$="clay)"][fill-opacity^="0."]');
+  await expect(draftHatch.first()).toBeVisible();
   await inspectScreen(page, "activity-log-form-pane");
+  await page.setViewportSize({ width: 800, height: 1280 });
+  await expect(page.getByRole("textbox", { name: "Description" })).toBeFocused();
 });
 
 test("Activity log of empty, shallow and deep holes", async ({ page, context }) => {
@@ -116,7 +121,12 @@ test("Activity log of empty, shallow and deep holes", async ({ page, context }) 
   const pit = buildLocation(id, { locId: "TP1", activityCode: "TP", status: "complete" });
   const deepHole = buildLocation(id, { locId: "BH2", activityCode: "RC", status: "complete" });
   await organization.pushRows(id, {
-    locations: [pit, deepHole, buildLocation(id, { status: "planned", plannedDepth: 10 })],
+    locations: [
+      pit,
+      deepHole,
+      buildLocation(id, { locId: "tp1" }),
+      buildLocation(id, { status: "planned", plannedDepth: 10 }),
+    ],
     records: [...buildPitRecords(pit), ...buildDeepHoleRecords(deepHole)],
   });
   await signIn(page, driller);
@@ -125,6 +135,9 @@ test("Activity log of empty, shallow and deep holes", async ({ page, context }) 
 
   await openLocation(page, "TP1");
   await inspectScreen(page, "activity-log-overlap");
+  await selectTab(page, /^Samples/);
+  await expect(page.getByText("Duplicate barcode")).toHaveCount(2);
+  await inspectScreen(page, "activity-log-duplicate-barcode");
   await selectTab(page, "Log");
   await inspectScreen(page, "strip-log-pit");
   await pressButton(page, "Back");

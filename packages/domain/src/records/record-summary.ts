@@ -5,6 +5,7 @@ import {
   getFieldValue,
   getOrderedFields,
   getTextValue,
+  isCalculatedField,
   isDepthField,
   TABLE_KEYS,
   type RecordValues,
@@ -53,7 +54,7 @@ export function summarizeRecord(
     .replace(/\s+/g, " ");
 }
 
-/** A description or a core run's percentages if there are any, or else the first filled fields. */
+/** A description or a core run's percentages, or else calculated values before entered ones. */
 function selectSummaryFields(table: TableDef, values: RecordValues): FieldDef[] {
   const filledFields = getOrderedFields(table).filter(
     (field) => !isDepthField(table, field.key) && getFieldValue(values, field.key) !== undefined,
@@ -61,5 +62,6 @@ function selectSummaryFields(table: TableDef, values: RecordValues): FieldDef[] 
   const preferredFields = filledFields.filter(
     (field) => field.type === "description" || CORE_RUN_KEYS.includes(field.key),
   );
-  return (preferredFields.length > 0 ? preferredFields : filledFields).slice(0, MAX_PART_COUNT);
+  const otherFields = new Set([...filledFields.filter(isCalculatedField), ...filledFields]);
+  return (preferredFields.length > 0 ? preferredFields : [...otherFields]).slice(0, MAX_PART_COUNT);
 }

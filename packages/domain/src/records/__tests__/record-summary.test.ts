@@ -1,4 +1,4 @@
-import { getStandardTable } from "@rockhead/dev/fixtures/pack-definitions";
+import { buildField, buildTable, getStandardTable } from "@rockhead/dev/fixtures/pack-definitions";
 
 import { createSptValue } from "../../spt";
 import type { RecordValues } from "../../tables";
@@ -17,4 +17,14 @@ test.each<[string, string, RecordValues]>([
   ["casing", "", { top: 6 }],
 ])("a record in %s is summarised as %j", (tableKey, expected, values) => {
   expect(summarizeRecord(getStandardTable(tableKey), values, "m")).toBe(expected);
+});
+
+test("a calculated value is listed however many fields precede it", () => {
+  const fields = [
+    buildField("a"),
+    buildField("b"),
+    buildField("c"),
+    buildField("sum", { formula: "a + b + c" }),
+  ];
+  expect(summarizeRecord(buildTable(fields), { a: 1, b: 2, c: 3 }, "m")).toBe("sum 6 · a 1 · b 2");
 });
