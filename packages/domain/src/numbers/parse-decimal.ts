@@ -1,4 +1,4 @@
-const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
 
 /** Reads a typed number with a decimal point or comma. Returns null for any other `text`. */
 export function parseDecimal(text: string): number | null {
