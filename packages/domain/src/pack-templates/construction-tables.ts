@@ -61,7 +61,7 @@ export const METHOD_TABLE = defineTable({
     defineField("text", "shoring", "Shoring", { visibleWhen: IS_PIT, agsHeading: "HDPH_SHOR" }),
     defineField("datetime", method.startedAt, "Start", { agsHeading: "HDPH_STAR" }),
     defineField("datetime", method.endedAt, "End", { agsHeading: "HDPH_ENDD" }),
-    defineField("text", "logger", "Logged by", {
+    defineField("text", method.logger, "Logged by", {
       default: { kind: "currentUser" },
       agsHeading: "HDPH_LOG",
     }),
@@ -97,11 +97,11 @@ export const INSTALLATION_TABLE = defineTable({
       default: CARRY_FORWARD,
       agsHeading: "PIPE_DIAM",
     }),
-    defineField("text", "pipeRef", "Pipe", {
+    defineField("text", installation.pipeRef, "Pipe", {
       default: { kind: "constant", value: "Pipe 1" },
       agsHeading: "PIPE_REF",
     }),
-    defineField("text", "material", "Material", {
+    defineField("text", installation.material, "Material", {
       default: CARRY_FORWARD,
       agsHeading: "PIPE_CONS",
     }),

@@ -1,5 +1,6 @@
 import type { FieldDef, FieldDefault, FieldType, TableDef } from "@rockhead/api-client";
 
+import { REMARKS_FIELD_KEY } from "../tables";
 import { DEPTH_DECIMALS } from "../units";
 
 export type FieldTemplate = Omit<FieldDef, "order">;
@@ -66,5 +67,5 @@ export function defineWaterDepth(key: string, agsHeading: string): FieldTemplate
 }
 
 export function defineRemarks(agsHeading: string): FieldTemplate {
-  return defineField("text", "remarks", "Remarks", { agsHeading });
+  return defineField("text", REMARKS_FIELD_KEY, "Remarks", { agsHeading });
 }

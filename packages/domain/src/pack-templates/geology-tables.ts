@@ -12,7 +12,7 @@ import {
   type FieldTemplate,
 } from "./field-builders";
 
-const { strata, details, drillersLog, coreRuns } = FIELD_KEYS;
+const { strata, details, drillersLog, coreRuns, fractures } = FIELD_KEYS;
 
 export const STRATA_TABLE = defineTable({
   key: TABLE_KEYS.strata,
@@ -25,7 +25,7 @@ export const STRATA_TABLE = defineTable({
     defineField("description", strata.description, "Description", { agsHeading: "GEOL_DESC" }),
     definePicklist(strata.legendCode, "Legend", LEGEND_LABELS, { agsHeading: "GEOL_LEG" }),
     defineField("text", strata.geologyUnit, "Geology unit", { agsHeading: "GEOL_GEOL" }),
-    defineLength("thickness", "Thickness", { formula: "base - top" }),
+    defineLength(strata.thickness, "Thickness", { formula: "base - top" }),
     defineRemarks("GEOL_REM"),
   ],
 });
@@ -85,7 +85,9 @@ export const FRACTURES_TABLE = defineTable({
   agsGroup: "FRAC",
   fields: [
     ...defineInterval("FRAC_FROM", "FRAC_TO"),
-    defineField("reading", "fractureIndex", "Fractures per metre", { agsHeading: "FRAC_FI" }),
+    defineField("reading", fractures.fractureIndex, "Fractures per metre", {
+      agsHeading: "FRAC_FI",
+    }),
     defineField("reading", "minSpacing", "Closest spacing", {
       unit: "mm",
       agsHeading: "FRAC_IMIN",
@@ -106,6 +108,6 @@ function defineRunPercentage(
   lengthKey: string,
   agsHeading: string,
 ): FieldTemplate {
-  const formula = `round(${lengthKey}/(base-top)*100,1)`;
+  const formula = `round(${lengthKey} / (base - top) * 100, 1)`;
   return defineField("number", key, label, { unit: "%", decimals: 1, formula, agsHeading });
 }

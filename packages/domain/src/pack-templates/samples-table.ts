@@ -1,3 +1,4 @@
+import { DISPATCH_FIELDS } from "../dispatch";
 import { FIELD_KEYS, TABLE_KEYS } from "../tables";
 import {
   CARRY_FORWARD,
@@ -67,9 +68,6 @@ export const SAMPLES_TABLE = defineTable({
       visibleWhen: `not isBlank(${samples.sampleId})`,
       agsHeading: "SAMP_ID",
     }),
-    defineField("text", samples.dispatchRef, "Dispatch form", { visibleWhen: IS_DISPATCHED }),
-    defineField("datetime", samples.dispatchedAt, "Dispatched", { visibleWhen: IS_DISPATCHED }),
-    defineField("text", samples.laboratory, "Laboratory", { visibleWhen: IS_DISPATCHED }),
-    defineField("text", samples.requestedTests, "Tests requested", { visibleWhen: IS_DISPATCHED }),
+    ...DISPATCH_FIELDS.map((field) => ({ ...field, visibleWhen: IS_DISPATCHED })),
   ],
 });

@@ -1,4 +1,4 @@
-import { FIELD_KEYS, TABLE_KEYS } from "../tables";
+import { FIELD_KEYS, REMARKS_FIELD_KEY, TABLE_KEYS } from "../tables";
 import { CARRY_FORWARD, defineField, defineRemarks, defineTable, NOW } from "./field-builders";
 
 const { shifts, standingTime } = FIELD_KEYS;
@@ -16,7 +16,7 @@ export const SHIFTS_TABLE = defineTable({
       picklist: ["Fine", "Overcast", "Showers", "Heavy rain", "High wind", "Frost", "Snow"],
     }),
     defineField("text", shifts.materials, "Materials used"),
-    defineField("text", "remarks", "Remarks"),
+    defineField("text", REMARKS_FIELD_KEY, "Remarks"),
     defineField("signature", shifts.drillerSignature, "Driller’s signature"),
     defineField("signature", shifts.supervisorSignature, "Supervisor’s signature"),
   ],

@@ -1,15 +1,21 @@
 import type { LogRecord, SignatureValue } from "@rockhead/api-client";
 import { format, isSameDay } from "date-fns";
 
+import { DISPATCH_FIELDS } from "../dispatch";
 import { formatDateValue, parseDateValue } from "../records";
 import {
-  findRecordTable,
   formatRecordDetails,
   listFilledFields,
   selectTableRecords,
   type LogSource,
 } from "../strip-log";
-import { FIELD_KEYS, getFieldValue, getTextValue, TABLE_KEYS } from "../tables";
+import {
+  FIELD_KEYS,
+  findRecordTable,
+  getSignatureValue,
+  getTextValue,
+  TABLE_KEYS,
+} from "../tables";
 import { formatDepth, formatDepthRange, type DepthUnit } from "../units";
 import { summarizeShift, type ShiftSummary } from "./shift-summary";
 
@@ -51,19 +57,11 @@ const SIGNATURE_FIELDS = [
 ];
 /** Fields that say nothing about the shift's work, or that a row's label already shows. */
 const EXCLUDED_KEYS_BY_TABLE = new Map<string, readonly string[]>([
-  [TABLE_KEYS.strata, [strata.legendCode, strata.geologyUnit, "thickness"]],
+  [TABLE_KEYS.strata, [strata.legendCode, strata.geologyUnit, strata.thickness]],
   [TABLE_KEYS.standingTime, [standingTime.startedAt]],
   [
     TABLE_KEYS.samples,
-    [
-      samples.takenAt,
-      samples.sampler,
-      samples.sampleId,
-      samples.dispatchRef,
-      samples.dispatchedAt,
-      samples.laboratory,
-      samples.requestedTests,
-    ],
+    [samples.takenAt, samples.sampler, samples.sampleId, ...DISPATCH_FIELDS.map(({ key }) => key)],
   ],
 ]);
 
@@ -76,10 +74,10 @@ export function buildDailyRecord(shift: LogRecord, source: LogSource): DailyReco
     details: listShiftFields(shift, source),
     totals: listTotals(summary, source.depthUnit),
     sections: [...new Set(tableKeys)].flatMap((key) => buildSection(key, summary, source) ?? []),
-    signatures: SIGNATURE_FIELDS.map((field) => {
-      const value = getFieldValue(shift.values, field.fieldKey);
-      return { ...field, signature: typeof value === "object" && "path" in value ? value : null };
-    }),
+    signatures: SIGNATURE_FIELDS.map((field) => ({
+      ...field,
+      signature: getSignatureValue(shift.values, field.fieldKey) ?? null,
+    })),
   };
 }
 

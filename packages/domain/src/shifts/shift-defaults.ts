@@ -24,15 +24,24 @@ export function supportsOpenShifts(tables: readonly TableDef[]): boolean {
   );
 }
 
+/** The undeleted shifts among `records`, the one that started last first. */
+export function listShifts(records: readonly LogRecord[]): LogRecord[] {
+  const getStartTime = (shift: LogRecord): number =>
+    getRecordTime(shift, shifts.startedAt).getTime();
+  return selectTableRecords(records, TABLE_KEYS.shifts)
+    .sort((left, right) => getStartTime(left) - getStartTime(right))
+    .reverse();
+}
+
 /** The shift that started last among one location's `records`, unless it has ended. */
 export function findOpenShift(records: readonly LogRecord[]): LogRecord | undefined {
-  const shift = findLatestShift(records);
+  const shift = listShifts(records)[0];
   return shift && getFieldValue(shift.values, shifts.endedAt) === undefined ? shift : undefined;
 }
 
 /** The rig and crew of the shift that started last among `records`. */
 export function getCarriedShiftValues(records: readonly LogRecord[]): RecordValues {
-  const values = findLatestShift(records)?.values ?? {};
+  const values = listShifts(records)[0]?.values ?? {};
   return mergeValues(
     {},
     {
@@ -60,14 +69,6 @@ export function getLastProgressValues(
       getFieldValue(values, progress.waterDepth),
     ),
   });
-}
-
-function findLatestShift(records: readonly LogRecord[]): LogRecord | undefined {
-  const getStartTime = (shift: LogRecord): number =>
-    getRecordTime(shift, shifts.startedAt).getTime();
-  return selectTableRecords(records, TABLE_KEYS.shifts)
-    .sort((left, right) => getStartTime(left) - getStartTime(right))
-    .pop();
 }
 
 function getCasingDepth({ tableKey, top, values }: LogRecord): FieldValue | undefined {

@@ -4,9 +4,9 @@ import { resolveLayerMaterial, type Material } from "../geology";
 import { compareNumbers } from "../numbers";
 import { calculateValues } from "../records";
 import { calculateSptResult, isSptValue, type SptResult } from "../spt";
-import { FIELD_KEYS, getNumberValue, getTextValue, TABLE_KEYS } from "../tables";
+import { FIELD_KEYS, findRecordTable, getNumberValue, getTextValue, TABLE_KEYS } from "../tables";
 import { findGaps, findOverlaps, type Gap, type Overlap } from "../validation";
-import { findRecordTable, selectTableRecords, type LogSource } from "./log-source";
+import { selectTableRecords, type LogSource } from "./log-source";
 
 /** A record with a depth. `base` equals `top` if the record has no base or one above its top. */
 export interface LogItem {

@@ -1,8 +1,8 @@
 import type { FieldDef, LogRecord } from "@rockhead/api-client";
 
 import { calculateValues, formatFieldValue } from "../records";
-import { getFieldValue, getOrderedFields, isDepthField } from "../tables";
-import { findRecordTable, type LogSource } from "./log-source";
+import { findRecordTable, getFieldValue, getOrderedFields, isDepthField } from "../tables";
+import type { LogSource } from "./log-source";
 
 const UNLABELED_FIELD_KEYS = ["type", "ref", "description", "reason", "remarks"];
 

@@ -3,7 +3,12 @@
  * Depths are absent: read them from a record's `top` and `base`.
  */
 export const FIELD_KEYS = {
-  strata: { description: "description", legendCode: "legendCode", geologyUnit: "geologyUnit" },
+  strata: {
+    description: "description",
+    legendCode: "legendCode",
+    geologyUnit: "geologyUnit",
+    thickness: "thickness",
+  },
   details: { description: "description" },
   drillersLog: { description: "description" },
   samples: {
@@ -19,6 +24,7 @@ export const FIELD_KEYS = {
     dispatchedAt: "dispatchedAt",
     laboratory: "laboratory",
     requestedTests: "requestedTests",
+    carrier: "carrier",
   },
   spt: { type: "type", spt: "spt", casingDepth: "casingDepth", waterDepth: "waterDepth" },
   handVane: { peakStrength: "peakStrength", residualStrength: "residualStrength" },
@@ -29,6 +35,7 @@ export const FIELD_KEYS = {
     scrPercent: "scr_pct",
     rqdPercent: "rqd_pct",
   },
+  fractures: { fractureIndex: "fractureIndex" },
   waterStrikes: { struckAt: "struckAt", casingDepth: "casingDepth", sealedDepth: "sealedDepth" },
   waterReadings: { elapsedMinutes: "elapsedMinutes", waterDepth: "waterDepth" },
   progress: { recordedAt: "recordedAt", casingDepth: "casingDepth", waterDepth: "waterDepth" },
@@ -46,7 +53,17 @@ export const FIELD_KEYS = {
     supervisorSignature: "supervisorSignature",
   },
   standingTime: { startedAt: "startedAt", durationMinutes: "durationMinutes", reason: "reason" },
-  method: { type: "type", startedAt: "startedAt", endedAt: "endedAt", rig: "rig", crew: "crew" },
+  method: {
+    type: "type",
+    startedAt: "startedAt",
+    endedAt: "endedAt",
+    rig: "rig",
+    crew: "crew",
+    logger: "logger",
+  },
   backfill: { legendCode: "legendCode", description: "description" },
-  installation: { type: "type", diameter: "diameter" },
+  installation: { type: "type", diameter: "diameter", pipeRef: "pipeRef", material: "material" },
 } as const;
+
+/** The key of the free-text field that most tables end with. */
+export const REMARKS_FIELD_KEY = "remarks";

@@ -1,4 +1,5 @@
 export * from "./field-keys";
+export * from "./pack-versions";
 export * from "./record-values";
 export * from "./table-fields";
 export * from "./table-keys";

@@ -1,4 +1,4 @@
-import type { FieldValue } from "@rockhead/api-client";
+import type { FieldValue, SignatureValue } from "@rockhead/api-client";
 
 /** A record's values by field key. A blank field has no entry. */
 export type RecordValues = Readonly<Record<string, FieldValue>>;
@@ -17,6 +17,14 @@ export function getNumberValue(values: RecordValues, fieldKey: string): number |
 export function getTextValue(values: RecordValues, fieldKey: string): string | undefined {
   const value = getFieldValue(values, fieldKey);
   return typeof value === "string" || typeof value === "number" ? String(value) : undefined;
+}
+
+export function getSignatureValue(
+  values: RecordValues,
+  fieldKey: string,
+): SignatureValue | undefined {
+  const value = getFieldValue(values, fieldKey);
+  return typeof value === "object" && "path" in value ? value : undefined;
 }
 
 export function isBlankValue(value: FieldValue | undefined): boolean {

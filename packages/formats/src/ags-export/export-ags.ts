@@ -11,6 +11,7 @@ import {
   type DataFlag,
   groupBy,
   groupLiveRecordsByLocationId,
+  indexPacks,
   listLiveLocations,
   mergeTables,
   type ProjectData,
@@ -60,13 +61,14 @@ async function buildRecordGroups(
 ): Promise<RecordGroup[]> {
   const mappings = buildGroupMappings(mergeTables(data));
   const groups = mappings.map((mapping): RecordGroup => ({ ...mapping, recordRows: [] }));
+  const packs = indexPacks(data);
   const recordsByLocationId = groupLiveRecordsByLocationId(data);
   await forEachWithProgress(
     listLiveLocations(data),
     (location) => {
       const records = recordsByLocationId.get(location.id) ?? [];
       const recordsByTableKey = groupBy(records, (record) => record.tableKey);
-      for (const group of groups) appendRecordRows(group, data, location, recordsByTableKey);
+      for (const group of groups) appendRecordRows(group, packs, location, recordsByTableKey);
     },
     onProgress,
   );

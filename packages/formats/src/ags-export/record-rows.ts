@@ -1,5 +1,6 @@
 import type { Location, LogRecord, TableDef } from "@rockhead/api-client";
 import { sortByDepth } from "@rockhead/domain/records";
+import type { PackVersions } from "@rockhead/domain/tables";
 
 import { type CellValues, setCell } from "../ags-mapping/cell-values";
 import {
@@ -9,7 +10,7 @@ import {
   WARNINGS_SUFFIX,
 } from "../ags-mapping/group-mappings";
 import { buildRecordCells } from "../ags-mapping/record-cells";
-import { formatOverriddenWarnings, type ProjectData, resolveRecordValues } from "../project-data";
+import { formatOverriddenWarnings, resolveRecordValues } from "../project-data";
 
 export interface RecordRow {
   readonly location: Location;
@@ -25,7 +26,7 @@ export interface RecordGroup extends GroupMapping {
 /** Appends the rows that one location's records give `group`, in depth order. */
 export function appendRecordRows(
   group: RecordGroup,
-  data: ProjectData,
+  packs: PackVersions,
   location: Location,
   recordsByTableKey: ReadonlyMap<string, readonly LogRecord[]>,
 ): void {
@@ -35,7 +36,7 @@ export function appendRecordRows(
     for (const record of sortByDepth(recordsByTableKey.get(table.key) ?? [])) {
       const cells = buildRecordCells(
         tableMapping,
-        resolveRecordValues(data, record),
+        resolveRecordValues(packs, record),
         record.values,
       );
       setCell(cells, "LOCA_ID", location.locId);

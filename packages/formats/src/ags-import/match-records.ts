@@ -1,12 +1,12 @@
 import type { LogRecord } from "@rockhead/api-client";
-import { isDepthField } from "@rockhead/domain/tables";
+import { isDepthField, type PackVersions } from "@rockhead/domain/tables";
 
 import { buildCellsKey, type CellValues } from "../ags-mapping/cell-values";
 import { listKeyHeadings } from "../ags-mapping/dictionary";
 import type { TableMapping } from "../ags-mapping/group-mappings";
 import { buildRecordCells } from "../ags-mapping/record-cells";
 import { matchRows } from "../import-plan/match-rows";
-import { type ProjectData, resolveRecordValues } from "../project-data";
+import { resolveRecordValues } from "../project-data";
 import type { IncomingRow } from "./incoming-rows";
 import type { SourceGroup } from "./source-groups";
 
@@ -23,7 +23,7 @@ type GetKey = (row: { readonly cells: CellValues }) => string | null;
  * keys, then samples whose keys differ only in that one of the two has no SAMP_ID.
  */
 export function matchRecords(
-  data: ProjectData,
+  packs: PackVersions,
   source: SourceGroup,
   incomingRows: readonly IncomingRow[],
   records: readonly LogRecord[],
@@ -37,7 +37,7 @@ export function matchRecords(
   const getPartialKey: GetKey = ({ cells }) => buildNonBlankKey(cells, headingsWithoutId);
   const getKeyIfNoId: GetKey = (row) =>
     row.cells.SAMP_ID === undefined ? getPartialKey(row) : null;
-  return matchRows(incomingRows, listStoredRows(data, source, records), [
+  return matchRows(incomingRows, listStoredRows(packs, source, records), [
     [getContent, getContent],
     [getKey, getKey],
     [getPartialKey, getKeyIfNoId],
@@ -46,7 +46,7 @@ export function matchRecords(
 }
 
 function listStoredRows(
-  data: ProjectData,
+  packs: PackVersions,
   { mapping }: SourceGroup,
   records: readonly LogRecord[],
 ): StoredRow[] {
@@ -54,7 +54,7 @@ function listStoredRows(
     records
       .filter((record) => record.tableKey === tableMapping.table.key)
       .map((record) => {
-        const values = resolveRecordValues(data, record);
+        const values = resolveRecordValues(packs, record);
         return {
           record,
           tableMapping,

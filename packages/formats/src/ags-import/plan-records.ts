@@ -1,12 +1,11 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
 import { createRecord, type RecordInput, updateRecord } from "@rockhead/domain/records";
-import { findTable } from "@rockhead/domain/tables";
+import { findRecordTable, findTable } from "@rockhead/domain/tables";
 import isEqual from "fast-deep-equal";
 
 import type { ParsedAgsRow } from "../ags";
 import type { Outcome } from "../import-plan";
 import type { ImportContext } from "../import-plan/import-context";
-import { findRecordTable } from "../project-data";
 import { type IncomingRow, readIncomingRow } from "./incoming-rows";
 import { matchRecords, type StoredRow } from "./match-records";
 import { applyChangedCells, listChangedHeadings, omitDerivableValues } from "./merge-values";
@@ -24,9 +23,9 @@ export function planRecords(
   rows: readonly ParsedAgsRow[],
   recordsById: Map<string, LogRecord>,
 ): void {
-  const { data, builder, source, location } = scope;
+  const { builder, source, location } = scope;
   const incomingRows = rows.map((row) => readIncomingRow(source, row));
-  const matches = matchRecords(data, source, incomingRows, [...recordsById.values()]);
+  const matches = matchRecords(scope, source, incomingRows, [...recordsById.values()]);
 
   for (const incoming of incomingRows) {
     const stored = matches.get(incoming);
@@ -36,7 +35,7 @@ export function planRecords(
     if (after === before) continue;
     recordsById.set(after.id, after);
     builder.changes.push({ rowType: "record", before, after });
-    builder.flags.push(...flagRecord(data, location, after, incoming.unreadableCells));
+    builder.flags.push(...flagRecord(scope, location, after, incoming.unreadableCells));
   }
 }
 
@@ -50,7 +49,7 @@ function planCreation(scope: RecordScope, { values }: IncomingRow): LogRecord {
 function planUpdate(scope: RecordScope, incoming: IncomingRow, stored: StoredRow): LogRecord {
   const { record } = stored;
   if (listChangedHeadings(incoming, stored).length === 0) return record;
-  const table = findRecordTable(scope.data, record) ?? stored.tableMapping.table;
+  const table = findRecordTable(scope, record) ?? stored.tableMapping.table;
   const values = applyChangedCells(scope.source, incoming, stored);
   const input = buildRecordInput(scope, { table, values });
   return isEqual(input.values, record.values) ? record : updateRecord(record, input);

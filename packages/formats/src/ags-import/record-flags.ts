@@ -1,33 +1,28 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
+import { findRecordTable, getRecordPack } from "@rockhead/domain/tables";
 import { formatDepthRange } from "@rockhead/domain/units";
 import { findDuplicateBarcodes, findOverlaps, validateRecord } from "@rockhead/domain/validation";
 
 import type { ImportContext } from "../import-plan/import-context";
-import {
-  createRecordFlag,
-  type DataFlag,
-  findPack,
-  findRecordTable,
-  type ProjectData,
-} from "../project-data";
+import { createRecordFlag, type DataFlag } from "../project-data";
 
 /** The checks that need no other record. */
 export function flagRecord(
-  data: ProjectData,
+  context: ImportContext,
   location: Location,
   record: LogRecord,
   unreadableCells: readonly string[],
 ): DataFlag[] {
-  const table = findRecordTable(data, record);
+  const table = findRecordTable(context, record);
   if (!table) return [];
   const findings = validateRecord({
     table,
-    rules: findPack(data, record.packVersion)?.rules ?? [],
+    rules: getRecordPack(context, record).rules,
     values: record.values,
     storedRecord: record,
     records: [],
     location,
-    projectCode: data.project.code,
+    projectCode: context.data.project.code,
     depthUnit: "m",
   });
   return [
@@ -38,16 +33,16 @@ export function flagRecord(
 
 /** Overlaps and repeated barcodes among one location's `records` that involve a changed one. */
 export function flagConflicts(
-  { data, pack }: ImportContext,
+  context: ImportContext,
   location: Location,
   records: readonly LogRecord[],
   isChanged: (record: LogRecord) => boolean,
 ): DataFlag[] {
   const createFlags = (record: LogRecord, message: string): DataFlag[] => {
-    const table = findRecordTable(data, record);
+    const table = findRecordTable(context, record);
     return table ? [createRecordFlag(location, record, table, message)] : [];
   };
-  const overlapFlags = findOverlaps(records, pack)
+  const overlapFlags = findOverlaps(records, context.pack)
     .filter(({ upperRecord, lowerRecord }) => isChanged(upperRecord) || isChanged(lowerRecord))
     .flatMap(({ upperRecord: { top, base }, lowerRecord }) =>
       createFlags(lowerRecord, `Overlaps the one at ${formatDepthRange(top, base, "m")}.`),

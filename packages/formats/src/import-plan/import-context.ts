@@ -1,11 +1,12 @@
+import type { PackVersions } from "@rockhead/domain/tables";
+
 import { createFailure, type Result } from "../input";
-import { findPack, type ProjectData, type VersionedPack } from "../project-data";
+import { findPinnedPack, indexPacks, type ProjectData, type VersionedPack } from "../project-data";
 import type { ImportOptions } from "./import-plan";
 import { createPlanBuilder, type PlanBuilder } from "./plan-builder";
 
-export interface ImportContext extends ImportOptions {
+export interface ImportContext extends ImportOptions, PackVersions {
   readonly data: ProjectData;
-  /** The version that the project is pinned to. */
   readonly pack: VersionedPack;
   readonly builder: PlanBuilder;
 }
@@ -14,7 +15,7 @@ export function createImportContext(
   data: ProjectData,
   options: ImportOptions,
 ): Result<ImportContext> {
-  const pack = findPack(data, data.project.packVersion);
+  const pack = findPinnedPack(data);
   if (!pack) return createFailure("This project’s forms are not on this device yet. Sync first.");
-  return { ok: true, ...options, data, pack, builder: createPlanBuilder() };
+  return { ok: true, ...options, ...indexPacks(data), data, pack, builder: createPlanBuilder() };
 }

@@ -1,4 +1,5 @@
-import type { LogRecord, SignatureValue } from "@rockhead/api-client";
+import type { SignatureValue } from "@rockhead/api-client";
+import type { DispatchHeader, LocatedSample } from "@rockhead/domain/dispatch";
 import { getContainerCount } from "@rockhead/domain/labels";
 import { formatDateValue } from "@rockhead/domain/records";
 import { FIELD_KEYS, getTextValue } from "@rockhead/domain/tables";
@@ -12,22 +13,11 @@ import { createTableSection, type TableColumn } from "./table-section";
 import type { TextMeasurer } from "./text-layout";
 import { layOutTitleBlock, type PdfProject } from "./title-block";
 
-export interface DispatchedSample {
-  readonly locId: string;
-  /** Its `requestedTests` value lists the tests. */
-  readonly record: LogRecord;
-}
-
-export interface ChainOfCustodyInput {
+export interface ChainOfCustodyInput extends DispatchHeader {
   readonly project: PdfProject;
-  readonly dispatchRef: string;
-  /** ISO 8601. */
-  readonly dispatchedAt: string;
-  readonly laboratory: string;
-  readonly carrier: string;
   /** Of the person who hands the samples over. */
   readonly signature: SignatureValue | null;
-  readonly samples: readonly DispatchedSample[];
+  readonly samples: readonly LocatedSample[];
   readonly depthUnit: DepthUnit;
 }
 
@@ -76,7 +66,7 @@ function layOutPages(input: ChainOfCustodyInput, measureText: TextMeasurer): Pag
   });
 }
 
-function formatSampleRow({ locId, record }: DispatchedSample, depthUnit: DepthUnit): string[] {
+function formatSampleRow({ locId, record }: LocatedSample, depthUnit: DepthUnit): string[] {
   const getText = (fieldKey: string): string => getTextValue(record.values, fieldKey) ?? "";
   const { sampleId, type, takenAt, container, requestedTests } = FIELD_KEYS.samples;
   return [

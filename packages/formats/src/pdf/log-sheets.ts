@@ -1,6 +1,11 @@
 import type { DepthUnit } from "@rockhead/domain/units";
 
-import { groupLiveRecordsByLocationId, listLiveLocations, type ProjectData } from "../project-data";
+import {
+  groupLiveRecordsByLocationId,
+  indexPacks,
+  listLiveLocations,
+  type ProjectData,
+} from "../project-data";
 import { layOutLogSheets } from "./log-sheet/sheet-layout";
 import { writePdf, type PdfOptions, type SectionLayout } from "./pdf-writer";
 
@@ -14,14 +19,11 @@ export async function writeLogSheetsPdf(
   options: PdfOptions,
 ): Promise<Uint8Array> {
   const { project, depthUnit } = input;
-  const packsByVersion = new Map(input.packs.map((pack) => [pack.version, pack]));
-  const pack = packsByVersion.get(project.packVersion);
-  if (!pack) throw new Error(`input.packs lacks project.packVersion ${project.packVersion}`);
-
+  const packs = indexPacks(input);
   const recordsByLocationId = groupLiveRecordsByLocationId(input);
   const sections = listLiveLocations(input).map((location): SectionLayout => {
     const records = recordsByLocationId.get(location.id) ?? [];
-    const source = { project, location, records, pack, packsByVersion, depthUnit };
+    const source = { ...packs, project, location, records, depthUnit };
     return (measureText) => layOutLogSheets(source, measureText);
   });
   return writePdf(`${project.code} ${project.name}, logs`, sections, options);

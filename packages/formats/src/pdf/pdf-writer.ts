@@ -1,3 +1,5 @@
+import "./install-text-decoder";
+
 import * as fontkit from "@cantoo/fontkit";
 import { PDFDocument, PDFName, type PDFOperator, type PDFPage, type PDFRef } from "@cantoo/pdf-lib";
 import type { Material } from "@rockhead/domain/geology";

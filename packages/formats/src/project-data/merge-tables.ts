@@ -1,12 +1,13 @@
 import type { FieldDef, TableDef } from "@rockhead/api-client";
-import { getOrderedFields } from "@rockhead/domain/tables";
+import { addDispatchFields } from "@rockhead/domain/dispatch";
+import { findField, getOrderedFields } from "@rockhead/domain/tables";
 
 import { groupBy } from "./group-by";
 import type { ProjectData } from "./project-data";
 
 /**
  * One table per table key, with the fields of every profile and pack version; the newest definition
- * wins. A stored value that no pack defines gets a text field, so that no export leaves it out.
+ * wins. A stored value that no pack defines gets a field too, so that no export leaves it out.
  */
 export function mergeTables({
   packs,
@@ -24,7 +25,11 @@ export function mergeTables({
     for (const record of recordsByTableKey.get(key) ?? []) {
       for (const fieldKey of Object.keys(record.values)) storedKeys.add(fieldKey);
     }
-    const fields = [...tables.flatMap(getOrderedFields), ...[...storedKeys].map(createTextField)];
+    const builtInTable = addDispatchFields({ key, label: key, fields: [] });
+    const storedFields = [...storedKeys].map(
+      (fieldKey) => findField(builtInTable, fieldKey) ?? createTextField(fieldKey),
+    );
+    const fields = [...tables.flatMap(getOrderedFields), ...storedFields];
     return { key, label: key, ...tables[0], fields: mergeFields(fields) };
   });
 }

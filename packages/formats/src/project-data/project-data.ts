@@ -1,6 +1,11 @@
 import type { Location, LogRecord, PackDefinition, Project, TableDef } from "@rockhead/api-client";
 import { calculateValues } from "@rockhead/domain/records";
-import { findTable, getSingularLabel, type RecordValues } from "@rockhead/domain/tables";
+import {
+  findRecordTable,
+  getSingularLabel,
+  type PackVersions,
+  type RecordValues,
+} from "@rockhead/domain/tables";
 import { formatDepthRange } from "@rockhead/domain/units";
 
 import { groupBy } from "./group-by";
@@ -26,19 +31,19 @@ export interface DataFlag {
   readonly message: string;
 }
 
-export function findPack({ packs }: ProjectData, version: number): VersionedPack | undefined {
-  return packs.find((pack) => pack.version === version);
+export function findPinnedPack({ project, packs }: ProjectData): VersionedPack | undefined {
+  return packs.find((pack) => pack.version === project.packVersion);
 }
 
-/** The table as the record's own pack version and activity define it. */
-export function findRecordTable(data: ProjectData, record: LogRecord): TableDef | undefined {
-  const pack = findPack(data, record.packVersion);
-  return pack && findTable(pack, record.activityCode, record.tableKey);
+export function indexPacks(data: ProjectData): PackVersions {
+  const pack = findPinnedPack(data);
+  if (!pack) throw new Error(`data.packs lacks project.packVersion ${data.project.packVersion}`);
+  return { pack, packsByVersion: new Map(data.packs.map((entry) => [entry.version, entry])) };
 }
 
 /** The stored values of `record` plus the calculated ones. */
-export function resolveRecordValues(data: ProjectData, record: LogRecord): RecordValues {
-  const table = findRecordTable(data, record);
+export function resolveRecordValues(packs: PackVersions, record: LogRecord): RecordValues {
+  const table = findRecordTable(packs, record);
   return table ? calculateValues(table, record.values) : record.values;
 }
 

@@ -9,6 +9,7 @@ import {
   type DataFlag,
   groupBy,
   groupLiveRecordsByLocationId,
+  indexPacks,
   listLiveLocations,
   mergeTables,
   type ProjectData,
@@ -81,13 +82,14 @@ async function listRecordEntries(
   data: ProjectData,
   onProgress: ProgressListener,
 ): Promise<RecordEntry[]> {
+  const packs = indexPacks(data);
   const recordsByLocationId = groupLiveRecordsByLocationId(data);
   const entries: RecordEntry[] = [];
   await forEachWithProgress(
     listLiveLocations(data),
     (location) => {
       for (const record of sortByDepth(recordsByLocationId.get(location.id) ?? [])) {
-        entries.push({ location, record, values: resolveRecordValues(data, record) });
+        entries.push({ location, record, values: resolveRecordValues(packs, record) });
       }
     },
     onProgress,

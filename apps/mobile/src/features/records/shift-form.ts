@@ -5,11 +5,13 @@ import {
   getCarriedShiftValues,
   getLastProgressValues,
 } from "@rockhead/domain/shifts";
-import { findRecordTable, getRecordPack, type LogSource } from "@rockhead/domain/strip-log";
+import type { LogSource } from "@rockhead/domain/strip-log";
 import {
   FIELD_KEYS,
   findProfile,
+  findRecordTable,
   findTable,
+  getRecordPack,
   isCalculatedField,
   type RecordValues,
   selectTableValues,

@@ -1,7 +1,6 @@
 import type { LogRecord, TableDef } from "@rockhead/api-client";
 import { splitLayer } from "@rockhead/domain/splitting";
-import { findRecordTable, getRecordPack } from "@rockhead/domain/strip-log";
-import { getSingularLabel } from "@rockhead/domain/tables";
+import { findRecordTable, getRecordPack, getSingularLabel } from "@rockhead/domain/tables";
 import { useToast } from "@rockhead/ui/toast";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";

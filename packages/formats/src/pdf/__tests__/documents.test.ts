@@ -1,34 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { readFileSync } from "node:fs";
 
-import { PDFDocument } from "@cantoo/pdf-lib";
 import { buildLocation, buildProject, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
+import { readPageTexts, readPdfFonts } from "@rockhead/dev/node/pdf";
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 import { buildDailyRecord } from "@rockhead/domain/shifts";
 
 import { writeChainOfCustodyPdf, writeDailyRecordPdf, writeLogSheetsPdf } from "..";
 
-const fonts = { regular: readFont("400Regular"), semibold: readFont("600SemiBold") };
+const fonts = readPdfFonts();
 const project = buildProject();
 const location = buildLocation(project.id);
 const pack = { ...createUkStandardPack(randomUUID), version: 1 };
 const signature = { signerName: "Tom Hartley", signedAt: location.updatedAt, path: "M9 9L90 60" };
-
-function readFont(weight: string): Uint8Array {
-  const fileName = `${weight}/SourceSans3_${weight}.ttf`;
-  return new Uint8Array(
-    readFileSync(require.resolve(`@expo-google-fonts/source-sans-3/${fileName}`)),
-  );
-}
-
-async function readPageTexts(bytes: Uint8Array): Promise<string[][]> {
-  const document = await PDFDocument.load(bytes);
-  return document
-    .getPages()
-    .map((page) =>
-      page.extractContents().flatMap((asset) => (asset.kind === "text" ? asset.getText() : [])),
-    );
-}
 
 describe("log sheets", () => {
   const input = {
@@ -70,6 +53,17 @@ test("a daily record shows the total standing time and the signer", async () => 
     expect.arrayContaining(["1 h 15 min", "Tom Hartley"]),
   ]);
 });
+
+test.each(["not a path", "M9", "M9 9L90", "L1 1", "M1e999 0L5 5", ""])(
+  "a signature with the malformed path %j still shows its signer",
+  async (path) => {
+    const values = { startedAt: location.updatedAt, drillerSignature: { ...signature, path } };
+    const shift = buildRecord(location, { tableKey: "shifts", values });
+    const dailyRecord = buildDailyRecord(shift, { records: [], pack, depthUnit: "m" });
+    const bytes = await writeDailyRecordPdf({ project, locId: "BH1", dailyRecord }, { fonts });
+    expect(await readPageTexts(bytes)).toEqual([expect.arrayContaining(["Tom Hartley"])]);
+  },
+);
 
 describe("a chain of custody longer than a page", () => {
   const barcodes = Array.from({ length: 60 }, (_, index) => `P01-BH1-S${index}`);

@@ -8,7 +8,7 @@ import {
   type DepthScale,
   type Shape,
 } from "@rockhead/domain/strip-log";
-import { getTextValue, TABLE_KEYS } from "@rockhead/domain/tables";
+import { FIELD_KEYS, getTextValue, TABLE_KEYS } from "@rockhead/domain/tables";
 import { formatDepthValue } from "@rockhead/domain/units";
 
 import type { SheetLabel } from "./pagination";
@@ -52,7 +52,7 @@ export function listCoreLabels({ items, columns }: SheetContext): SheetLabel[] {
 
 export function listFractureLabels({ records, columns }: SheetContext): SheetLabel[] {
   return selectTableRecords(records, TABLE_KEYS.fractures).flatMap(({ top, base, values }) => {
-    const text = getTextValue(values, "fractureIndex");
+    const text = getTextValue(values, FIELD_KEYS.fractures.fractureIndex);
     if (top === null || text === undefined) return [];
     return createLabel((top + (base ?? top)) / 2, [[columns.fractures, text]]);
   });

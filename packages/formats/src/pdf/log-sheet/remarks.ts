@@ -4,10 +4,12 @@ import {
   selectTableRecords,
   type WaterStrikeItem,
 } from "@rockhead/domain/strip-log";
-import { FIELD_KEYS, TABLE_KEYS } from "@rockhead/domain/tables";
+import { FIELD_KEYS, REMARKS_FIELD_KEY, TABLE_KEYS } from "@rockhead/domain/tables";
 import { formatDepth, formatDepthRange } from "@rockhead/domain/units";
 
 import type { SheetContext } from "./sheet-source";
+
+const { backfill, chiselling, installation, method } = FIELD_KEYS;
 
 const PREFIXES_BY_TABLE = {
   [TABLE_KEYS.method]: "Method:",
@@ -26,15 +28,15 @@ const ABBREVIATIONS_BY_TABLE = {
   [TABLE_KEYS.fractures]: "Fracture index (FI)",
 };
 /** Fields whose values can be understood without their labels. */
-const UNLABELED_KEYS = [
-  "type",
-  "diameter",
-  "durationMinutes",
-  "legendCode",
-  "description",
-  "remarks",
-  "pipeRef",
-  "material",
+const UNLABELED_KEYS: readonly string[] = [
+  installation.type,
+  installation.diameter,
+  installation.pipeRef,
+  installation.material,
+  chiselling.durationMinutes,
+  backfill.legendCode,
+  backfill.description,
+  REMARKS_FIELD_KEY,
 ];
 
 /** One paragraph for each aspect of the hole's construction that has records. */
@@ -84,7 +86,7 @@ function describeStrike(context: SheetContext, { record, lastReading }: WaterStr
 }
 
 function describeRecord(context: SheetContext, record: LogRecord): string {
-  const details = listFilledFields(context, record, ["logger"])
+  const details = listFilledFields(context, record, [method.logger])
     .filter(({ field }) => field.type !== "date" && field.type !== "datetime")
     .map(({ field, text }) =>
       UNLABELED_KEYS.includes(field.key) ? text : `${field.label.toLowerCase()} ${text}`,

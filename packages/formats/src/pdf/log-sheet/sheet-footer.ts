@@ -6,7 +6,7 @@ import {
   selectTableRecords,
   type Shape,
 } from "@rockhead/domain/strip-log";
-import { getTextValue, TABLE_KEYS } from "@rockhead/domain/tables";
+import { FIELD_KEYS, getTextValue, TABLE_KEYS } from "@rockhead/domain/tables";
 
 import {
   CAPTION_TEXT,
@@ -78,7 +78,7 @@ export function layOutSignOff(context: SheetContext): Shape[] {
 /** Without a named logger, the cell names the users who last saved the strata. */
 function formatLogger(context: SheetContext): FieldCell {
   const loggers = selectTableRecords(context.records, TABLE_KEYS.method).flatMap(
-    ({ values }) => getTextValue(values, "logger") ?? [],
+    ({ values }) => getTextValue(values, FIELD_KEYS.method.logger) ?? [],
   );
   if (loggers.length > 0) return { label: "Logged by", text: [...new Set(loggers)].join(", ") };
   const authors = context.items.layers.flatMap(

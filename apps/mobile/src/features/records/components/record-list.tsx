@@ -1,8 +1,7 @@
 import type { TableDef } from "@rockhead/api-client";
 import type { StoredRecord } from "@rockhead/client-core/storage";
 import { isSplittableTable } from "@rockhead/domain/splitting";
-import { findRecordTable } from "@rockhead/domain/strip-log";
-import { getRecordNoun } from "@rockhead/domain/tables";
+import { findRecordTable, getRecordNoun } from "@rockhead/domain/tables";
 import { findOverlaps } from "@rockhead/domain/validation";
 import { Button } from "@rockhead/ui/button";
 import { EmptyState } from "@rockhead/ui/empty-state";

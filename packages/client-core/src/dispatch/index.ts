@@ -1,0 +1,2 @@
+export * from "./dispatches";
+export * from "./undispatched-samples";

@@ -1,0 +1,3 @@
+export * from "./dispatch";
+export * from "./dispatch-fields";
+export * from "./dispatch-ref";
