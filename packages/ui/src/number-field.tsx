@@ -1,5 +1,5 @@
 import Diff from "lucide-react-native/icons/diff";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { IconButton } from "./icon-button";
 import { TextField, type TextFieldProps } from "./text-field";
@@ -11,14 +11,33 @@ interface NumberFieldProps extends TextFieldProps {
   readonly isSigned?: boolean;
 }
 
-export function NumberField({ isSigned, ...fieldProps }: NumberFieldProps): ReactElement {
-  const { label, value, onChangeText } = fieldProps;
-  const toggleSign = (): void => onChangeText(value.startsWith("-") ? value.slice(1) : `-${value}`);
+export function NumberField({
+  isSigned,
+  selectTextOnFocus = true,
+  onChangeText,
+  onBlur,
+  ...fieldProps
+}: NumberFieldProps): ReactElement {
+  const { label, value } = fieldProps;
+  const [isTyping, setIsTyping] = useState(false);
+
+  function changeText(text: string): void {
+    setIsTyping(true);
+    onChangeText(text);
+  }
+
+  const toggleSign = (): void => changeText(value.startsWith("-") ? value.slice(1) : `-${value}`);
   return (
     <TextField
       isLarge
       inputMode="decimal"
-      selectTextOnFocus
+      // The selection is applied late, so during typing it would swallow the first digit.
+      selectTextOnFocus={selectTextOnFocus && value !== "" && !isTyping}
+      onChangeText={changeText}
+      onBlur={(event) => {
+        setIsTyping(false);
+        onBlur?.(event);
+      }}
       trailing={
         isSigned && (
           <IconButton label={`Change the sign of ${label}`} icon={Diff} onPress={toggleSign} />
