@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import type { Component } from "react";
+import { TextInput, type TextInputProps } from "react-native";
 
 import { pressButton, pressControl } from "../support/app";
 import {
@@ -88,4 +90,28 @@ test("Undo brings a deleted record back", async () => {
   await pressButton("Undo");
 
   expect(await screen.findByText("0.00 – 1.20 m")).toBeOnTheScreen();
+});
+
+test("the camera button saves a new core run first", async () => {
+  const context = await startAtLocation({ location: { activityCode: "RC" } });
+  await openNewRecord("Core runs", "core run");
+  await fillFields({ Base: "1.5" });
+
+  await pressButton("Take photo");
+
+  await expectServerRecords(context, [{ tableKey: "coreRuns", base: 1.5 }]);
+});
+
+test("a keystroke renders only its input and the formula that depends on it", async () => {
+  await startAtLocation({ location: { activityCode: "RC" } });
+  await openNewRecord("Core runs", "core run");
+  await fillFields({ Base: "1.5" });
+  const renderSpy = jest.spyOn(TextInput.prototype, "render");
+
+  await fillFields({ Recovered: "1" });
+
+  const renderedInputs = renderSpy.mock.contexts as Component<TextInputProps>[];
+  const renderedLabels = renderedInputs.map(({ props }) => props["aria-label"]);
+  renderSpy.mockRestore();
+  expect(renderedLabels).toEqual(["Recovered", "Recovery · calculated"]);
 });

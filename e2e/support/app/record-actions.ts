@@ -2,9 +2,9 @@ import type { Location, LogRecord, Project } from "@rockhead/api-client";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import type { TestOrganization } from "../server";
 import { startAtProjectHome } from "./project-setup";
 import { enterText, pressButton, pressControl } from "./user-actions";
-import type { TestOrganization } from "../server";
 
 interface LogSetup {
   readonly location?: Partial<Location>;

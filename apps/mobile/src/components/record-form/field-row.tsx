@@ -52,7 +52,7 @@ export function FieldRow({
     >
       <View className="flex-row gap-2">
         {fields.map((field) => (
-          <View key={field.key} className="flex-1">
+          <View key={field.key} className={field.type === "picklist" ? "flex-6" : "flex-5"}>
             <FieldControl field={field} />
           </View>
         ))}

@@ -7,8 +7,6 @@ import { type ReactElement, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { createStore, type StoreApi, useStore } from "zustand";
 
-import { parsePrefill } from "./parse-prefill";
-import { readActivityLog, toLogSource } from "./read-activity-log";
 import {
   openRecordForm,
   type RecordFormRequest,
@@ -18,6 +16,8 @@ import { StripLog } from "../../components/strip-log/strip-log";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";
+import { parsePrefill } from "./parse-prefill";
+import { readActivityLog, toLogSource } from "./read-activity-log";
 
 type RouteParameters = {
   locationId: string;
@@ -43,7 +43,7 @@ export function RecordFormScreen(): ReactElement {
   return (
     <View className="flex-1 flex-row bg-background">
       {showsLog && <LogPane request={request} draftStore={draftStore} />}
-      <View className={showsLog ? "w-3/5 max-w-xl border-l border-border" : "flex-1"}>
+      <View className={showsLog ? "w-3/5 max-w-136 border-l border-border" : "flex-1"}>
         <RecordEditor
           request={request}
           onClose={navigateBack}

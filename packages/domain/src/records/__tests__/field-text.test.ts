@@ -35,6 +35,8 @@ test.each([
   ["depth", "1.2.3", "Enter a number."],
   ["depth", "10000000000", "This number is too large."],
   ["int", "1.5", "Enter a whole number."],
+  ["reading", "<", "Enter a number."],
+  ["reading", "-", "Enter a number."],
   ["date", "31/02/2027", "Enter a date like 31/01/2027."],
   ["date", "9/1/27", "Enter a date like 31/01/2027."],
 ] as const)("%s text %j is refused with %j", (fieldName, text, error) => {

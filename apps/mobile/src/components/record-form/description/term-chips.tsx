@@ -16,7 +16,6 @@ const DEFAULT_COLLAPSED_CHIP_COUNT = 6;
 const COLLAPSED_CHIP_COUNTS: Partial<Record<DescriptionSlotKey, number>> = {
   soil: 5,
   rock: 5,
-  color: 7,
 };
 
 interface TermChipsProps extends FieldProps {

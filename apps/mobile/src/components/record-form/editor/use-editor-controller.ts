@@ -1,5 +1,5 @@
-import type { Action } from "@rockhead/ui/button";
 import { getSingularLabel } from "@rockhead/domain/tables";
+import type { Action } from "@rockhead/ui/button";
 import { useToast } from "@rockhead/ui/toast";
 import { useState } from "react";
 

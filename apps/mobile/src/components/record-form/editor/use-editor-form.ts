@@ -14,10 +14,10 @@ import { buildFormRecord } from "./save-form";
 
 /** Creates the form's store, keeps its other records current, and stores a draft after each edit. */
 export function useEditorForm({ loadedForm, onDraftChange }: EditorFormProps): FormStore {
-  const { recordId, location, source, draftKey } = loadedForm;
+  const { recordId, location, source, draftKey, draftSavedAt } = loadedForm;
   const { clock } = useServices();
   const { user } = useSession();
-  const { saveDraft } = useDraftWriter<RecordDraft>(draftKey);
+  const { saveDraft, deleteDraft } = useDraftWriter<RecordDraft>(draftKey);
   const [form] = useState(() => createForm(loadedForm));
   const { data: records } = useLocalQuery(["formRecords", location.id, source.table.key], (store) =>
     store.records.listLocationRecords(location.id, source.table.key),
@@ -35,17 +35,19 @@ export function useEditorForm({ loadedForm, onDraftChange }: EditorFormProps): F
   }, [form, records, recordId]);
 
   useEffect(() => {
-    reportDraft(form.state.getState());
+    const initialState = form.state.getState();
+    reportDraft(initialState);
     const unsubscribe = form.state.subscribe((state, previous) => {
       if (state.entries === previous.entries) return;
-      void saveDraft({ recordId, entries: state.entries, depthUnit: state.source.depthUnit });
+      if (!draftSavedAt && hasSameContent(state, initialState)) void deleteDraft();
+      else void saveDraft({ recordId, entries: state.entries, depthUnit: state.source.depthUnit });
       reportDraft(state);
     });
     return () => {
       unsubscribe();
       reportDraft();
     };
-  }, [form, recordId, saveDraft]);
+  }, [form, recordId, draftSavedAt, saveDraft, deleteDraft]);
 
   return form;
 }
@@ -55,4 +57,11 @@ function createForm({ source, entries, draftSavedAt }: LoadedForm): FormStore {
   const isNewForm = !source.storedRecord && !draftSavedAt;
   form.setActiveInput(findInitialInputId(form.state.getState().evaluation, isNewForm));
   return form;
+}
+
+/** Text that does not parse is absent from the values, but shows in the findings. */
+function hasSameContent(left: EvaluatedForm, right: EvaluatedForm): boolean {
+  const serializeContent = ({ evaluation }: EvaluatedForm): string =>
+    JSON.stringify([evaluation.values, evaluation.findings]);
+  return serializeContent(left) === serializeContent(right);
 }

@@ -8,6 +8,8 @@ import { getInputText } from "../state/form-inputs";
 import type { FieldProps } from "./field-props";
 import { useInputFocus } from "./use-input-focus";
 
+const PLAIN_NUMBER_PATTERN = /^-?[\d.,]*$/;
+
 /** Sets no `enterKeyHint`: with one, React Native adds its own bar above the iOS number pad. */
 export function NumericInput({ field }: FieldProps): ReactElement {
   const form = useForm();
@@ -26,7 +28,7 @@ export function NumericInput({ field }: FieldProps): ReactElement {
       label={field.label}
       unit={unit}
       severity={severity}
-      isSigned={isSigned}
+      isSigned={isSigned && PLAIN_NUMBER_PATTERN.test(text)}
       inputMode={hasLetters ? "text" : numberMode}
       autoCorrect={false}
       selectTextOnFocus={!isIncompleteNumber(text)}

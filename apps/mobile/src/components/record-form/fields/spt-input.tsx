@@ -57,9 +57,13 @@ function SptResultCard({ field }: FieldProps): ReactElement {
   const nValue = result?.nValue ?? null;
   return (
     <View className="min-h-16 flex-row items-center gap-4 rounded-2xl border border-border bg-card px-4 py-2">
-      <Text variant="title" color={nValue === null ? "muted-foreground" : "foreground"}>
-        {`N = ${nValue ?? "–"}`}
-      </Text>
+      {nValue === null ? (
+        <Text variant="heading" color="muted-foreground" className="max-w-1/2">
+          {result?.shortText ?? "No N yet"}
+        </Text>
+      ) : (
+        <Text variant="title">{`N = ${nValue}`}</Text>
+      )}
       <Text variant="secondary" className="flex-1 text-right">
         {result?.reportText ?? "Blows for each 75 mm"}
       </Text>

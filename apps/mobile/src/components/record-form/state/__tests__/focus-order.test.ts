@@ -1,8 +1,8 @@
 import { getStandardTable } from "@rockhead/dev/fixtures/pack-definitions";
 import { findField } from "@rockhead/domain/tables";
 
-import { createForm } from "./form-fixtures";
 import { findInitialInputId } from "../focus-order";
+import { createForm } from "./form-fixtures";
 
 const SPT_TYPE_FIELD = findField(getStandardTable("spt"), "type")!;
 

@@ -1,7 +1,7 @@
 import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import { createForm, LOCATION } from "./form-fixtures";
 import { FINDING_DELAY_MS, type FormStore } from "../form-store";
+import { createForm, LOCATION } from "./form-fixtures";
 
 jest.useFakeTimers();
 
