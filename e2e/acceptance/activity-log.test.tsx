@@ -2,6 +2,7 @@ import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-
 import { StyleSheet } from "react-native";
 
 import { enterText, launchApp, openProject, pressButton, pressControl } from "../support/app";
+import { chooseMenuItem } from "../support/app/handover-actions";
 import {
   expectServerRecords,
   fillFields,
@@ -13,11 +14,6 @@ import {
 const MINUTE_MS = 60_000;
 const CLAY = { top: 0, base: 2, description: "Firm brown CLAY." };
 const SAND = { top: 3, base: 5, description: "Dense yellow SAND." };
-
-async function chooseMenuItem(label: string) {
-  await pressButton("More actions");
-  await pressButton(label);
-}
 
 /** Touches the strip log at the middle of the target labelled `label`, as a finger does. */
 async function tapStripLog(label: string) {

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import type { Location, LogRecord } from "@rockhead/api-client";
-import { createSptValue } from "@rockhead/domain/spt";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
+import { createSptValue } from "@rockhead/domain/spt";
 
 import {
   enterText,

@@ -4,11 +4,6 @@ import { Screen } from "@rockhead/ui/screen";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { HeaderActions } from "./components/header-actions";
-import { LogPanes } from "./components/log-panes";
-import { LogSheets } from "./components/log-sheets";
-import { type ActivityLog, readActivityLog } from "./read-activity-log";
-import { useActivityLogController } from "./use-activity-log-controller";
 import { ScreenLoader } from "../../components/screen-loader";
 import { joinDetails } from "../../presentation/details";
 import {
@@ -18,6 +13,11 @@ import {
 } from "../../presentation/locations";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { navigateBack } from "../../services/navigate-back";
+import { HeaderActions } from "./components/header-actions";
+import { LogPanes } from "./components/log-panes";
+import { LogSheets } from "./components/log-sheets";
+import { type ActivityLog, readActivityLog } from "./read-activity-log";
+import { useActivityLogController } from "./use-activity-log-controller";
 
 export function ActivityLogScreen(): ReactElement {
   const { locationId } = useLocalSearchParams<{ locationId: string }>();

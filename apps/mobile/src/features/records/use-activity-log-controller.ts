@@ -9,12 +9,12 @@ import { router, useLocalSearchParams } from "expo-router";
 import HardHat from "lucide-react-native/icons/hard-hat";
 import { useState } from "react";
 
-import { type ActivityLog, toLogSource } from "./read-activity-log";
 import {
   openRecordForm,
   type RecordFormRequest,
 } from "../../components/record-form/open-record-form";
 import { useSettings } from "../../services/app-context";
+import { type ActivityLog, toLogSource } from "./read-activity-log";
 
 /** No table has this key, since a table key cannot contain a hyphen. */
 export const LOG_TAB_KEY = "strip-log";

@@ -7,10 +7,10 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
-import { Checklist } from "./checklist";
 import { PhotoStrip } from "../../../components/photos/photo-strip";
 import { describeDepthProgress } from "../../../presentation/locations";
 import type { ControllerProps } from "../use-activity-log-controller";
+import { Checklist } from "./checklist";
 
 /** Fills the third pane while no form is open. */
 export function OverviewPane({ controller }: ControllerProps): ReactElement {

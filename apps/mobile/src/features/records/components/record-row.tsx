@@ -6,11 +6,11 @@ import { Text } from "@rockhead/ui/text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { RecordSwatch } from "./record-swatch";
 import { PENDING_BADGE } from "../../../presentation/badges";
 import { useServices, useSettings } from "../../../services/app-context";
 import { listRecordBadges, type RecordFlags } from "../record-badges";
 import { describeRecord, keepLabelsWithNumbers } from "../record-presentation";
+import { RecordSwatch } from "./record-swatch";
 
 interface RecordRowProps extends RecordFlags {
   readonly record: StoredRecord;

@@ -4,7 +4,6 @@ import { Sheet } from "@rockhead/ui/sheet";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
-import { ShiftFormBody } from "./shift-form-body";
 import { RestoredDraftNotice } from "../../../components/restored-draft-notice";
 import { useDraftWriter, useStoredDraft } from "../../../queries/use-draft";
 import { useLocalQuery } from "../../../queries/use-local-query";
@@ -13,6 +12,7 @@ import { useSession } from "../../../services/session-context";
 import { createShiftSections } from "../shift-form";
 import type { ControllerProps } from "../use-activity-log-controller";
 import type { ShiftDraft } from "../use-shift-controller";
+import { ShiftFormBody } from "./shift-form-body";
 
 const RECENT_SHIFT_LIMIT = 50;
 

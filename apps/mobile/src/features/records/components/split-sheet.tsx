@@ -11,11 +11,11 @@ import Scissors from "lucide-react-native/icons/scissors";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { RecordSwatch } from "./record-swatch";
 import { ErrorNotice } from "../../../components/error-notice";
 import { useSettings } from "../../../services/app-context";
 import type { ControllerProps } from "../use-activity-log-controller";
 import { useSplitController } from "../use-split-controller";
+import { RecordSwatch } from "./record-swatch";
 
 interface SplitSheetProps extends ControllerProps {
   readonly table: TableDef;
@@ -47,7 +47,6 @@ function SplitForm({ controller, table }: SplitSheetProps): ReactElement {
         error={form.depthError}
         onChangeText={form.changeDepthText}
         onSubmitEditing={form.submitSplit}
-        selectTextOnFocus={false}
         autoFocus
       />
       {split.ok && <SplitPreview table={table} layer={split.layer} depth={split.depth} />}
