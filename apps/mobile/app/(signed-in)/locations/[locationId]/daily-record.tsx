@@ -1,0 +1,1 @@
+export { DailyRecordScreen as default } from "@rockhead/mobile/src/features/daily-record/daily-record-screen";

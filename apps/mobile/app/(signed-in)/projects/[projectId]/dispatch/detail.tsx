@@ -1,0 +1,1 @@
+export { DispatchDetailScreen as default } from "@rockhead/mobile/src/features/dispatch/dispatch-detail-screen";

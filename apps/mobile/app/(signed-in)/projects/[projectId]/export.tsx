@@ -1,0 +1,1 @@
+export { ExportScreen as default } from "@rockhead/mobile/src/features/export/export-screen";

@@ -1,0 +1,1 @@
+export { ImportScreen as default } from "@rockhead/mobile/src/features/import/import-screen";

@@ -1,0 +1,79 @@
+import { formatCount } from "@rockhead/domain/numbers";
+import { Columns } from "@rockhead/ui/columns";
+import { ListGroup } from "@rockhead/ui/list-group";
+import { ScrollBody } from "@rockhead/ui/scroll-body";
+import { ToggleRow } from "@rockhead/ui/toggle-row";
+import type { ReactElement } from "react";
+
+import { CheckboxGroup } from "../../../components/checkbox-group";
+import { RadioGroup } from "../../../components/radio-group";
+import { joinDetails } from "../../../presentation/details";
+import { getActivityName, LOCATION_STATUS_BADGES } from "../../../presentation/locations";
+import { describeChosenLocations, FORMAT_OPTIONS } from "../export-presentation";
+import type { ExportScope } from "../export-scope";
+import type { ExportController } from "../use-export-controller";
+import { RemotePhotoNotice } from "./remote-photo-notice";
+
+interface ExportFormProps {
+  readonly scope: ExportScope;
+  readonly controller: ExportController;
+}
+
+export function ExportForm({
+  scope,
+  controller: { choice, updateChoice },
+}: ExportFormProps): ReactElement {
+  const locationOptions = scope.locations.map(({ id, locId, activityCode, status }) => ({
+    value: id,
+    label: locId,
+    description: joinDetails(
+      getActivityName(scope.pack, activityCode),
+      LOCATION_STATUS_BADGES[status].label,
+    ),
+  }));
+  return (
+    <ScrollBody>
+      <Columns
+        start={
+          <>
+            <RadioGroup
+              title="Format"
+              options={FORMAT_OPTIONS}
+              value={choice.extension}
+              onChange={(extension) => updateChoice({ extension })}
+            />
+            {choice.extension === "zip" && (
+              <RemotePhotoNotice projectId={scope.project.id} choice={choice} />
+            )}
+          </>
+        }
+        end={
+          <>
+            <ListGroup title="Include">
+              <ToggleRow
+                role="switch"
+                title="Whole project"
+                subtitle={
+                  choice.isWholeProject
+                    ? formatCount(scope.locations.length, "location")
+                    : describeChosenLocations(scope.locations, choice.locationIds)
+                }
+                isChecked={choice.isWholeProject}
+                onChange={(isWholeProject) => updateChoice({ isWholeProject })}
+              />
+            </ListGroup>
+            {!choice.isWholeProject && (
+              <CheckboxGroup
+                title="Locations"
+                emptyMessage="This project has no locations."
+                options={locationOptions}
+                values={choice.locationIds}
+                onChange={(locationIds) => updateChoice({ locationIds })}
+              />
+            )}
+          </>
+        }
+      />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,112 @@
+import { readPageTexts } from "@rockhead/dev/node/pdf";
+import { screen } from "@testing-library/react-native";
+
+import {
+  type AppDevice,
+  enterText,
+  launchApp,
+  openProject,
+  pressButton,
+  pressControl,
+  signInOnNewDevice,
+} from "../support/app";
+import { scanBarcode } from "../support/app/camera-actions";
+import {
+  chooseMenuItem,
+  goOffline,
+  signField,
+  waitForSharedFile,
+} from "../support/app/handover-actions";
+import { expectServerRecords, startAtLocation } from "../support/app/record-actions";
+
+async function startNewDispatch() {
+  const context = await startAtLocation({
+    records: [1, 2, 3].map((top) => ({
+      tableKey: "samples",
+      barcode: `P01-BH1-S${top}`,
+      values: { top, ref: `S${top}`, type: "D" },
+    })),
+  });
+  await screen.findByRole("heading", { name: "BH1" });
+  await pressButton("Back");
+  await chooseMenuItem("Dispatch samples");
+  await pressButton("New dispatch");
+  return context;
+}
+
+async function readSharedPdf(device: AppDevice, namePattern: RegExp) {
+  await pressButton("Share PDF");
+  const { bytes } = await waitForSharedFile(device, namePattern);
+  return (await readPageTexts(bytes)).flat();
+}
+
+test("a daily record is signed on screen and shared offline with its standing time", async () => {
+  const { device } = await startAtLocation({
+    records: [
+      {
+        tableKey: "shifts",
+        values: { startedAt: "2026-03-02T08:00:00.000Z", endedAt: "2026-03-02T16:00:00.000Z" },
+      },
+      { tableKey: "standingTime", values: { durationMinutes: 75, reason: "Access" } },
+    ],
+  });
+  await screen.findByRole("heading", { name: "BH1" });
+  await goOffline(device);
+  await chooseMenuItem("Daily record");
+  expect(await screen.findByLabelText("Standing time: 1 h 15 min")).toBeOnTheScreen();
+
+  await signField("Driller", "Tom Hartley");
+
+  expect(await readSharedPdf(device, /^P01 BH1 daily record/)).toEqual(
+    expect.arrayContaining(["1 h 15 min", "Tom Hartley"]),
+  );
+});
+
+test("a dispatch of scanned and picked samples reprints, signed, on another device", async () => {
+  const context = await startNewDispatch();
+  await pressControl("checkbox", "BH1 · Sample S1");
+  await pressControl("tab", "Scan");
+  await scanBarcode(context.device, "P01-BH1-S3");
+  await pressButton("Continue with 2 samples");
+  await enterText("Laboratory", "Pennine Soils");
+  await enterText("Carrier", "Dales Couriers");
+  await pressButton("Tests: Choose");
+  await pressControl("checkbox", "Atterberg limits");
+  await pressButton("Done");
+  await signField("Handed over by", "Tom Hartley");
+
+  await pressButton("Dispatch 2 samples");
+
+  const texts = await readSharedPdf(context.device, /^P01 chain of custody/);
+  expect(texts.filter((text) => text.startsWith("P01-"))).toEqual(["P01-BH1-S1", "P01-BH1-S3"]);
+  expect(texts).toEqual(
+    expect.arrayContaining(["Pennine Soils", "Dales Couriers", "Atterberg limits", "Tom Hartley"]),
+  );
+  await pressButton("BH1 · Sample S3");
+  expect(await screen.findByText("Sent to the laboratory")).toBeOnTheScreen();
+
+  const values = expect.objectContaining({ laboratory: "Pennine Soils" });
+  await expectServerRecords(context, [{ top: 1, values }, { top: 2 }, { top: 3, values }]);
+  const otherDevice = await signInOnNewDevice(context.account);
+  await openProject();
+  await chooseMenuItem("Dispatch samples");
+  await pressButton("Pennine Soils");
+  expect(await readSharedPdf(otherDevice, /^P01 chain of custody/)).toEqual(texts);
+});
+
+test("a half-made dispatch survives a restart of the app", async () => {
+  const { device } = await startNewDispatch();
+  await pressControl("checkbox", "BH1 · Sample S2");
+  await pressButton("Continue with 1 sample");
+  await enterText("Laboratory", "Pennine Soils");
+  await pressButton("Back");
+  await screen.findByRole("button", { name: "Continue dispatch" });
+
+  await launchApp(device);
+  await openProject();
+  await chooseMenuItem("Dispatch samples");
+  await pressButton("Continue dispatch");
+  await pressButton("Continue with 1 sample");
+
+  expect(await screen.findByDisplayValue("Pennine Soils")).toBeOnTheScreen();
+});
