@@ -1,15 +1,11 @@
 import type { LogRecord, TableDef } from "@rockhead/api-client";
+import { addDispatchFields, DISPATCH_FIELDS, HANDOVER_KEYS } from "@rockhead/domain/dispatch";
 import { calculateValues, formatFieldValue } from "@rockhead/domain/records";
 import { FIELD_KEYS, getFieldValue, getOrderedFields, isDepthField } from "@rockhead/domain/tables";
 import type { DepthUnit } from "@rockhead/domain/units";
 
-const { samples } = FIELD_KEYS;
-const DISPATCH_KEYS: readonly string[] = [
-  samples.dispatchRef,
-  samples.dispatchedAt,
-  samples.laboratory,
-  samples.requestedTests,
-];
+const DISPATCH_KEYS = DISPATCH_FIELDS.map(({ key }) => key);
+const OMITTED_KEYS: readonly string[] = [FIELD_KEYS.samples.ref, ...Object.values(HANDOVER_KEYS)];
 
 export interface SampleDetail {
   readonly key: string;
@@ -29,8 +25,8 @@ export function groupSampleDetails(
   depthUnit: DepthUnit,
 ): SampleDetailGroups {
   const values = calculateValues(table, sample.values);
-  const details = getOrderedFields(table)
-    .filter(({ key }) => key !== samples.ref && !isDepthField(table, key))
+  const details = getOrderedFields(addDispatchFields(table))
+    .filter(({ key }) => !OMITTED_KEYS.includes(key) && !isDepthField(table, key))
     .map((field) => ({
       key: field.key,
       label: field.label,

@@ -21,3 +21,11 @@ test("the values of a dispatch form a group of their own", () => {
     dispatch: [{ text: "D1" }, { text: "Northern Soils" }],
   });
 });
+
+test("a dispatch is shown when the pack has no fields for it", () => {
+  const values = { carrier: "Site van" };
+
+  expect(groupSampleDetails({ ...TABLE, fields: [] }, { values }, "m").dispatch).toMatchObject([
+    { label: "Carrier", text: "Site van" },
+  ]);
+});
