@@ -13,8 +13,8 @@ import { Keyboard, View } from "react-native";
 
 import { CameraFailure } from "../../../components/camera-failure";
 import { PhotoThumbnail } from "../../../components/photos/photo-thumbnail";
-import { formatAccuracy } from "../../../presentation/positions";
-import { useServices, useSettings } from "../../../services/app-context";
+import { formatAccuracy } from "../../../presentation/distances";
+import { useServices } from "../../../services/app-context";
 import type { PhotoViewfinderHandle } from "../../../services/camera";
 import type { CameraController } from "../use-camera-controller";
 
@@ -73,11 +73,10 @@ export function CapturePanel({ controller }: ControllerProps): ReactElement {
 }
 
 function StatusLabels({ controller: { fix, photos } }: ControllerProps): ReactElement {
-  const { depthUnit } = useSettings();
   return (
     <View className="flex-row flex-wrap justify-between gap-2 p-3">
       {fix ? (
-        <OverlayLabel label={`GPS ${formatAccuracy(fix.accuracyM, depthUnit)}`} icon={MapPin} />
+        <OverlayLabel label={`GPS ${formatAccuracy(fix.accuracyM)}`} icon={MapPin} />
       ) : (
         <OverlayLabel label="No GPS position" icon={MapPinOff} />
       )}
