@@ -1,4 +1,6 @@
 /** Cuts Natural Earth's land and borders, from the world-atlas package, into the app's base map. */
+import assert from "node:assert/strict";
+import { readFileSync, writeFileSync } from "node:fs";
 import {
   getTileName,
   type MapTile,
@@ -8,8 +10,6 @@ import {
 } from "@rockhead/domain/map";
 import type { GeometryCollection as GeoJsonCollection, Position } from "geojson";
 import GeoJsonTileIndex, { type LegacyFeature } from "geojson-vt";
-import assert from "node:assert/strict";
-import { readFileSync, writeFileSync } from "node:fs";
 import { feature, mesh } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
 

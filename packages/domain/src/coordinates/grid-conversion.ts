@@ -1,7 +1,12 @@
 import proj4, { type Converter } from "proj4";
 
 import { findNationalGrid, type NationalGrid } from "./national-grids";
-import { normalizeLongitude, type GeographicPosition, type GridPosition } from "./positions";
+import {
+  calculateGridDistanceM,
+  normalizeLongitude,
+  type GeographicPosition,
+  type GridPosition,
+} from "./positions";
 
 const MAX_ROUND_TRIP_ERROR_M = 1;
 
@@ -31,7 +36,7 @@ export function convertToGeographic(
   // The inverse projection is periodic, so a northing with an extra digit can land within bounds.
   const roundTrip = convertToGrid({ lat, lon }, epsgCode);
   if (!roundTrip) return null;
-  const errorM = Math.hypot(roundTrip.easting - easting, roundTrip.northing - northing);
+  const errorM = calculateGridDistanceM(position, roundTrip);
   return errorM <= MAX_ROUND_TRIP_ERROR_M ? { lat, lon } : null;
 }
 

@@ -35,7 +35,7 @@ export interface MapLayout {
   readonly gridLines: readonly GridLine[];
   readonly gridLabels: readonly (Box & { readonly text: string })[];
   readonly markers: readonly MapMarker[];
-  /** The first of `markers`. The selected pin is never part of a cluster. */
+  /** The first of `markers`. At site scale, the selected pin is never part of a cluster. */
   readonly selectedMarker: MapMarker | undefined;
   readonly pinLabels: readonly PinLabel[];
   readonly scaleBar: { readonly lengthM: number; readonly width: number };
@@ -50,7 +50,7 @@ export function layOutMap({
 }: MapLayoutInput): MapLayout {
   const isRegional =
     projection.georeference !== null && viewport.metresPerPixel >= MIN_REGIONAL_METRES_PER_PIXEL;
-  const selectedPin = pins.find(({ id }) => id === selectedId);
+  const selectedPin = isRegional ? undefined : pins.find(({ id }) => id === selectedId);
   const selectedMarker = selectedPin && createMarker([selectedPin], viewport);
   const otherMarkers = layOutMarkers(
     pins.filter((pin) => pin !== selectedPin),

@@ -12,7 +12,7 @@ export type FieldErrors = Partial<Record<NumberKey | "locId", string>>;
 
 /** Everything that is needed to resume an edit. */
 export interface LocationDraft {
-  /** The stored location at the time of the first edit, or null for a new one. */
+  /** The location that `edits` apply to, or null for a new one. */
   readonly before: Location | null;
   /** The unit of the lengths in `edits`. */
   readonly depthUnit: DepthUnit;

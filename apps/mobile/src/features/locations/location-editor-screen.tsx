@@ -8,6 +8,14 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useId } from "react";
 import { View } from "react-native";
 
+import { CompletedLocationNotice } from "../../components/completed-location-notice";
+import { ErrorNotice } from "../../components/error-notice";
+import { RestoredDraftNotice } from "../../components/restored-draft-notice";
+import { ScreenLoader } from "../../components/screen-loader";
+import { joinDetails } from "../../presentation/details";
+import { readDraft } from "../../queries/use-draft";
+import { useLocalQuery } from "../../queries/use-local-query";
+import { navigateBack } from "../../services/navigate-back";
 import { DetailsSection } from "./components/details-section";
 import { PositionSection } from "./components/position-section";
 import { ReprintDialog } from "./components/reprint-dialog";
@@ -18,14 +26,6 @@ import {
   type LocationEditorProps,
   useLocationEditorController,
 } from "./use-location-editor-controller";
-import { CompletedLocationNotice } from "../../components/completed-location-notice";
-import { ErrorNotice } from "../../components/error-notice";
-import { RestoredDraftNotice } from "../../components/restored-draft-notice";
-import { ScreenLoader } from "../../components/screen-loader";
-import { joinDetails } from "../../presentation/details";
-import { readDraft } from "../../queries/use-draft";
-import { useLocalQuery } from "../../queries/use-local-query";
-import { navigateBack } from "../../services/navigate-back";
 
 export function NewLocationScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();

@@ -1,5 +1,10 @@
 import type { Location, PackDefinition } from "@rockhead/api-client";
-import { createLocation, hasCoordinates, suggestNextLocId } from "@rockhead/domain/locations";
+import {
+  createLocation,
+  getPosition,
+  hasCoordinates,
+  suggestNextLocId,
+} from "@rockhead/domain/locations";
 import type { DepthUnit } from "@rockhead/domain/units";
 import { validateLocId } from "@rockhead/domain/validation";
 
@@ -45,6 +50,23 @@ export function evaluateDraft(draft: LocationDraft, context: FormContext): Locat
     fields,
     errors: { ...findIncompletePairs(fields), ...errors },
     location: { ...location, ...derivePositionFields(location, context.project) },
+  };
+}
+
+/**
+ * Brings the unedited fields of `draft` up to date with `current`. An edited field keeps the value
+ * that it started from, so that sync can still detect a conflict on it.
+ */
+export function rebaseDraft(draft: LocationDraft, current: Location | null): LocationDraft {
+  const { before, edits } = draft;
+  if (!before || !current) return draft;
+  const editedKeys = Object.keys(edits) as (keyof FormFields)[];
+  const originalValues = Object.fromEntries(editedKeys.map((key) => [key, before[key]]));
+  const originalPosition = getPosition(before);
+  const isPositionEdited = editedKeys.some((key) => key in originalPosition);
+  return {
+    ...draft,
+    before: { ...current, ...originalValues, ...(isPositionEdited && originalPosition) },
   };
 }
 

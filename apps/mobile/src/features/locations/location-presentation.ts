@@ -3,10 +3,10 @@ import { findNationalGrid } from "@rockhead/domain/coordinates";
 import { findProfile } from "@rockhead/domain/tables";
 import type { Option } from "@rockhead/ui/option-sheet";
 
+import { getActivityName, LOCATION_STATUS_BADGES } from "../../presentation/locations";
 import type { FieldErrors } from "./form-types";
 import { listLocationTypes } from "./location-form";
 import { NUMBER_FIELDS, NUMBER_KEYS } from "./number-fields";
-import { getActivityName, LOCATION_STATUS_BADGES } from "../../presentation/locations";
 
 export const LOC_ID_LABEL = "Location ID";
 

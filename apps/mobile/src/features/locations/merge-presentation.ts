@@ -1,12 +1,12 @@
 import type { Location, PackDefinition } from "@rockhead/api-client";
 import { calculateSeparationM } from "@rockhead/domain/coordinates";
-import { formatNumber } from "@rockhead/domain/numbers";
 import { type DepthUnit, formatDepth } from "@rockhead/domain/units";
 
-import { NUMBER_FIELDS } from "./number-fields";
 import { joinDetails } from "../../presentation/details";
 import { formatAccuracy, formatDistance } from "../../presentation/distances";
 import { describeLocationKind, LOCATION_STATUS_BADGES } from "../../presentation/locations";
+import { formatCoordinates, POSITION_SOURCE_LABELS } from "../../presentation/positions";
+import { NUMBER_FIELDS } from "./number-fields";
 
 /** Two acceptable GPS positions of one hole can differ by this much. */
 const MAX_SAME_HOLE_SEPARATION_M = 20;
@@ -38,20 +38,11 @@ export function describeLargeSeparation(left: Location, right: Location): string
   return `They are ${formatDistance(separationM)} apart, so they may be different holes.`;
 }
 
-function describePosition({
-  easting,
-  northing,
-  lat,
-  lon,
-  gpsAccuracyM,
-  positionSource,
-}: Location): string {
-  const coordinates = (easting === null ? [lat, lon] : [easting, northing]).filter(
-    (value) => value !== null,
-  );
+function describePosition(location: Location): string {
+  const { positionSource, gpsAccuracyM } = location;
   return joinDetails(
-    coordinates.map((value) => formatNumber(value)).join(", ") || "No position",
-    gpsAccuracyM !== null && `GPS ${formatAccuracy(gpsAccuracyM)}`,
-    positionSource === "survey" && "Surveyed",
+    formatCoordinates(location),
+    positionSource && POSITION_SOURCE_LABELS[positionSource],
+    gpsAccuracyM !== null && formatAccuracy(gpsAccuracyM),
   );
 }

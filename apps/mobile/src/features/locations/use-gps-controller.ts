@@ -2,10 +2,10 @@ import type { GpsAverage } from "@rockhead/domain/coordinates";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
+import { useServices } from "../../services/app-context";
 import type { GpsProblem } from "./gps-presentation";
 import { createGpsEdits, wouldGpsReplaceSurvey } from "./position-form";
 import type { LocationEditorController } from "./use-location-editor-controller";
-import { useServices } from "../../services/app-context";
 
 type GpsStep = "idle" | "confirming" | "requestingPermission" | "measuring";
 

@@ -6,8 +6,8 @@ import {
 } from "@rockhead/domain/coordinates";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { GpsProblem } from "./gps-presentation";
 import { useServices } from "../../services/app-context";
+import type { GpsProblem } from "./gps-presentation";
 
 const UPDATE_INTERVAL_MS = 250;
 

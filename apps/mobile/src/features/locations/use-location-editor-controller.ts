@@ -1,19 +1,19 @@
 import type { LogRecord } from "@rockhead/api-client";
 import { saveLocation } from "@rockhead/client-core/locations";
+import { useToast } from "@rockhead/ui/toast";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { useToast } from "@rockhead/ui/toast";
 
-import type { EditorScope } from "./editor-scope";
-import type { FormEdits, LocationDraft } from "./form-types";
-import { evaluateDraft, type LocationForm } from "./location-form";
-import { describeBlockedSave } from "./location-presentation";
 import { type StoredDraft, useDraftWriter } from "../../queries/use-draft";
 import { useServices, useSettings } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";
 import { useSession } from "../../services/session-context";
+import type { EditorScope } from "./editor-scope";
+import type { FormEdits, LocationDraft } from "./form-types";
+import { evaluateDraft, type LocationForm, rebaseDraft } from "./location-form";
+import { describeBlockedSave } from "./location-presentation";
 
 export interface LocationEditorProps {
   readonly scope: EditorScope;
@@ -95,13 +95,14 @@ export function useLocationEditorController(props: LocationEditorProps): Locatio
   };
 }
 
-/** Until the first edit there is no draft, and the form follows the stored location. */
 function useDraftState({ scope, draftKey, storedDraft }: LocationEditorProps): DraftState {
   const { depthUnit } = useSettings();
   const { saveDraft, deleteDraft } = useDraftWriter<LocationDraft>(draftKey);
   const [editedDraft, setEditedDraft] = useState(storedDraft?.value);
   const [draftSavedAt, setDraftSavedAt] = useState(storedDraft?.savedAt);
-  const draft = editedDraft ?? { before: scope.location, depthUnit, edits: {} };
+  const draft = editedDraft
+    ? rebaseDraft(editedDraft, scope.location)
+    : { before: scope.location, depthUnit, edits: {} };
 
   return {
     draft,

@@ -2,23 +2,23 @@ import { listLocationOutlines, type LocationOutline } from "@rockhead/client-cor
 import { EmptyState } from "@rockhead/ui/empty-state";
 import { usePaneCount } from "@rockhead/ui/pane-count";
 import { Screen } from "@rockhead/ui/screen";
-import { router, useLocalSearchParams } from "expo-router";
+import { router, Stack, useLocalSearchParams } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { ScreenLoader } from "../../components/screen-loader";
+import { joinDetails } from "../../presentation/details";
+import { type ProjectScope, readProjectScope } from "../../queries/scopes";
+import { useLocalQuery } from "../../queries/use-local-query";
+import { navigateBack } from "../../services/navigate-back";
 import { MapList } from "./components/map-list";
 import { MapView, type MapViewHandle } from "./components/map-view";
 import { SelectionActions } from "./components/selection-actions";
 import { buildMapModel, type MapModel } from "./map-model";
 import { describeCoverage } from "./map-presentation";
 import { useUserPosition } from "./use-user-position";
-import { ScreenLoader } from "../../components/screen-loader";
-import { joinDetails } from "../../presentation/details";
-import { type ProjectScope, readProjectScope } from "../../queries/scopes";
-import { useLocalQuery } from "../../queries/use-local-query";
-import { navigateBack } from "../../services/navigate-back";
 
 interface MapScope extends ProjectScope {
   readonly locations: readonly LocationOutline[];
@@ -43,6 +43,8 @@ function ProjectMap(scope: MapScope): ReactElement {
   const coverage = describeCoverage(locations.length, model?.pins.length ?? 0);
   return (
     <Screen title="Map list" subtitle={joinDetails(project.code, coverage)} onBack={navigateBack}>
+      {/* On iOS, a pan to the right would otherwise go back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {locations.length > 0 ? (
         <MapPanes {...scope} model={model} />
       ) : (

@@ -45,7 +45,7 @@ test("pins that would overlap form a cluster", () => {
   ]);
 });
 
-test("the selected pin is never in a cluster", () => {
+test("at site scale the selected pin is never in a cluster", () => {
   const pins = [buildPin("BH1", 100, 100), buildPin("BH1A", 103, 100)];
 
   expect(listMarkerIds(pins, { selectedId: "BH1A" })).toEqual([["BH1A"], ["BH1"]]);

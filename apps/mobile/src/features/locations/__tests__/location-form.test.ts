@@ -4,7 +4,7 @@ import { buildLocation, buildProject } from "@rockhead/dev/fixtures/synced-rows"
 import type { DepthUnit } from "@rockhead/domain/units";
 
 import type { FormEdits } from "../form-types";
-import { evaluateDraft } from "../location-form";
+import { evaluateDraft, rebaseDraft } from "../location-form";
 
 const project = buildProject();
 const outlines = [
@@ -80,4 +80,22 @@ test("problems that arrived by sync do not block an unrelated edit", () => {
   const before = buildLocation(project.id, { locId: "TP2", plannedDepth: 0, lat: 53.8 });
 
   expect(evaluateEdits({ groundLevel: "4" }, before).errors).toEqual({});
+});
+
+test("a draft takes unedited fields from a newer version of the location", () => {
+  const before = buildLocation(project.id, { plannedDepth: 10 });
+  const current = { ...before, plannedDepth: 12, groundLevel: 4, lat: 53.8, lon: -1.5 };
+
+  const draft = rebaseDraft({ before, edits: { plannedDepth: "15" }, depthUnit: "m" }, current);
+
+  expect(draft.before).toEqual({ ...current, plannedDepth: 10 });
+});
+
+test("a draft never combines an edited coordinate with a newer position", () => {
+  const before = buildLocation(project.id, { lat: 53.1, lon: -1.1 });
+  const current = { ...before, lat: 53.8, lon: -1.5 };
+
+  const draft = rebaseDraft({ before, edits: { lat: "53.2" }, depthUnit: "m" }, current);
+
+  expect(draft.before).toEqual(before);
 });

@@ -1,14 +1,13 @@
-import type { PositionSource } from "@rockhead/api-client";
 import { findNationalGrid, getGridPosition, isAccuracyPoor } from "@rockhead/domain/coordinates";
 import { hasCoordinates } from "@rockhead/domain/locations";
 import { ChoiceField } from "@rockhead/ui/choice-field";
 import { Notice } from "@rockhead/ui/notice";
-import type { Option } from "@rockhead/ui/option-sheet";
 import { Text } from "@rockhead/ui/text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { formatAccuracy } from "../../../presentation/distances";
+import { POSITION_SOURCE_LABELS } from "../../../presentation/positions";
 import { describeConversionError } from "../gps-presentation";
 import { getCoordinateSystemName } from "../location-presentation";
 import type { ControllerProps } from "../use-location-editor-controller";
@@ -16,11 +15,10 @@ import { CoordinateFields } from "./coordinate-fields";
 import { GpsControl } from "./gps-control";
 import { LengthField } from "./length-field";
 
-const SOURCE_OPTIONS: Option<PositionSource>[] = [
-  { value: "planned", label: "The plan" },
-  { value: "manual", label: "Site notes" },
-  { value: "survey", label: "Survey" },
-];
+const SOURCE_OPTIONS = (["planned", "manual", "survey"] as const).map((value) => ({
+  value,
+  label: POSITION_SOURCE_LABELS[value],
+}));
 
 export function PositionSection({ controller }: ControllerProps): ReactElement {
   const { scope, location, applyEdits } = controller;
@@ -36,6 +34,9 @@ export function PositionSection({ controller }: ControllerProps): ReactElement {
         <Text variant="secondary">{getCoordinateSystemName(scope.project)}</Text>
       </View>
       <GpsControl controller={controller} />
+      {location.gpsAccuracyM !== null && (
+        <AccuracyNotice accuracyM={location.gpsAccuracyM} epsgCode={epsgCode} />
+      )}
       <CoordinateFields controller={controller} />
       {isOutsideGrid && (
         <Notice
@@ -43,12 +44,9 @@ export function PositionSection({ controller }: ControllerProps): ReactElement {
           message="That’s outside the area this grid covers. Check the digits."
         />
       )}
-      {location.gpsAccuracyM !== null && (
-        <AccuracyNotice accuracyM={location.gpsAccuracyM} epsgCode={epsgCode} />
-      )}
       {hasCoordinates(location) && location.positionSource !== "gps" && (
         <ChoiceField
-          label="Coordinates from"
+          label="Position source"
           options={SOURCE_OPTIONS}
           value={location.positionSource}
           onChange={(positionSource) => applyEdits({ positionSource })}

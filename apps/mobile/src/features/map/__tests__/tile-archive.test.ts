@@ -1,5 +1,5 @@
-import { createMapProjection, layOutTiles, readTile } from "@rockhead/domain/map";
 import { readFileSync } from "node:fs";
+import { createMapProjection, layOutTiles, readTile } from "@rockhead/domain/map";
 
 const archive = new Uint8Array(readFileSync(require.resolve("../../../../assets/map/tiles.zip")));
 

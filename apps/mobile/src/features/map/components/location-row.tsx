@@ -5,9 +5,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
-import { PinSymbol } from "./pin-symbol";
 import { joinDetails } from "../../../presentation/details";
 import { LOCATION_STATUS_BADGES } from "../../../presentation/locations";
+import { PinSymbol } from "./pin-symbol";
 
 const SYMBOL_SIZE = 28;
 

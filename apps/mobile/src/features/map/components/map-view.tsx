@@ -103,13 +103,13 @@ function MeasuredMap({
           ) : (
             <GridLayer layout={layout} size={size} />
           )}
-          <MarkerLayer layout={layout} />
           {user.fix && userPosition && (
             <UserMarker
               {...convertToScreen(userPosition, viewport)}
               accuracyRadius={user.fix.accuracyM / viewport.metresPerPixel}
             />
           )}
+          <MarkerLayer layout={layout} />
         </Svg>
       </MapGestures>
       {layout.isRegional && (

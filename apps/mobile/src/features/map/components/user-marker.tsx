@@ -8,7 +8,8 @@ interface UserMarkerProps extends Point {
   readonly accuracyRadius: number;
 }
 
-const MIN_HALO_RADIUS = 14;
+/** Keeps the halo visible around a pin that the user stands at. */
+const MIN_HALO_RADIUS = 18;
 
 export function UserMarker({ x, y, accuracyRadius }: UserMarkerProps): ReactElement {
   const color = useThemeColor("primary");
