@@ -6,7 +6,7 @@ import { Notice } from "@rockhead/ui/notice";
 import { Screen } from "@rockhead/ui/screen";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import type { UseMutationResult } from "@tanstack/react-query";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
 import { Keyboard, View } from "react-native";
 
 import { describeError } from "../presentation/error-messages";
@@ -22,6 +22,8 @@ interface RemoteFormScreenProps<Draft> {
   readonly mutation: Pick<UseMutationResult, "error" | "isPending" | "isSuccess">;
   /** Runs only if the form is valid. */
   readonly submitAction: Action;
+  /** Leaves the screen once `mutation` has succeeded. The default goes back. */
+  readonly onSaved?: () => void;
   readonly start: ReactNode;
   readonly end: ReactNode;
 }
@@ -33,6 +35,12 @@ export function RemoteFormScreen<Draft>(props: RemoteFormScreenProps<Draft>): Re
     Object.keys(form.errors).length > 0
       ? "Check the details marked in red."
       : describeFailure(mutation.error);
+
+  // An effect, so that the guard has been switched off before the navigation starts.
+  const closeScreen = useEffectEvent(props.onSaved ?? navigateBack);
+  useEffect(() => {
+    if (mutation.isSuccess) closeScreen();
+  }, [mutation.isSuccess]);
 
   function submitForm(): void {
     // The keyboard would cover `failureMessage`.

@@ -1,4 +1,4 @@
-import type { Role } from "@rockhead/api-client";
+import type { Project, Role } from "@rockhead/api-client";
 import { formatCount } from "@rockhead/domain/numbers";
 
 import { joinDetails } from "../../presentation/details";
@@ -21,7 +21,7 @@ export function listSetupSteps(organization: Organization): SetupStep[] {
   return [
     {
       title: "Publish a pack",
-      description: "The forms and checks your crews log with",
+      description: "Your crews’ forms and checks",
       href: packs.length === 0 ? "/packs/new" : "/packs",
       isComplete: packs.some(isPackPublished),
     },
@@ -61,4 +61,12 @@ export function summarizeCrew({
     return count > 0 && formatCount(count, ROLE_LABELS[role].toLowerCase());
   });
   return joinDetails(...roleCounts, invitations.length > 0 && `${invitations.length} invited`);
+}
+
+/** "UK standard v2 · 3 people" */
+export function describeProjectSetup({ packName, packVersion, memberIds }: Project): string {
+  return joinDetails(
+    `${packName} v${packVersion}`,
+    memberIds.length === 0 ? "no crew" : formatCount(memberIds.length, "person", "people"),
+  );
 }

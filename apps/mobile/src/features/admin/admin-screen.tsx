@@ -14,6 +14,7 @@ import { type Organization, useOrganization } from "../../queries/organization";
 import { useSession } from "../../services/session-context";
 import { listSetupSteps, summarizeCrew, summarizePacks } from "./admin-presentation";
 import { AreaCard } from "./components/area-card";
+import { ProjectSummary } from "./components/project-summary";
 import { SetupSteps } from "./components/setup-steps";
 
 export function AdminScreen(): ReactElement {
@@ -52,6 +53,7 @@ function AdminOverview({ organization }: { readonly organization: Organization }
           action={{ label: "Invite", icon: UserPlus, onPress: () => router.push("/crew/invite") }}
         />
       </View>
+      {organization.projects.length > 0 && <ProjectSummary projects={organization.projects} />}
     </ScrollBody>
   );
 }

@@ -1,4 +1,4 @@
-import type { Project } from "@rockhead/api-client";
+import type { Invitation } from "@rockhead/api-client";
 import { formatCount } from "@rockhead/domain/numbers";
 import { ActionBar } from "@rockhead/ui/action-bar";
 import { Button } from "@rockhead/ui/button";
@@ -17,16 +17,9 @@ import { ScreenLoader } from "../../components/screen-loader";
 import { joinDetails } from "../../presentation/details";
 import { type Organization, useOrganization } from "../../queries/organization";
 import { navigateBack } from "../../services/navigate-back";
-import { useSession } from "../../services/session-context";
-import { InvitationCard } from "./components/invitation-card";
-import { PersonCard } from "./components/person-card";
-import {
-  type CrewEntry,
-  describeAssignment,
-  getInitials,
-  isInvitation,
-  listCrewEntries,
-} from "./crew-presentation";
+import { InvitationCard, MemberCard } from "./components/crew-cards";
+import { InvitationSheet } from "./components/invitation-sheet";
+import { isInvitation, listCrewEntries } from "./crew-presentation";
 
 const MAX_ENTRIES_WITHOUT_SEARCH = 8;
 
@@ -41,6 +34,7 @@ export function CrewScreen(): ReactElement {
 function CrewList({ organization }: { readonly organization: Organization }): ReactElement {
   const { members, invitations, projects } = organization;
   const [searchText, setSearchText] = useState("");
+  const [openInvitation, setOpenInvitation] = useState<Invitation | null>(null);
   const entries = listCrewEntries(organization, searchText);
   const isSearchable = members.length + invitations.length > MAX_ENTRIES_WITHOUT_SEARCH;
   const subtitle = joinDetails(
@@ -64,7 +58,17 @@ function CrewList({ organization }: { readonly organization: Organization }): Re
         <CardGrid
           items={entries}
           getKey={({ id }) => id}
-          renderCard={(entry) => <CrewCard entry={entry} projects={projects} />}
+          renderCard={(entry) =>
+            isInvitation(entry) ? (
+              <InvitationCard entry={entry} projects={projects} onPress={setOpenInvitation} />
+            ) : (
+              <MemberCard
+                entry={entry}
+                projects={projects}
+                onPress={({ id }) => router.push(`/crew/${id}`)}
+              />
+            )
+          }
         />
       ) : (
         <EmptyState
@@ -82,26 +86,13 @@ function CrewList({ organization }: { readonly organization: Organization }): Re
           className="flex-1"
         />
       </ActionBar>
+      {openInvitation && (
+        <InvitationSheet
+          invitation={openInvitation}
+          projects={projects}
+          onClose={() => setOpenInvitation(null)}
+        />
+      )}
     </Screen>
-  );
-}
-
-interface CrewCardProps {
-  readonly entry: CrewEntry;
-  readonly projects: readonly Project[];
-}
-
-function CrewCard({ entry, projects }: CrewCardProps): ReactElement {
-  const { user } = useSession();
-  const subtitle = describeAssignment(entry, projects);
-  if (isInvitation(entry)) return <InvitationCard invitation={entry} subtitle={subtitle} />;
-  return (
-    <PersonCard
-      title={entry.id === user.id ? `${entry.displayName} (you)` : entry.displayName}
-      subtitle={subtitle}
-      initials={getInitials(entry.displayName)}
-      badge={entry.isActive ? undefined : { label: "Deactivated" }}
-      onPress={() => router.push(`/crew/${entry.id}`)}
-    />
   );
 }

@@ -10,7 +10,6 @@ import { useValidatedForm } from "../../components/use-validated-form";
 import { type Organization, useOrganization } from "../../queries/organization";
 import { useRemoteMutation } from "../../queries/use-remote-query";
 import { useServices } from "../../services/app-context";
-import { navigateBack } from "../../services/navigate-back";
 import { ProjectGroup } from "./components/project-group";
 import { RoleGroup } from "./components/role-group";
 import { validateInvitationDraft } from "./invitation-form";
@@ -47,12 +46,12 @@ function InviteForm({ organization }: { readonly organization: Organization }): 
       submitAction={{
         label: "Send invitation",
         icon: Send,
-        onPress: () => invitation.mutate(undefined, { onSuccess: navigateBack }),
+        onPress: invitation.mutate,
       }}
       start={
         <>
           <EmailField
-            hint="They get a link and a code that work once, for 7 days."
+            hint="They get a link that works once, for 7 days."
             value={draft.email}
             error={errors.email}
             onChangeText={(email) => updateDraft({ email })}

@@ -8,7 +8,6 @@ import { ScreenLoader } from "../../components/screen-loader";
 import { useValidatedForm } from "../../components/use-validated-form";
 import { joinDetails } from "../../presentation/details";
 import { useOrganization } from "../../queries/organization";
-import { navigateBack } from "../../services/navigate-back";
 import { ActivationGroup } from "./components/activation-group";
 import { ProjectGroup } from "./components/project-group";
 import { RoleGroup } from "./components/role-group";
@@ -45,7 +44,7 @@ function MemberForm({ member, projects }: MemberFormProps): ReactElement {
       mutation={update}
       submitAction={{
         label: "Save",
-        onPress: () => update.mutate(draft, { onSuccess: navigateBack }),
+        onPress: () => update.mutate(draft),
       }}
       start={<RoleGroup value={draft.role} onChange={(role) => updateDraft({ role })} />}
       end={

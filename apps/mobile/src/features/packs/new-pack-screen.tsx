@@ -1,5 +1,6 @@
 import type { PackSummary } from "@rockhead/api-client";
 import { TextField } from "@rockhead/ui/text-field";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { QueryBoundary } from "../../components/query-boundary";
@@ -21,13 +22,14 @@ export function NewPackScreen(): ReactElement {
 }
 
 function NewPackForm({ packs }: { readonly packs: readonly PackSummary[] }): ReactElement {
-  const { form, name, sourceQuery, creation, submitDraft } = useNewPackController(packs);
+  const { form, name, sourceQuery, creation } = useNewPackController(packs);
   return (
     <RemoteFormScreen
       title="New pack"
       form={form}
       mutation={creation}
-      submitAction={{ label: "Create pack", onPress: submitDraft }}
+      submitAction={{ label: "Create pack", onPress: creation.mutate }}
+      onSaved={() => creation.data && router.replace(`/packs/${creation.data.id}/edit`)}
       start={
         <>
           <RadioGroup

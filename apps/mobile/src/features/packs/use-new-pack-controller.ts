@@ -2,7 +2,6 @@ import type { ConfigPack, PackDefinition, PackSummary } from "@rockhead/api-clie
 import { toPackDefinition } from "@rockhead/domain/pack-edits";
 import { createBlankPack, createUkStandardPack } from "@rockhead/domain/pack-templates";
 import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
-import { router } from "expo-router";
 
 import { useValidatedForm, type ValidatedForm } from "../../components/use-validated-form";
 import { createPack, fetchPack } from "../../queries/pack-requests";
@@ -22,7 +21,6 @@ interface NewPackController {
   readonly name: string;
   readonly sourceQuery: UseQueryResult<PackDefinition>;
   readonly creation: UseMutationResult<ConfigPack, Error, void>;
-  readonly submitDraft: () => void;
 }
 
 export function useNewPackController(packs: readonly PackSummary[]): NewPackController {
@@ -45,12 +43,5 @@ export function useNewPackController(packs: readonly PackSummary[]): NewPackCont
     mutationFn: async () => createPack(api, { ...(await loadSource()), name }),
   });
 
-  return {
-    form,
-    name,
-    sourceQuery,
-    creation,
-    submitDraft: () =>
-      creation.mutate(undefined, { onSuccess: ({ id }) => router.replace(`/packs/${id}/edit`) }),
-  };
+  return { form, name, sourceQuery, creation };
 }

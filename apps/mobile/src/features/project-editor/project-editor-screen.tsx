@@ -1,6 +1,6 @@
 import type { CrewMember, Project } from "@rockhead/api-client";
 import type { Option } from "@rockhead/ui/option-sheet";
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { CheckboxGroup } from "../../components/checkbox-group";
@@ -42,7 +42,7 @@ export function EditProjectScreen(): ReactElement {
 }
 
 function ProjectEditor({ organization, project }: ProjectEditorProps): ReactElement {
-  const { form, saveMutation, saveProject } = useProjectEditorController(organization, project);
+  const { form, saveMutation } = useProjectEditorController(organization, project);
   const members = organization.members.filter(
     ({ id, isActive }) => isActive || project?.memberIds.includes(id),
   );
@@ -52,7 +52,11 @@ function ProjectEditor({ organization, project }: ProjectEditorProps): ReactElem
       subtitle={project?.name}
       form={form}
       mutation={saveMutation}
-      submitAction={{ label: project ? "Save project" : "Create project", onPress: saveProject }}
+      submitAction={{
+        label: project ? "Save project" : "Create project",
+        onPress: saveMutation.mutate,
+      }}
+      onSaved={project ? undefined : () => router.dismissTo("/")}
       start={
         <>
           <DetailsSection

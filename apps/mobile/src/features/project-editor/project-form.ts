@@ -4,6 +4,7 @@ import { isEncodableInCode128 } from "@rockhead/domain/barcodes";
 import type { FormErrors } from "../../components/use-validated-form";
 import { describeErrorCode } from "../../presentation/error-messages";
 import { isPackPublished } from "../../presentation/packs";
+import { sortNewestFirst } from "../../presentation/project-order";
 import { isSameText } from "../../presentation/text-checks";
 import type { Organization } from "../../queries/organization";
 
@@ -29,9 +30,7 @@ export function createProjectDraft(
   { packs, projects }: Pick<Organization, "packs" | "projects">,
   userId: string,
 ): ProjectDraft {
-  const [newestProject] = [...projects].sort(
-    (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt),
-  );
+  const [newestProject] = sortNewestFirst(projects);
   const blankDetails = { code: "", name: "", clientName: "", memberIds: [userId] };
   if (newestProject) return { ...toProjectDraft(newestProject), ...blankDetails };
   return {

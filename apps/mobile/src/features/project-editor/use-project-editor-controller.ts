@@ -1,12 +1,10 @@
 import { type ApiClient, type Project, unwrapResponse } from "@rockhead/api-client";
 import { useToast } from "@rockhead/ui/toast";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { router } from "expo-router";
 
 import { useValidatedForm, type ValidatedForm } from "../../components/use-validated-form";
 import type { Organization } from "../../queries/organization";
 import { useServices } from "../../services/app-context";
-import { navigateBack } from "../../services/navigate-back";
 import { useSession } from "../../services/session-context";
 import {
   createProjectDraft,
@@ -19,7 +17,6 @@ import {
 interface ProjectEditorController {
   readonly form: ValidatedForm<ProjectDraft>;
   readonly saveMutation: UseMutationResult<void, Error, void>;
-  readonly saveProject: () => void;
 }
 
 /** Without `project`, saving creates one. */
@@ -48,13 +45,7 @@ export function useProjectEditorController(
     },
     onError: () => haptics.signalFailure(),
   });
-  const closeEditor = project ? navigateBack : () => router.dismissTo("/");
-
-  return {
-    form,
-    saveMutation,
-    saveProject: () => saveMutation.mutate(undefined, { onSuccess: closeEditor }),
-  };
+  return { form, saveMutation };
 }
 
 function sendProject(api: ApiClient, draft: ProjectDraft, id?: string): Promise<Project> {

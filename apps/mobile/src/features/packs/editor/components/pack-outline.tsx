@@ -1,5 +1,4 @@
 import type { ActivityProfile } from "@rockhead/api-client";
-import { formatCount } from "@rockhead/domain/numbers";
 import { addProfile, swapItems } from "@rockhead/domain/pack-edits";
 import { Badge } from "@rockhead/ui/badge";
 import { ListGroup } from "@rockhead/ui/list-group";
@@ -11,7 +10,6 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import TextQuote from "lucide-react-native/icons/text-quote";
 import { type ReactElement, useState } from "react";
 
-import { joinDetails } from "../../../../presentation/details";
 import { useServices } from "../../../../services/app-context";
 import { describeProfile, describeRuleCounts, hasProblem } from "../../pack-presentation";
 import { useOpenEditorRoute, usePackEditor, useSelectedProfile } from "../editor-context";
@@ -39,10 +37,7 @@ export function PackOutline(): ReactElement {
         <ListRow
           icon={Settings2}
           title="Pack settings"
-          subtitle={joinDetails(
-            "Name",
-            formatCount(pack.locationTypes?.length ?? 0, "location type"),
-          )}
+          subtitle="Name and location types"
           onPress={() => openRoute("settings")}
         />
         <ListRow

@@ -6,6 +6,7 @@ import {
   findTable,
   getOrderedFields,
   getRecordNoun,
+  getTextValue,
   isCalculatedField,
 } from "@rockhead/domain/tables";
 import { ListTitle } from "@rockhead/ui/list-group";
@@ -85,8 +86,8 @@ function LinkedRecordEditor({ scope, template, index }: LinkedRecordEditorProps)
                 switchTitle={label}
                 label={`${label} starts as`}
                 fields={sourceFields}
-                value={values[key]}
-                error={checkExpression(values[key] ?? "", sourceKeys)}
+                value={getTextValue(values, key)}
+                error={checkExpression(getTextValue(values, key) ?? "", sourceKeys)}
                 onChange={(expression, undoMessage) =>
                   changeTemplate(
                     { values: applyChanges(values, { [key]: expression }) },

@@ -6,20 +6,19 @@ import { Notice } from "@rockhead/ui/notice";
 import { usePaneCount } from "@rockhead/ui/pane-count";
 import { Screen } from "@rockhead/ui/screen";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
-import { useToast } from "@rockhead/ui/toast";
 import Eye from "lucide-react-native/icons/eye";
 import History from "lucide-react-native/icons/history";
 import Layers from "lucide-react-native/icons/layers";
-import Upload from "lucide-react-native/icons/upload";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { formatDayAndTime } from "../../../../presentation/dates";
 import { useServices } from "../../../../services/app-context";
 import { navigateBack } from "../../../../services/navigate-back";
-import { getNextVersion, isDraftStale } from "../../pack-draft";
+import { getNextVersion } from "../../pack-draft";
 import { describeDraft, listDistinctProblems } from "../../pack-presentation";
 import { getProblemCountBadge } from "../components/badges";
+import { DraftActions, RevertButton } from "../components/draft-actions";
 import { DraftNotices } from "../components/draft-notices";
 import { PackOutline } from "../components/pack-outline";
 import { PreviewPane } from "../components/preview-pane";
@@ -30,13 +29,12 @@ import {
   useSelectedProfile,
   useSelectedTableScope,
 } from "../editor-context";
-import { useDraftRequest } from "../use-draft-request";
 
 const FIRST_PROFILE_MESSAGE =
   "Add a profile for each way you make a hole, such as cable percussion. It holds the tables that the crew fills in.";
 
 export function OverviewScreen(): ReactElement {
-  const { pack, draft, problems, changeCount, restoredAt, discardLocalEdits } = usePackEditor();
+  const { pack, draft, problems, changeCount, restoredAt } = usePackEditor();
   const { clock } = useServices();
   const isPhone = usePaneCount() === 1;
 
@@ -47,7 +45,9 @@ export function OverviewScreen(): ReactElement {
       onBack={navigateBack}
       headerActions={
         <View className="flex-row items-center gap-3 pr-2">
-          <Badge {...getProblemCountBadge(listDistinctProblems(problems).length)} />
+          {(!isPhone || problems.length > 0) && (
+            <Badge {...getProblemCountBadge(listDistinctProblems(problems).length)} />
+          )}
           {!isPhone && <DraftActions size="compact" />}
         </View>
       }
@@ -64,14 +64,7 @@ export function OverviewScreen(): ReactElement {
             )}
             {isPhone && pack.profiles.length === 0 && <Notice message={FIRST_PROFILE_MESSAGE} />}
             <PackOutline />
-            {draft.localEdits && (
-              <Button
-                label="Discard unsaved changes"
-                variant="plain"
-                size="compact"
-                onPress={() => discardLocalEdits("Unsaved changes discarded")}
-              />
-            )}
+            <RevertButton />
           </ScrollBody>
         </View>
         {!isPhone && <TabletPanes />}
@@ -82,39 +75,6 @@ export function OverviewScreen(): ReactElement {
         </ActionBar>
       )}
     </Screen>
-  );
-}
-
-function DraftActions({ size }: { readonly size: "regular" | "compact" }): ReactElement {
-  const { draft, draftStore } = usePackEditor();
-  const openRoute = useOpenEditorRoute();
-  const showToast = useToast();
-  const save = useDraftRequest(draftStore.saveDraft);
-  const confirmSave = (): void =>
-    showToast({ message: "Draft saved. Crews see it once it’s published." });
-
-  return (
-    <>
-      {draft.localEdits && (
-        <Button
-          label="Save draft"
-          variant="soft"
-          size={size}
-          isBusy={save.isPending}
-          isDisabled={isDraftStale(draft)}
-          onPress={() => save.mutate(undefined, { onSuccess: confirmSave })}
-          className="shrink"
-        />
-      )}
-      <Button
-        label={`Publish v${getNextVersion(draft)}`}
-        icon={Upload}
-        size={size}
-        isDisabled={save.isPending}
-        onPress={() => openRoute("publish")}
-        className="shrink grow"
-      />
-    </>
   );
 }
 

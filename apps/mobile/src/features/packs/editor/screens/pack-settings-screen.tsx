@@ -1,3 +1,4 @@
+import { Text } from "@rockhead/ui/text";
 import { TextField } from "@rockhead/ui/text-field";
 import type { ReactElement } from "react";
 
@@ -22,14 +23,19 @@ export function PackSettingsScreen(): ReactElement {
         />
       }
       end={
-        <TextListEditor
-          title="Types offered for a new location"
-          itemName="location type"
-          items={pack.locationTypes ?? []}
-          onChange={(locationTypes, undoMessage) =>
-            editPack((current) => ({ ...current, locationTypes }), undoMessage)
-          }
-        />
+        <>
+          <TextListEditor
+            title="Types offered for a new location"
+            itemName="location type"
+            items={pack.locationTypes ?? []}
+            onChange={(locationTypes, undoMessage) =>
+              editPack((current) => ({ ...current, locationTypes }), undoMessage)
+            }
+          />
+          <Text variant="secondary">
+            While this list is empty, the profiles’ codes are offered.
+          </Text>
+        </>
       }
     />
   );

@@ -1,4 +1,4 @@
-import { type Invitation, unwrapResponse } from "@rockhead/api-client";
+import { type Invitation, type Project, unwrapResponse } from "@rockhead/api-client";
 import { Button } from "@rockhead/ui/button";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
@@ -6,48 +6,25 @@ import { Sheet, SheetBody } from "@rockhead/ui/sheet";
 import { useToast } from "@rockhead/ui/toast";
 import Mail from "lucide-react-native/icons/mail";
 import Send from "lucide-react-native/icons/send";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { ErrorNotice } from "../../../components/error-notice";
 import { useRemoteMutation } from "../../../queries/use-remote-query";
 import { useServices } from "../../../services/app-context";
-import { describeDelivery, isInvitationExpired } from "../crew-presentation";
-import { PersonCard } from "./person-card";
+import { describeAssignment, describeDelivery } from "../crew-presentation";
 
-interface InvitationCardProps {
+interface InvitationSheetProps {
   readonly invitation: Invitation;
-  readonly subtitle: string;
+  readonly projects: readonly Project[];
+  readonly onClose: () => void;
 }
 
-export function InvitationCard({ invitation, subtitle }: InvitationCardProps): ReactElement {
-  const { clock } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-  const isExpired = isInvitationExpired(invitation, clock.getCurrentTime());
-  return (
-    <>
-      <PersonCard
-        title={invitation.email}
-        subtitle={subtitle}
-        badge={isExpired ? { label: "Expired" } : { label: "Invited", tone: "info" }}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <InvitationSheet
-          invitation={invitation}
-          subtitle={subtitle}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
-function InvitationSheet({
+export function InvitationSheet({
   invitation,
-  subtitle,
+  projects,
   onClose,
-}: InvitationCardProps & { readonly onClose: () => void }): ReactElement {
+}: InvitationSheetProps): ReactElement {
   const { clock } = useServices();
   const showToast = useToast();
   const params = { path: { id: invitation.id } };
@@ -66,7 +43,11 @@ function InvitationSheet({
     <Sheet title="Invitation" onClose={onClose}>
       <SheetBody>
         <ListGroup footnote={describeDelivery(invitation, clock.getCurrentTime())}>
-          <ListRow icon={Mail} title={invitation.email} subtitle={subtitle} />
+          <ListRow
+            icon={Mail}
+            title={invitation.email}
+            subtitle={describeAssignment(invitation, projects)}
+          />
         </ListGroup>
         <ErrorNotice error={resend.error ?? revoke.error} />
         <View className="gap-2">

@@ -1,3 +1,4 @@
+import type { CrewMember, Invitation, Project } from "@rockhead/api-client";
 import { Badge, type BadgeProps } from "@rockhead/ui/badge";
 import { Card } from "@rockhead/ui/card";
 import { Icon } from "@rockhead/ui/icon";
@@ -8,6 +9,16 @@ import Mail from "lucide-react-native/icons/mail";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useServices } from "../../../services/app-context";
+import { useSession } from "../../../services/session-context";
+import { describeAssignment, getInitials, isInvitationExpired } from "../crew-presentation";
+
+interface CrewCardProps<Entry> {
+  readonly entry: Entry;
+  readonly projects: readonly Project[];
+  readonly onPress: (entry: Entry) => void;
+}
+
 interface PersonCardProps {
   readonly title: string;
   readonly subtitle: string;
@@ -17,13 +28,36 @@ interface PersonCardProps {
   readonly onPress: () => void;
 }
 
-export function PersonCard({
-  title,
-  subtitle,
-  initials,
-  badge,
+export function MemberCard({ entry, projects, onPress }: CrewCardProps<CrewMember>): ReactElement {
+  const { user } = useSession();
+  return (
+    <PersonCard
+      title={entry.id === user.id ? `${entry.displayName} (you)` : entry.displayName}
+      subtitle={describeAssignment(entry, projects)}
+      initials={getInitials(entry.displayName)}
+      badge={entry.isActive ? undefined : { label: "Deactivated" }}
+      onPress={() => onPress(entry)}
+    />
+  );
+}
+
+export function InvitationCard({
+  entry,
+  projects,
   onPress,
-}: PersonCardProps): ReactElement {
+}: CrewCardProps<Invitation>): ReactElement {
+  const isExpired = isInvitationExpired(entry, useServices().clock.getCurrentTime());
+  return (
+    <PersonCard
+      title={entry.email}
+      subtitle={describeAssignment(entry, projects)}
+      badge={isExpired ? { label: "Expired" } : { label: "Invited", tone: "info" }}
+      onPress={() => onPress(entry)}
+    />
+  );
+}
+
+function PersonCard({ title, subtitle, initials, badge, onPress }: PersonCardProps): ReactElement {
   return (
     <Pressable onPress={() => onPress()} className="grow">
       <Card className="grow flex-row items-center gap-3 py-3">
@@ -40,7 +74,9 @@ export function PersonCard({
           )}
         </View>
         <View className="flex-1">
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong" numberOfLines={initials ? undefined : 1}>
+            {title}
+          </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="secondary" className="max-w-full">
               {subtitle}

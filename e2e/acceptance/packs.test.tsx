@@ -1,0 +1,153 @@
+import { fetchPackVersion } from "@rockhead/dev/node/packs";
+import { buildLocation } from "@rockhead/dev/fixtures/synced-rows";
+import { listPackChanges } from "@rockhead/domain/packs";
+import { screen } from "@testing-library/react-native";
+
+import {
+  enterText,
+  launchApp,
+  openProject,
+  pressButton,
+  pressControl,
+  signInOnNewDevice,
+  startAtProjectHome,
+} from "../support/app";
+import {
+  addStrataField,
+  finishEditing,
+  openStandardPack,
+  publishVersion,
+} from "../support/app/pack-actions";
+import { openNewRecord } from "../support/app/record-actions";
+import { syncNow } from "../support/app/sync-actions";
+import { createTapCounter } from "../support/app/tap-counter";
+import { createTestOrganization } from "../support/server";
+
+async function startInPackEditor() {
+  const organization = await createTestOrganization();
+  const pack = await organization.publishPack();
+  const device = await signInOnNewDevice(organization.admin);
+  await openStandardPack();
+  return { organization, pack, device };
+}
+
+async function nameProject() {
+  await enterText("Project code", "P01");
+  await enterText("Project name", "Mill Lane Flood Wall");
+}
+
+test("check 1: an empty organisation gets a pack with a CP profile and a project on v1", async () => {
+  await signInOnNewDevice((await createTestOrganization()).admin);
+
+  await pressControl("tab", "Admin");
+  await pressButton("New pack");
+  await pressControl("radio", "Blank pack");
+  await enterText("Pack name", "Highways");
+  await pressButton("Create pack");
+  await pressButton("Add profile");
+  await pressButton("Cable percussion");
+  await publishVersion(1);
+  await pressButton("Create a project");
+  await nameProject();
+  await pressButton("Create project");
+
+  expect(await screen.findByText("P01 · Highways v1")).toBeOnTheScreen();
+});
+
+test("the template becomes a published pack and a project in at most 10 taps", async () => {
+  await signInOnNewDevice((await createTestOrganization()).admin);
+  const counter = createTapCounter();
+
+  await counter.pressControl("tab", "Admin");
+  for (const name of ["Publish a pack", "Create pack", "Publish v1", "Publish", "New project"]) {
+    await counter.pressControl("button", name);
+  }
+  await nameProject();
+  await counter.pressControl("button", "Create project");
+
+  expect(await screen.findByText("P01 · UK standard v1")).toBeOnTheScreen();
+  expect(counter.getTapCount()).toBeLessThanOrEqual(10);
+});
+
+test("check 12: a field device accepts v2 and new forms show the new field", async () => {
+  const { organization, device: fieldDevice } = await startAtProjectHome({
+    buildRows: ({ id }) => ({ locations: [buildLocation(id)] }),
+  });
+  await signInOnNewDevice(organization.admin);
+  await openStandardPack();
+  await addStrataField("Moisture");
+  await publishVersion(2);
+
+  await launchApp(fieldDevice);
+  await syncNow();
+  await pressButton("UK standard v2 is available");
+  await screen.findByText("Adds the field Moisture to Strata");
+  await pressButton("Accept v2");
+  await screen.findByRole("heading", { name: "Sync" });
+  await pressControl("tab", "Projects");
+  await screen.findByText("P01 · UK standard v2");
+  await openProject();
+  await pressButton("BH1");
+  await openNewRecord("Strata", "stratum");
+
+  expect(await screen.findByLabelText("Moisture")).toBeOnTheScreen();
+});
+
+test("a problem blocks publishing and leads to the editor that corrects it", async () => {
+  await startInPackEditor();
+  await pressButton("Cable percussion");
+  await pressButton("Thickness");
+  await enterText("Formula", "base - depth");
+  await finishEditing("Thickness");
+  await finishEditing("Cable percussion");
+
+  await pressButton("Publish v2");
+  expect(await screen.findByLabelText("Publish")).toBeDisabled();
+  await pressButton(/There is no field “depth”/);
+  await enterText("Formula", "abs(base -");
+  await pressButton("Top");
+  await pressButton(")");
+  await finishEditing("Thickness");
+
+  expect(await screen.findByLabelText("Publish")).toBeEnabled();
+});
+
+test("Undo brings back a removed field", async () => {
+  await startInPackEditor();
+  await pressButton("Cable percussion");
+  await pressButton("Geology unit");
+  await pressButton("Remove field");
+
+  await pressButton("Undo");
+
+  expect(await screen.findByRole("button", { name: "Geology unit" })).toBeOnTheScreen();
+});
+
+test("an unsaved draft survives a restart", async () => {
+  const { device } = await startInPackEditor();
+  await addStrataField("Moisture");
+
+  await launchApp(device);
+  await openStandardPack();
+
+  expect(await screen.findByText(/Restored your unsaved changes/)).toBeOnTheScreen();
+  expect(screen.getByText("Draft of v2 · 1 change since v1")).toBeOnTheScreen();
+});
+
+test("a stale draft is saved only once the admin has chosen to keep it", async () => {
+  const { organization, pack } = await startInPackEditor();
+  await addStrataField("Moisture");
+  await organization.publishPackVersion(pack.id, { ...pack, locationTypes: ["BH"] });
+
+  await pressButton("Save draft");
+  await pressButton("Compare and choose");
+  await screen.findByText("Changes the location types");
+  await pressButton("Keep mine");
+  await pressButton("Save draft");
+  await screen.findByText(/Draft saved/);
+
+  const savedDraft = await fetchPackVersion(organization.admin.api, pack.id, 3);
+  expect(listPackChanges(pack, savedDraft)).toMatchObject([
+    { description: "Adds the field Moisture to Strata" },
+  ]);
+});
