@@ -58,7 +58,10 @@ test("Admin, the project editor and Crew", async ({ page, context }) => {
   await pressButton(page, /Dan Pryce/);
   await page.getByRole("heading", { name: "Account" }).waitFor();
   await inspectScreen(page, "crew-member");
+});
 
+test("Accept invitation and Reset password", async ({ page }) => {
+  await signIn(page, (await createTestOrganization()).admin);
   await page.goto("/accept-invitation?code=K7MX-4TQD-9WHC");
   await page.getByRole("button", { name: "Stay signed in" }).waitFor();
   await inspectScreen(page, "link-while-signed-in");

@@ -40,7 +40,7 @@ export function NewPasswordForm({ initialCode, redemption }: NewPasswordFormProp
       <PasswordField
         ref={passwordRef}
         label="New password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Your other devices will ask for it.`}
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Signs out other devices.`}
         value={draft.password}
         error={errors.password}
         onChangeText={(password) => updateDraft({ password })}
