@@ -1,5 +1,5 @@
-import { fetchPackVersion } from "@rockhead/dev/node/packs";
 import { buildLocation } from "@rockhead/dev/fixtures/synced-rows";
+import { fetchPackVersion } from "@rockhead/dev/node/packs";
 import { listPackChanges } from "@rockhead/domain/packs";
 import { screen } from "@testing-library/react-native";
 
