@@ -1,9 +1,17 @@
 import { unwrapResponse } from "@rockhead/api-client";
 import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { WebSocket } from "ws";
 
-import { type AppDevice, launchApp, openProject, pressButton, pressControl } from "../support/app";
+import {
+  type AppDevice,
+  enterText,
+  launchApp,
+  openProject,
+  pressButton,
+  pressControl,
+} from "../support/app";
+import { saveRecord } from "../support/app/record-actions";
 import {
   openStratum,
   saveStratumDescription,
@@ -12,6 +20,8 @@ import {
 import { syncNow } from "../support/app/sync-actions";
 import { editLocation, editRecordValues } from "../support/device";
 import { syncConcurrentEdits } from "../support/device/concurrent-edits";
+
+const HISTORY_PAGE_SIZE = 100;
 
 function setOnline({ network }: AppDevice, isOnline: boolean) {
   return act(async () => network.setOnline(isOnline));
@@ -59,6 +69,26 @@ test("History names each author and marks the value that lost a conflict", async
     "Another device’s value was kept",
     "Alex Morgan",
   ]);
+});
+
+test("History loads older changes on request", async () => {
+  const { driller, stratum } = await startWithSharedHole();
+  await syncConcurrentEdits([
+    driller,
+    async (rig) => {
+      for (let index = 0; index < HISTORY_PAGE_SIZE; index += 1)
+        await editRecordValues(rig, stratum.id, { description: `CLAY ${index}` });
+    },
+  ]);
+  await syncNow();
+  await pressControl("tab", "Projects");
+  await openStratum();
+  await pressButton("History");
+
+  await pressButton("Show older changes");
+
+  await waitFor(() => expect(screen.queryAllByText("Show older changes").length).toBe(0));
+  expect(screen.getByText("CLAY 99")).toBeOnTheScreen();
 });
 
 test("a position chosen offline reaches the server later", async () => {
@@ -109,6 +139,23 @@ test("discarding a rejected change brings back the server's value", async () => 
   await pressControl("tab", "Projects");
   await pressButton("BH1");
   expect(await screen.findByText("Firm brown CLAY")).toBeOnTheScreen();
+});
+
+test("correcting a rejected change sends it", async () => {
+  const { organization, project } = await startWithSharedHole();
+  await saveStratumDescription("Stiff CL\u0000AY");
+  await syncNow("1 pending");
+
+  await pressButton("Change not accepted");
+  await pressButton("Correct and resend");
+  await enterText("Description", "Stiff CLAY");
+  await saveRecord();
+  await screen.findByText("Nothing left to fix");
+  await pressButton("Back");
+  await syncNow();
+
+  const { records } = await organization.pullRows(project.id);
+  expect(records).toMatchObject([{ values: { description: "Stiff CLAY" } }]);
 });
 
 test("a sync without a connection says that the work is safe", async () => {

@@ -1,8 +1,8 @@
 import type { Account } from "@rockhead/dev/node/accounts";
 
+import { getSharedServer } from "../server";
 import { syncInOrder } from "./device-edits";
 import { createSyncedDevice, type TestDevice } from "./test-device";
-import { getSharedServer } from "../server";
 
 type AccountEdit = readonly [Account, (device: TestDevice) => Promise<unknown>];
 

@@ -15,8 +15,8 @@ import {
 } from "react";
 import { View } from "react-native";
 
-import { QueryBoundary } from "./query-boundary";
 import { navigateBack } from "../services/navigate-back";
+import { QueryBoundary } from "./query-boundary";
 
 const IsInPaneContext = createContext(false);
 
@@ -49,7 +49,7 @@ export function useSelectedId(ids: readonly string[]): [string | undefined, (id:
   const [storedId, setStoredId] = useState<string>();
   const selectedId = hasDetailPane ? (ids.find((id) => id === storedId) ?? ids[0]) : undefined;
   // The default is stored too, so a sync that reorders the list does not replace the pane's content.
-  if (selectedId !== storedId) setStoredId(selectedId);
+  if (hasDetailPane && selectedId !== storedId) setStoredId(selectedId);
   return [selectedId, setStoredId];
 }
 

@@ -4,12 +4,12 @@ import type {
   LocationStatus,
   OverriddenWarning,
   PackDefinition,
-  Photo,
   PositionSource,
   Location,
   LogRecord,
   TableDef,
 } from "@rockhead/api-client";
+import { addDispatchFields } from "@rockhead/domain/dispatch";
 import { formatDateValue, formatFieldValue } from "@rockhead/domain/records";
 import { getOrderedFields } from "@rockhead/domain/tables";
 import { type DepthUnit, formatDepth } from "@rockhead/domain/units";
@@ -25,7 +25,6 @@ export interface WordingContext {
   readonly pack: PackDefinition;
   readonly location: Location | null;
   readonly record: LogRecord | null;
-  readonly photo?: Photo | null;
   readonly table: TableDef | undefined;
   readonly depthUnit: DepthUnit;
 }
@@ -45,21 +44,21 @@ export function listFieldWordings(
   paths: readonly string[],
   context: WordingContext,
 ): FieldWording[] {
-  // A record's `activityCode` only selects its form. A photo shares a location's `lat` and `lon`.
-  const locationWordings = context.record && !context.photo ? [] : listLocationWordings(context);
   const wordings = [
     ...listValueWordings(paths, context),
-    ...locationWordings,
+    ...listLocationWordings(context),
     ...listChildWordings(context),
   ];
-  return wordings.filter(({ path }) => paths.includes(path));
+  // A record's `activityCode` only selects its form.
+  const hiddenPath = context.record && "activityCode";
+  return wordings.filter(({ path }) => paths.includes(path) && path !== hiddenPath);
 }
 
 function listValueWordings(
   paths: readonly string[],
   { table, depthUnit }: WordingContext,
 ): FieldWording[] {
-  const tableFields = table ? getOrderedFields(table) : [];
+  const tableFields = table ? getOrderedFields(addDispatchFields(table)) : [];
   const unknownFields = paths
     .filter((path) => path.startsWith(VALUES_PATH_PREFIX))
     .map((path) => path.slice(VALUES_PATH_PREFIX.length))

@@ -1,7 +1,6 @@
 import type { PositionSource } from "@rockhead/api-client";
 import { type Coordinates, DEGREE_DECIMALS, formatLatLon } from "@rockhead/domain/coordinates";
 import { formatNumber } from "@rockhead/domain/numbers";
-import { convertFromMetres, type DepthUnit } from "@rockhead/domain/units";
 
 export const POSITION_SOURCE_LABELS: Record<PositionSource, string> = {
   planned: "Planned",
@@ -25,14 +24,4 @@ export function formatDegrees(degrees: number): string {
 /** A grid is in metres, whatever the units setting. */
 export function formatGridCoordinate(metres: number): string {
   return formatNumber(metres, 2);
-}
-
-/** "6.2 m" */
-export function formatDistance(metres: number, depthUnit: DepthUnit): string {
-  return `${formatNumber(convertFromMetres(metres, depthUnit), 1)} ${depthUnit}`;
-}
-
-/** "±3.0 m" */
-export function formatAccuracy(metres: number, depthUnit: DepthUnit): string {
-  return `±${formatDistance(metres, depthUnit)}`;
 }

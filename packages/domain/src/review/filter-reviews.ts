@@ -1,6 +1,6 @@
+import { normalizeLocId } from "../locations";
 import type { ReviewIssueKind } from "./review-issue";
 import type { LocationReview } from "./review-location";
-import { normalizeLocId } from "../locations";
 
 /** An absent filter matches every location. */
 export interface ReviewFilters {

@@ -1,8 +1,8 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
 
+import { hasCoordinates } from "../locations";
 import type { ReviewIssue } from "./review-issue";
 import type { RecordsReview } from "./review-records";
-import { hasCoordinates } from "../locations";
 
 export interface LocationReviewInput {
   readonly location: Location;

@@ -1,10 +1,10 @@
 import type { LogRecord } from "@rockhead/api-client";
 
-import { type Contribution, listContributions } from "./contributions";
-import type { ReviewIssue } from "./review-issue";
 import { findRecordTable, getRecordPack, type PackVersions } from "../tables";
 import { formatDepthRange } from "../units";
 import { findGaps, findOverlaps, validateRecord, type ValidationInput } from "../validation";
+import { type Contribution, listContributions } from "./contributions";
+import type { ReviewIssue } from "./review-issue";
 
 export interface RecordsReviewInput
   extends PackVersions, Pick<ValidationInput, "location" | "projectCode" | "depthUnit"> {

@@ -9,8 +9,6 @@ import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
-import { EntryCard } from "./components/entry-card";
-import { useHistoryQuery } from "./use-history-query";
 import { ErrorNotice } from "../../components/error-notice";
 import { QueryBoundary } from "../../components/query-boundary";
 import { ScreenLoader } from "../../components/screen-loader";
@@ -19,6 +17,8 @@ import { readRowSubject, type RowSubject } from "../../queries/row-subject";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";
+import { EntryCard } from "./components/entry-card";
+import { useHistoryQuery } from "./use-history-query";
 
 interface RowHistoryProps {
   readonly subject: RowSubject;

@@ -8,16 +8,16 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
-import { IssueRow } from "./components/issue-row";
-import { LogPreview } from "./components/log-preview";
-import { ReviewSummary } from "./components/review-summary";
-import { readLocationReview, type ScopedReview } from "./read-reviews";
 import { DetailFrame, DetailLoader } from "../../components/list-detail";
 import { describeLocationKind } from "../../presentation/locations";
 import { useCommand } from "../../queries/use-command";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useServices, useSettings } from "../../services/app-context";
 import { useIsAdmin, useSession } from "../../services/session-context";
+import { IssueRow } from "./components/issue-row";
+import { LogPreview } from "./components/log-preview";
+import { ReviewSummary } from "./components/review-summary";
+import { readLocationReview, type ScopedReview } from "./read-reviews";
 
 export function LocationReviewScreen(): ReactElement {
   const { locationId } = useLocalSearchParams<{ locationId: string }>();

@@ -1,4 +1,4 @@
-import type { ConfigPack, Location } from "@rockhead/api-client";
+import type { ConfigPack, Location, LogRecord } from "@rockhead/api-client";
 import type { LocalStore, StoredLocation } from "@rockhead/client-core/storage";
 import {
   type LocationReview,
@@ -16,6 +16,7 @@ import { type ProjectScope, readLocationScope, readProjectScope } from "../../qu
 export const MAX_CHECKS_PER_READ = 100;
 
 interface ReviewScope extends ProjectScope {
+  readonly projectCode: string;
   readonly packsByVersion: ReadonlyMap<number, ConfigPack>;
   readonly depthUnit: DepthUnit;
 }
@@ -28,6 +29,7 @@ export interface ProjectReview extends ProjectScope {
 
 export interface ScopedReview extends ReviewScope {
   readonly review: LocationReview;
+  readonly records: readonly LogRecord[];
   readonly positionConflictId: string | undefined;
 }
 
@@ -68,16 +70,22 @@ export async function readLocationReview(
   const scope = await readReviewScope(store, locationScope, depthUnit);
   const editedIds = await store.review.listLocationIdsWithUnreviewedEdits(project.id);
   const conflicts = await store.conflicts.listRowConflicts(locationId);
+  const records = await store.records.listLocationRecords(locationId);
   const review = reviewLocation({
     location,
-    recordsReview: await readRecordsReview(store, scope, location),
+    recordsReview: reviewRecords({ ...scope, location, records }),
     duplicateSamples: await store.records.listDuplicateBarcodeRecords(locationId),
     hasDuplicateLocId:
       (await store.locations.listLocationsByLocId(project.id, location.locId)).length > 1,
     hasPositionConflict: location.syncState === "conflict",
     hasUnreviewedEdit: editedIds.includes(locationId),
   });
-  return { ...scope, review, positionConflictId: conflicts.find(({ isOpen }) => isOpen)?.id };
+  return {
+    ...scope,
+    review,
+    records,
+    positionConflictId: conflicts.find(({ isOpen }) => isOpen)?.id,
+  };
 }
 
 async function readReviewScope(
@@ -90,17 +98,9 @@ async function readReviewScope(
     project,
     pack,
     depthUnit,
+    projectCode: project.code,
     packsByVersion: new Map(versions.map((version) => [version.version, version])),
   };
-}
-
-async function readRecordsReview(
-  store: LocalStore,
-  scope: ReviewScope,
-  location: Location,
-): Promise<RecordsReview> {
-  const records = await store.records.listLocationRecords(location.id);
-  return reviewRecords({ ...scope, projectCode: scope.project.code, location, records });
 }
 
 /** Resolves to the number of locations whose entry is still missing or out of date. */
@@ -120,7 +120,8 @@ async function refreshCache(
   const batch = staleLocations.slice(0, MAX_CHECKS_PER_READ);
 
   for (const location of batch) {
-    const recordsReview = await readRecordsReview(store, scope, location);
+    const records = await store.records.listLocationRecords(location.id);
+    const recordsReview = reviewRecords({ ...scope, location, records });
     cache.set(location.id, { inputKey: getInputKey(location), recordsReview });
   }
   return staleLocations.length - batch.length;

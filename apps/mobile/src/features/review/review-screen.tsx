@@ -12,14 +12,14 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ReviewList } from "./components/review-list";
-import type { ProjectReview } from "./read-reviews";
-import { useProjectReview, useReviewController } from "./use-review-controller";
 import { FilterChips } from "../../components/filter-chips";
 import { ScreenLoader } from "../../components/screen-loader";
 import { joinDetails } from "../../presentation/details";
 import { useManualSync } from "../../queries/use-sync";
 import { navigateBack } from "../../services/navigate-back";
+import { ReviewList } from "./components/review-list";
+import type { ProjectReview } from "./read-reviews";
+import { useProjectReview, useReviewController } from "./use-review-controller";
 
 export function ReviewScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();

@@ -3,11 +3,11 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
-import { type ProjectReview, readProjectReview } from "./read-reviews";
-import { buildFilterMenus, type ReviewFilterMenu } from "./review-presentation";
 import { useHasDetailPane, useSelectedId } from "../../components/list-detail";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
+import { type ProjectReview, readProjectReview } from "./read-reviews";
+import { buildFilterMenus, type ReviewFilterMenu } from "./review-presentation";
 
 export interface ReviewController {
   readonly matches: readonly LocationReview[];

@@ -9,7 +9,6 @@ import PackageCheck from "lucide-react-native/icons/package-check";
 import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 
-import { type PackUpdate, readPackUpdate } from "./read-sync-overview";
 import { DetailFrame, DetailLoader, useCloseDetail } from "../../components/list-detail";
 import { PackChangeList } from "../../components/pack-change-list";
 import { joinDetails } from "../../presentation/details";
@@ -17,6 +16,7 @@ import { useCommand } from "../../queries/use-command";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSession } from "../../services/session-context";
 import { useIsOnline } from "../../services/use-is-online";
+import { type PackUpdate, readPackUpdate } from "./read-sync-overview";
 
 export function PackUpdateScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();

@@ -9,16 +9,16 @@ import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { PositionOption } from "./components/position-option";
-import { PositionPlan } from "./components/position-plan";
-import { SIDE_LETTERS, SIDE_NAMES } from "./position-presentation";
-import { type PositionConflict, readPositionConflict } from "./read-sync-overview";
 import { DetailFrame, DetailLoader, useCloseDetail } from "../../components/list-detail";
 import { joinDetails } from "../../presentation/details";
 import { useCommand } from "../../queries/use-command";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useServices } from "../../services/app-context";
 import { useSession } from "../../services/session-context";
+import { PositionOption } from "./components/position-option";
+import { PositionPlan } from "./components/position-plan";
+import { SIDE_LETTERS, SIDE_NAMES } from "./position-presentation";
+import { type PositionConflict, readPositionConflict } from "./read-sync-overview";
 
 export function PositionConflictScreen(): ReactElement {
   const { conflictId } = useLocalSearchParams<{ conflictId: string }>();

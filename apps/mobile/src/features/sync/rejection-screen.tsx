@@ -15,8 +15,6 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 
-import { readRejection, type Rejection } from "./read-sync-overview";
-import { summarizeRejection } from "./rejection-presentation";
 import { FieldDifferenceRow } from "../../components/field-difference-row";
 import { DetailFrame, DetailLoader, useCloseDetail } from "../../components/list-detail";
 import { openRowEditor } from "../../components/open-row-editor";
@@ -25,6 +23,8 @@ import { useCommand } from "../../queries/use-command";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
 import { useSession } from "../../services/session-context";
+import { readRejection, type Rejection } from "./read-sync-overview";
+import { summarizeRejection } from "./rejection-presentation";
 
 const TITLE = "Change not accepted";
 

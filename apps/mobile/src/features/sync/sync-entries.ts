@@ -3,24 +3,12 @@ import { formatCount, formatNumber } from "@rockhead/domain/numbers";
 import { summarizePackChanges } from "@rockhead/domain/packs";
 import type { DepthUnit } from "@rockhead/domain/units";
 import type { BadgeProps } from "@rockhead/ui/badge";
-import type { IconGlyph } from "@rockhead/ui/icon";
-import Check from "lucide-react-native/icons/check";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import FolderLock from "lucide-react-native/icons/folder-lock";
-import GitMerge from "lucide-react-native/icons/git-merge";
-import Image from "lucide-react-native/icons/image";
-import Layers from "lucide-react-native/icons/layers";
-import MapPin from "lucide-react-native/icons/map-pin";
-import Package from "lucide-react-native/icons/package";
 
-import { describeSeparation } from "./position-presentation";
-import type { PackUpdate, PositionConflict, Rejection, SyncOverview } from "./read-sync-overview";
 import { formatDayAndTime } from "../../presentation/dates";
 import { joinDetails } from "../../presentation/details";
 import { getRowName } from "../../presentation/row-names";
+import { describeSeparation } from "./position-presentation";
+import type { PackUpdate, PositionConflict, Rejection, SyncOverview } from "./read-sync-overview";
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -31,7 +19,17 @@ export interface SyncEntry {
   readonly id: string;
   readonly title: string;
   readonly subtitle: string;
-  readonly icon: IconGlyph;
+  readonly kind:
+    | "position"
+    | "rejection"
+    | "omission"
+    | "pack"
+    | "hiddenProject"
+    | "rows"
+    | "photos"
+    | "failedSync"
+    | "finishedSync"
+    | "mergedSync";
   readonly badge?: BadgeProps;
   /** The detail that the entry opens, with `id` as its parameter. */
   readonly detailKind?: DetailKind;
@@ -59,7 +57,7 @@ export function buildSyncEntries(
       id,
       title: `${packName} v${packVersion}`,
       subtitle: joinDetails(code, name),
-      icon: Package,
+      kind: "pack",
     })),
     history: overview.syncLogs.map((log) => buildSyncLogEntry(log, now)),
   };
@@ -91,7 +89,7 @@ function buildPositionEntry({ conflict, project, location }: PositionConflict): 
     id: conflict.id,
     title: `${location.locId} has two positions`,
     subtitle: joinDetails(project.code, describeSeparation(conflict)),
-    icon: MapPin,
+    kind: "position",
     badge: { label: "Choose", tone: "warning" },
     detailKind: "conflicts",
   };
@@ -102,7 +100,7 @@ function buildRejectionEntry({ subject }: Rejection, depthUnit: DepthUnit): Sync
     id: subject.row.id,
     title: "Change not accepted",
     subtitle: joinDetails(subject.project.code, getRowName(subject, depthUnit)),
-    icon: CloudAlert,
+    kind: "rejection",
     badge: { label: "Fix", tone: "critical" },
     detailKind: "rejections",
   };
@@ -113,7 +111,7 @@ function buildOmissionEntry(omittedCount: number): SyncEntry {
     id: "omitted",
     title: formatCount(omittedCount, "more", "more"),
     subtitle: "They appear as you deal with those above.",
-    icon: Ellipsis,
+    kind: "omission",
   };
 }
 
@@ -122,7 +120,7 @@ function buildPackUpdateEntry({ project, changes }: PackUpdate): SyncEntry {
     id: project.id,
     title: `${project.packName} v${project.latestPackVersion} is available`,
     subtitle: joinDetails(project.code, summarizePackChanges(changes)),
-    icon: Package,
+    kind: "pack",
     badge: { label: "Review", tone: "info" },
     detailKind: "pack-updates",
   };
@@ -133,7 +131,7 @@ function buildHiddenProjectEntry({ id, code, name, pendingCount }: StoredProject
     id: `hidden/${id}`,
     title: `${code} has ${formatCount(pendingCount, "unsent change")}`,
     subtitle: `You’re no longer on ${name}. Your work is safe here, and is sent once an admin adds you back.`,
-    icon: FolderLock,
+    kind: "hiddenProject",
   };
 }
 
@@ -145,10 +143,10 @@ function buildPendingEntries({ rowCount, photoCount, photoByteSize }: PendingSum
     {
       id: "rows",
       title: "Locations and records",
-      icon: Layers,
+      kind: "rows",
       ...describeQueue(rowCount, "Waiting to be sent"),
     },
-    { id: "photos", title: "Photos", icon: Image, ...describeQueue(photoCount, photoText) },
+    { id: "photos", title: "Photos", kind: "photos", ...describeQueue(photoCount, photoText) },
   ];
 }
 
@@ -156,16 +154,16 @@ function describeQueue(count: number, waitingText: string): Pick<SyncEntry, "sub
   const label = count.toLocaleString("en-GB");
   return count > 0
     ? { subtitle: waitingText, badge: { label, tone: "info" } }
-    : { subtitle: "Nothing waiting", badge: { label, tone: "success", icon: Check } };
+    : { subtitle: "Nothing waiting", badge: { label, tone: "success" } };
 }
 
 function buildSyncLogEntry(log: SyncLog, now: Date): SyncEntry {
-  const outcomeIcon = log.errors.length > 0 ? CloudOff : CircleCheck;
+  const outcomeKind = log.errors.length > 0 ? "failedSync" : "finishedSync";
   return {
     id: log.id,
     title: formatDayAndTime(log.startedAt, now),
     subtitle: summarizeSyncLog(log),
-    icon: log.conflicts.length > 0 ? GitMerge : outcomeIcon,
+    kind: log.conflicts.length > 0 ? "mergedSync" : outcomeKind,
     detailKind: "sync-logs",
   };
 }

@@ -9,12 +9,12 @@ import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
-import { ConflictCard } from "./components/conflict-card";
-import { SyncErrorNotice } from "./components/sync-error-notice";
 import { DetailFrame, DetailLoader } from "../../components/list-detail";
 import { formatDayAndTime } from "../../presentation/dates";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useServices } from "../../services/app-context";
+import { ConflictCard } from "./components/conflict-card";
+import { SyncErrorNotice } from "./components/sync-error-notice";
 
 const TITLE = "Sync log";
 

@@ -6,6 +6,8 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 
+import { ListDetailLayout } from "../../components/list-detail";
+import { QueryBoundary } from "../../components/query-boundary";
 import { EntryGroup } from "./components/entry-group";
 import { StatusCard } from "./components/status-card";
 import { PackUpdateDetail } from "./pack-update-screen";
@@ -14,8 +16,6 @@ import { RejectionDetail } from "./rejection-screen";
 import type { SyncEntry } from "./sync-entries";
 import { SyncLogDetail } from "./sync-log-screen";
 import { useSyncController } from "./use-sync-controller";
-import { ListDetailLayout } from "../../components/list-detail";
-import { QueryBoundary } from "../../components/query-boundary";
 
 export function SyncScreen(): ReactElement {
   const controller = useSyncController();

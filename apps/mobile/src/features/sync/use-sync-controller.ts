@@ -2,13 +2,13 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 
-import { readSyncOverview, type SyncOverview } from "./read-sync-overview";
-import { buildSyncEntries, type SyncEntries, type SyncEntry } from "./sync-entries";
 import { useHasDetailPane, useSelectedId } from "../../components/list-detail";
 import { useCommand } from "../../queries/use-command";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useServices, useSettings } from "../../services/app-context";
 import { useSession } from "../../services/session-context";
+import { readSyncOverview, type SyncOverview } from "./read-sync-overview";
+import { buildSyncEntries, type SyncEntries, type SyncEntry } from "./sync-entries";
 
 const INITIAL_SYNC_LOG_COUNT = 5;
 const SYNC_LOG_PAGE_SIZE = 20;

@@ -5,10 +5,10 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
-import { ReviewRow } from "./review-row";
 import { ListDetailLayout } from "../../../components/list-detail";
 import { LocationReviewDetail } from "../location-review-screen";
 import type { ReviewController } from "../use-review-controller";
+import { ReviewRow } from "./review-row";
 
 interface ReviewListProps {
   readonly project: Project;

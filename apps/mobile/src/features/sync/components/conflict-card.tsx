@@ -9,7 +9,6 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ConflictComparison, type ConflictProps } from "./conflict-comparison";
 import { openRowEditor } from "../../../components/open-row-editor";
 import { QueryBoundary } from "../../../components/query-boundary";
 import { joinDetails } from "../../../presentation/details";
@@ -20,6 +19,7 @@ import { useServices, useSettings } from "../../../services/app-context";
 import { useSession } from "../../../services/session-context";
 import { type ConflictStatus, getConflictStatus } from "../conflict-presentation";
 import { restoreValue } from "../restore-value";
+import { ConflictComparison, type ConflictProps } from "./conflict-comparison";
 
 export function ConflictCard({ conflict }: { readonly conflict: Conflict }): ReactElement {
   const query = useRowSubject(conflict.rowType, conflict.rowId);

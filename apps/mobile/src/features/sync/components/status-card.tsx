@@ -7,12 +7,12 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { SyncErrorNotice } from "./sync-error-notice";
 import { usePhotoUploadStatus } from "../../../queries/use-photo-uploads";
 import { useSyncStatus } from "../../../queries/use-sync";
 import { useIsOnline } from "../../../services/use-is-online";
 import type { SyncOverview } from "../read-sync-overview";
 import { summarizeStatus } from "../status-presentation";
+import { SyncErrorNotice } from "./sync-error-notice";
 
 export function StatusCard({
   overview: { pending, blockedCount },
