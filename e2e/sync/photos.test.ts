@@ -1,10 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { readdir, readFile, rename, rm } from "node:fs/promises";
 import path from "node:path";
 
-import { createPhotoLibrary, startPhotoUploader } from "@rockhead/client-core/photos";
 import type { SyncProgress } from "@rockhead/client-core/sync";
-import { createNodePhotoPlatform } from "@rockhead/dev/node/photo-platform";
 import { waitUntil } from "@rockhead/dev/node/wait-until";
 
 import {
@@ -20,6 +17,7 @@ import {
   truncateRequest,
 } from "../support/device";
 import { type IsolatedServer, startIsolatedServer } from "../support/server/isolated-server";
+import { startPhotoServices } from "./photo-services";
 import { createCrew, createScenario, type Crew, type Scenario } from "./sync-scenario";
 
 let server: IsolatedServer;
@@ -40,44 +38,6 @@ beforeEach(async () => {
 afterEach(disposeDevices);
 
 afterAll(() => server.dispose());
-
-/** Starts the photo services on the device's current session, as a launch of the app does. */
-function startPhotoServices(device: TestDevice, containerName = "container") {
-  const { session } = device;
-  const platform = createNodePhotoPlatform(path.join(device.directory, containerName));
-  const options = { ...platform, ...session, generateId: randomUUID, userId: session.user.id };
-  const library = createPhotoLibrary(options);
-  const uploader = startPhotoUploader(options);
-
-  async function takePhoto() {
-    const id = await library.savePhoto({
-      sourceUri: await platform.takePicture(),
-      projectId: scenario.project.id,
-      parentType: "record",
-      parentId: scenario.stratum.id,
-      caption: 'Box 1 “top” · 0–1.5 m\r\n--"',
-      takenAt: new Date().toISOString(),
-      lat: null,
-      lon: null,
-    });
-    return { id, image: Buffer.from((await loadImage(id))!) };
-  }
-
-  async function loadImage(photoId: string) {
-    return library.loadImageBytes((await session.store.photos.findPhoto(photoId))!);
-  }
-
-  /** Resolves once the upload run that the sync starts has ended. */
-  async function syncAndUpload() {
-    const runEnd = new Promise<void>((resolve) => {
-      uploader.status.subscribe(({ progress }) => progress ?? resolve());
-    });
-    await device.completeSync();
-    await runEnd;
-  }
-
-  return { uploader, takePhoto, loadImage, syncAndUpload };
-}
 
 function getServerDirectory() {
   return path.join(server.config.photoDirectory, scenario.project.id);
@@ -111,7 +71,7 @@ test.each<[string, Interceptor]>([
 ])(
   "an upload %s fails, and the next sync leaves one identical file",
   async (_name, interceptor) => {
-    const { takePhoto, syncAndUpload } = startPhotoServices(rig);
+    const { takePhoto, syncAndUpload } = startPhotoServices(scenario);
     const photo = await takePhoto();
     rig.network.interceptOnce("/photos", interceptor);
 
@@ -125,7 +85,7 @@ test.each<[string, Interceptor]>([
 );
 
 test("an app restart during an upload ends with one identical file", async () => {
-  const { takePhoto, syncAndUpload } = startPhotoServices(rig);
+  const { takePhoto, syncAndUpload } = startPhotoServices(scenario);
   const photo = await takePhoto();
   rig.network.interceptOnce(
     "/photos",
@@ -134,24 +94,24 @@ test("an app restart during an upload ends with one identical file", async () =>
   await syncAndUpload();
   expect(await getUploadState(photo.id)).toBe("pending");
 
-  await startPhotoServices(rig).syncAndUpload();
+  await startPhotoServices(scenario).syncAndUpload();
 
   expect(await getUploadState(photo.id)).toBe("uploaded");
   expect(await readServerFiles()).toEqual([photo.image]);
 });
 
 test("a moved document directory ends with one identical file", async () => {
-  const photo = await startPhotoServices(rig, "before-update").takePhoto();
+  const photo = await startPhotoServices(scenario, rig, "before-update").takePhoto();
   await rename(path.join(rig.directory, "before-update"), path.join(rig.directory, "after-update"));
   await rig.restartApp();
 
-  await startPhotoServices(rig, "after-update").syncAndUpload();
+  await startPhotoServices(scenario, rig, "after-update").syncAndUpload();
 
   expect(await readServerFiles()).toEqual([photo.image]);
 });
 
 test("an upload refreshes an expired token and is sent again whole", async () => {
-  const { takePhoto, syncAndUpload } = startPhotoServices(rig);
+  const { takePhoto, syncAndUpload } = startPhotoServices(scenario);
   const photo = await takePhoto();
   rig.network.interceptOnce("/photos", respondWithApiError(401, "unauthenticated"));
 
@@ -162,7 +122,7 @@ test("an upload refreshes an expired token and is sent again whole", async () =>
 });
 
 test("three uploads run at once, and never more", async () => {
-  const { takePhoto, syncAndUpload } = startPhotoServices(rig);
+  const { takePhoto, syncAndUpload } = startPhotoServices(scenario);
   await Promise.all(Array.from({ length: 8 }, takePhoto));
   let activeCount = 0;
   let maxActiveCount = 0;
@@ -181,8 +141,27 @@ test("three uploads run at once, and never more", async () => {
   expect(await readServerFiles()).toHaveLength(8);
 });
 
+test("after a connection failure, each upload completes before the next starts", async () => {
+  const { uploader, takePhoto, syncAndUpload } = startPhotoServices(scenario);
+  await takePhoto();
+  rig.network.interceptOnce("/photos", dropRequest);
+  await syncAndUpload();
+  await Promise.all([takePhoto(), takePhoto()]);
+  const completedCounts: (number | undefined)[] = [];
+  const recordCompletedCount: Interceptor = (sendRequest) => {
+    rig.network.interceptOnce("/photos", recordCompletedCount);
+    completedCounts.push(uploader.status.getState().progress?.completedCount);
+    return sendRequest();
+  };
+  rig.network.interceptOnce("/photos", recordCompletedCount);
+
+  await syncAndUpload();
+
+  expect(completedCounts).toEqual([0, 1, 2]);
+});
+
 test("one failed upload is reported and does not stop the others", async () => {
-  const { uploader, takePhoto, syncAndUpload } = startPhotoServices(rig);
+  const { uploader, takePhoto, syncAndUpload } = startPhotoServices(scenario);
   await Promise.all(Array.from({ length: 5 }, takePhoto));
   rig.network.interceptOnce("/photos", dropRequest);
   const reports: (SyncProgress | null)[] = [];
@@ -195,7 +174,7 @@ test("one failed upload is reported and does not stop the others", async () => {
 });
 
 test("records are saved and synced while an upload is in flight", async () => {
-  const { takePhoto, syncAndUpload } = startPhotoServices(rig);
+  const { takePhoto, syncAndUpload } = startPhotoServices(scenario);
   await takePhoto();
   const { office, location } = scenario;
   const editAndSync = () =>
@@ -208,7 +187,7 @@ test("records are saved and synced while an upload is in flight", async () => {
 });
 
 test("a photo is uploaded again after the server is restored from an older backup", async () => {
-  const { takePhoto, syncAndUpload } = startPhotoServices(rig);
+  const { takePhoto, syncAndUpload } = startPhotoServices(scenario);
   await server.dumpDatabase();
   const photo = await takePhoto();
   await syncAndUpload();
@@ -222,13 +201,37 @@ test("a photo is uploaded again after the server is restored from an older backu
   expect(photos).toMatchObject([{ remoteId: photo.id }]);
 });
 
+test("an image is uploaded again after a restore from a backup that holds only its row", async () => {
+  const { takePhoto, syncAndUpload } = startPhotoServices(scenario);
+  const photo = await takePhoto();
+  rig.network.interceptOnce("/photos", (sendRequest) => server.dumpDatabase().then(sendRequest));
+  await syncAndUpload();
+  await rm(getServerDirectory(), { recursive: true });
+  await server.restoreDatabase();
+
+  await syncAndUpload();
+
+  expect(await readServerFiles()).toEqual([photo.image]);
+});
+
+test("an image that the server holds is not uploaded again", async () => {
+  const { uploader, takePhoto, syncAndUpload } = startPhotoServices(scenario);
+  await takePhoto();
+  await syncAndUpload();
+
+  await syncInOrder(rig, rig);
+  await uploader.uploadPhotos();
+
+  expect(countRequests(rig, "POST /photos")).toBe(1);
+});
+
 describe("on another device", () => {
   async function sharePhoto() {
-    const { takePhoto, syncAndUpload } = startPhotoServices(rig);
+    const { takePhoto, syncAndUpload } = startPhotoServices(scenario);
     const photo = await takePhoto();
     await syncAndUpload();
     await scenario.office.completeSync();
-    return { photo, ...startPhotoServices(scenario.office) };
+    return { photo, ...startPhotoServices(scenario, scenario.office) };
   }
 
   test("an image is downloaded once, on demand, and kept", async () => {

@@ -37,7 +37,6 @@ export interface PhotoUploader {
 /** Uploads after each sync that reached the server. The sync scheduler supplies the retries. */
 export function startPhotoUploader(options: PhotoUploaderOptions): PhotoUploader {
   const status = createStore<PhotoUploadStatus>(() => ({ progress: null, lastError: null }));
-  const runLimited = pLimit(MAX_CONCURRENT_UPLOADS);
   let isStopped = false;
 
   const uploadPhotos = coalesceCalls(async () => {
@@ -53,6 +52,9 @@ export function startPhotoUploader(options: PhotoUploaderOptions): PhotoUploader
     let completedCount = 0;
     status.setState({ progress: { completedCount, totalCount } });
 
+    // On a weak link, one image completes in a third of the time that three at once need.
+    const isLinkWeak = status.getState().lastError === "connection";
+    const runLimited = pLimit(isLinkWeak ? 1 : MAX_CONCURRENT_UPLOADS);
     const uploads = photos.map((photo) =>
       runLimited(async () => {
         if (isStopped) return;

@@ -1,19 +1,28 @@
 import { ConnectionError, type HttpTransport } from "@rockhead/api-client";
 
-const DEFAULT_TIMEOUT_MS = 20_000;
-/** A batch, page, pack or image needs longer on a weak mobile signal. */
-const TRANSFER_TIMEOUT_MS = 120_000;
-const TRANSFER_PATH = /\/(sync\/|packs\/|photos)/;
+import { createAdaptiveTimeout, type TimeoutPolicy } from "./adaptive-timeout";
+
+const DEFAULT_TIMEOUT: TimeoutPolicy = {
+  getTimeoutMs: () => 20_000,
+  recordDuration: () => undefined,
+};
+/** Each has its own timeout, so that slow images do not delay the detection of a stalled sync. */
+const TRANSFER_PATHS = [/\/(sync|packs)\//, /\/photos/];
 
 /** Adds a timeout that covers the response body too, whether or not `transport` honours aborts. */
 export function createTimeoutTransport(transport: HttpTransport): HttpTransport {
+  const transfers = TRANSFER_PATHS.map((path) => ({ path, policy: createAdaptiveTimeout() }));
+
   return (request) => {
     const { pathname } = new URL(request.url);
-    const timeoutMs = TRANSFER_PATH.test(pathname) ? TRANSFER_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
+    const policy = transfers.find(({ path }) => path.test(pathname))?.policy ?? DEFAULT_TIMEOUT;
+    const timeoutMs = policy.getTimeoutMs();
+    const startTime = Date.now();
     const controller = new AbortController();
 
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
+        policy.recordDuration(timeoutMs);
         reject(
           new ConnectionError(`${request.method} ${pathname} timed out after ${timeoutMs} ms`),
         );
@@ -21,7 +30,10 @@ export function createTimeoutTransport(transport: HttpTransport): HttpTransport 
       }, timeoutMs);
       transport(new Request(request, { signal: controller.signal }))
         .then(bufferResponse)
-        .then(resolve, reject)
+        .then((response) => {
+          policy.recordDuration(Math.min(Date.now() - startTime, timeoutMs));
+          resolve(response);
+        }, reject)
         .finally(() => clearTimeout(timer));
     });
   };

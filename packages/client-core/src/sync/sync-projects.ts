@@ -42,5 +42,9 @@ async function exchangeChanges(context: SyncContext, project: Project): Promise<
   // The pull fetches a missing pack or fails, so no project counts as synced without its forms.
   const hasPack =
     (await context.store.packs.findPack(project.packId, project.packVersion)) !== null;
-  if (sentCount > 0 || !isCurrent || !hasPack) await pullProject(context, project);
+  const uploadIds = await context.store.photos.listUnconfirmedUploadIds(project.id);
+  const hasUploads = uploadIds.length > 0;
+  if (sentCount > 0 || !isCurrent || !hasPack || hasUploads) await pullProject(context, project);
+  // An upload moves no checkpoint here, so only this pull can reveal that a restore has lost it.
+  if (hasUploads) await context.store.photos.requeueUnconfirmedUploads(uploadIds);
 }

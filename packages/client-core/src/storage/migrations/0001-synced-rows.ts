@@ -98,10 +98,14 @@ CREATE TABLE photos (
   local_uri TEXT,
   byte_size INTEGER,
   upload_state TEXT,
+  -- The latest pulled version of the row has a remoteId, so the stored checkpoint covers the upload.
+  is_upload_confirmed INTEGER NOT NULL DEFAULT 0,
   data TEXT NOT NULL
 );
 CREATE INDEX photos_by_parent ON photos (parent_id) WHERE NOT deleted;
 CREATE INDEX photos_by_project ON photos (project_id, upload_state) WHERE NOT deleted;
+CREATE INDEX unconfirmed_uploads_by_project ON photos (project_id)
+  WHERE upload_state = 'uploaded' AND NOT is_upload_confirmed;
 CREATE VIEW photos_to_upload AS
   SELECT * FROM photos WHERE NOT deleted AND upload_state IN ('pending', 'failed');
 

@@ -1,7 +1,11 @@
-import type { SqlValue } from "../../database";
+import type { Photo } from "@rockhead/api-client";
+
+import type { SqlExecutor, SqlValue } from "../../database";
 import { queryStoredRows } from "../row-tables";
 import type { PhotoFile, StoredPhoto } from "../row-types";
 import type { StoreContext } from "../store-context";
+
+const IS_UNCONFIRMED_UPLOAD = "upload_state = 'uploaded' AND NOT is_upload_confirmed";
 
 /** Lists are oldest first and leave out deleted photos. */
 export interface PhotoRepository {
@@ -17,6 +21,10 @@ export interface PhotoRepository {
   markUploaded(photoId: string, remoteId: string): Promise<void>;
   markUploadFailed(photoId: string): Promise<void>;
   markDownloaded(photoId: string, file: PhotoFile): Promise<void>;
+  /** The uploaded images whose `remoteId` no pull has returned yet. */
+  listUnconfirmedUploadIds(projectId: string): Promise<string[]>;
+  /** Queues those of `photoIds` that are still unconfirmed for another upload. */
+  requeueUnconfirmedUploads(photoIds: readonly string[]): Promise<void>;
 }
 
 export function createPhotoRepository({ database, commitChange }: StoreContext): PhotoRepository {
@@ -64,5 +72,34 @@ export function createPhotoRepository({ database, commitChange }: StoreContext):
         localUri,
         byteSize,
       ]),
+    async listUnconfirmedUploadIds(projectId) {
+      const rows = await database.queryRows<{ id: string }>(
+        `SELECT id FROM photos WHERE project_id = ? AND ${IS_UNCONFIRMED_UPLOAD}`,
+        [projectId],
+      );
+      return rows.map(({ id }) => id);
+    },
+    requeueUnconfirmedUploads: (photoIds) =>
+      commitChange("sync", (transaction) =>
+        transaction.runStatement(
+          `UPDATE photos SET upload_state = 'pending'
+           WHERE id IN (SELECT value FROM json_each(?)) AND ${IS_UNCONFIRMED_UPLOAD}`,
+          [JSON.stringify(photoIds)],
+        ),
+      ),
   };
+}
+
+/** Call it in the transaction that stores the checkpoint of the page that holds `pulledPhotos`. */
+export async function confirmUploads(
+  executor: SqlExecutor,
+  pulledPhotos: readonly Photo[],
+): Promise<void> {
+  if (pulledPhotos.length === 0) return;
+  const confirmations = pulledPhotos.map(({ id, remoteId }) => [id, remoteId !== null]);
+  await executor.runStatement(
+    `UPDATE photos SET is_upload_confirmed = confirmation.value
+     FROM json_each(?) AS confirmation WHERE photos.id = confirmation.key`,
+    [JSON.stringify(Object.fromEntries(confirmations))],
+  );
 }

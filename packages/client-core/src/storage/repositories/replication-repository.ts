@@ -5,6 +5,7 @@ import type { SqlExecutor, Transaction } from "../../database";
 import { ROW_TYPES, TABLE_NAMES, upsertSyncedRows } from "../row-tables";
 import type { SyncedRow } from "../row-types";
 import type { StoreContext } from "../store-context";
+import { confirmUploads } from "./photo-repository";
 import { logTransfer, type SyncRun } from "./sync-log-repository";
 
 const RETENTION_DAYS = 90;
@@ -93,6 +94,7 @@ function applyPage(
       await upsertSyncedRows(transaction, rowType, rows);
       pulled += rows.length;
     }
+    await confirmUploads(transaction, page.photos);
     const finishedAt = clock.getCurrentTime().toISOString();
     await transaction.runStatement(
       `UPDATE projects SET cursor = ?, checkpoint = ?, last_synced_at = coalesce(?, last_synced_at)
