@@ -34,7 +34,7 @@ test.each([
     "Too deep. Reason: No rock",
   ],
 ])("%s = %j reads as %s: %s", (path, value, label, afterText) => {
-  expect(listFieldDifferences({}, { [path]: value }, context)).toEqual([
+  expect(listFieldDifferences({}, { [path]: value }, { ...context, record: null })).toEqual([
     { path, label, beforeText: null, afterText },
   ]);
 });
