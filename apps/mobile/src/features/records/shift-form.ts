@@ -1,4 +1,5 @@
 import type { FieldDef, LogRecord, PackDefinition, TableDef, User } from "@rockhead/api-client";
+import { getReferences } from "@rockhead/domain/expressions";
 import { createDefaultValues, toDateValue } from "@rockhead/domain/records";
 import {
   findOpenShift,
@@ -54,10 +55,11 @@ function createStartSection(input: ShiftFormInput): ShiftSection | undefined {
   const { pack, activityCode, records, recentShifts, user, now } = input;
   const table = findTable(pack, activityCode, TABLE_KEYS.shifts);
   if (!table) return undefined;
+  const fields = selectFields(pack, table, [shifts.startedAt, shifts.rig, shifts.crew]);
   return {
     pack,
     table,
-    askedFields: selectShiftFields(table, shifts.startedAt, [shifts.rig, shifts.crew]),
+    askedFields: requireField(fields, shifts.startedAt).filter(({ key }) => key !== shifts.endedAt),
     initialValues: createInitialValues(input, table, {
       ...getCarriedShiftValues(recentShifts.filter((shift) => shift.updatedBy === user.id)),
       ...getCarriedShiftValues(records),
@@ -72,14 +74,13 @@ function createStartSection(input: ShiftFormInput): ShiftSection | undefined {
 function createEndSection(input: ShiftFormInput, shift: LogRecord): ShiftSection | undefined {
   const table = findRecordTable(input, shift);
   if (!table) return undefined;
+  const pack = getRecordPack(input, shift);
+  const fields = selectFields(pack, table, [shifts.endedAt, shifts.weather, shifts.materials]);
   return {
-    pack: getRecordPack(input, shift),
+    pack,
     table,
     storedRecord: shift,
-    askedFields: selectShiftFields(table, shifts.endedAt, [
-      shifts.weather,
-      shifts.materials,
-    ]).filter(({ key }) => key !== shifts.startedAt),
+    askedFields: requireField(fields, shifts.endedAt),
     initialValues: { [shifts.endedAt]: toDateValue("datetime", input.now) },
     timeKey: shifts.endedAt,
   };
@@ -95,23 +96,31 @@ function createProgressSection(input: ShiftFormInput): ShiftSection | undefined 
   return {
     pack,
     table,
-    askedFields: selectFields(table, askedKeys).filter(({ key }) => key !== progress.recordedAt),
+    askedFields: selectFields(pack, table, askedKeys).filter(
+      ({ key }) => key !== progress.recordedAt,
+    ),
     initialValues: createInitialValues(input, table, getLastProgressValues(table, records)),
     timeKey: progress.recordedAt,
   };
 }
 
-function selectShiftFields(table: TableDef, timeKey: string, otherKeys: string[]): FieldDef[] {
-  return selectFields(table, [timeKey, ...otherKeys]).map((field) =>
-    field.key === timeKey ? { ...field, required: true } : field,
+/** The fields of `askedKeys`, plus those that the checks need: required, calculated or in a rule. */
+function selectFields(
+  pack: PackDefinition,
+  table: TableDef,
+  askedKeys: (string | undefined)[],
+): FieldDef[] {
+  const ruleKeys = pack.rules
+    .filter((rule) => rule.table === table.key)
+    .flatMap((rule) => getReferences(rule.expression));
+  const keys = [...askedKeys, ...ruleKeys];
+  return table.fields.filter(
+    (field) => keys.includes(field.key) || field.required || isCalculatedField(field),
   );
 }
 
-/** The fields of `askedKeys`, plus the required and calculated ones, which the checks need. */
-function selectFields(table: TableDef, askedKeys: (string | undefined)[]): FieldDef[] {
-  return table.fields.filter(
-    (field) => askedKeys.includes(field.key) || field.required || isCalculatedField(field),
-  );
+function requireField(fields: readonly FieldDef[], fieldKey: string): FieldDef[] {
+  return fields.map((field) => (field.key === fieldKey ? { ...field, required: true } : field));
 }
 
 function createInitialValues(

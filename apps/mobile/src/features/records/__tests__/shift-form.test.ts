@@ -4,6 +4,8 @@ import type { LogRecord } from "@rockhead/api-client";
 import { STANDARD_PACK } from "@rockhead/dev/fixtures/pack-definitions";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
+import { evaluateForm } from "../../../components/record-form/state/evaluate-form";
+import { createEntries } from "../../../components/record-form/state/form-types";
 import { createShiftSections } from "../shift-form";
 
 const NOW = new Date("2027-01-08T08:00:00Z");
@@ -48,4 +50,32 @@ test("a later shift takes the rig that is already on the hole", () => {
 
 test("an activity without a Progress table saves only the shift", () => {
   expect(createSections({ activityCode: "TP" }).map(({ table }) => table.key)).toEqual(["shifts"]);
+});
+
+test("the end is checked against the start, which the form does not show", () => {
+  const location = buildLocation(randomUUID());
+  const shift = buildRecord(location, {
+    tableKey: "shifts",
+    values: { startedAt: "2027-01-08T09:00:00.000Z" },
+  });
+  const { table, askedFields, initialValues, ...section } = createSections({ records: [shift] }).at(
+    -1,
+  )!;
+
+  const { findings } = evaluateForm({
+    source: {
+      ...section,
+      table: { ...table, fields: askedFields },
+      location,
+      projectCode: "P01",
+      depthUnit: "m",
+      records: [],
+      recentRecords: [],
+    },
+    entries: createEntries(initialValues),
+  });
+
+  expect(findings).toMatchObject([
+    { message: "The shift can’t end before it starts.", isPreexisting: false },
+  ]);
 });
