@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList, type FlatListProps, View } from "react-native";
 
 import { usePaneCount } from "./pane-count";
 
@@ -10,6 +10,7 @@ interface CardGridProps<Item> {
   readonly getKey: (item: Item) => string;
   readonly renderCard: (item: Item) => ReactElement;
   readonly onEndReached?: () => void;
+  readonly onViewableItemsChanged?: FlatListProps<Item>["onViewableItemsChanged"];
 }
 
 /** A virtualized list of cards with one column per pane. Its end clears a floating button. */
@@ -18,6 +19,7 @@ export function CardGrid<Item>({
   getKey,
   renderCard,
   onEndReached,
+  onViewableItemsChanged,
 }: CardGridProps<Item>): ReactElement {
   const columnCount = usePaneCount();
   return (
@@ -31,6 +33,7 @@ export function CardGrid<Item>({
         <View className={`p-1 ${CELL_WIDTH_CLASSES[columnCount]}`}>{renderCard(item)}</View>
       )}
       onEndReached={onEndReached}
+      onViewableItemsChanged={onViewableItemsChanged}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
