@@ -49,6 +49,7 @@ async function auditScreen(page: Page, name: string) {
 async function applyColorScheme(page: Page, colorScheme: "light" | "dark") {
   await page.emulateMedia({ colorScheme });
   await page.waitForTimeout(TRANSITION_MS);
+  await expect(page.getByTestId("loading-state").filter({ visible: true })).toHaveCount(0);
 }
 
 async function listSeriousViolations(page: Page) {

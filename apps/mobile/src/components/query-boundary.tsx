@@ -19,7 +19,7 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
   if (query.data !== undefined) return children(query.data);
   if (!query.isError) {
     return (
-      <View className="grow items-center justify-center p-8">
+      <View testID="loading-state" className="grow items-center justify-center p-8">
         <Spinner size="large" />
       </View>
     );
