@@ -44,7 +44,10 @@ export async function findDispatch(
       [projectId, dispatchRef],
     );
   const samples = await querySamplesByRef(FIELD_KEYS.samples.dispatchRef);
-  const [signedSample] = await querySamplesByRef(HANDOVER_KEYS.ref);
+  // The second query has no index. It runs only if the signed sample has left the dispatch.
+  const signedSample =
+    samples.find(({ record }) => record.values[HANDOVER_KEYS.ref] === dispatchRef) ??
+    (await querySamplesByRef(HANDOVER_KEYS.ref))[0];
   const signature = getSignatureValue(signedSample?.record.values ?? {}, HANDOVER_KEYS.signature);
   return { ...summary, samples, signature: signature ?? null };
 }

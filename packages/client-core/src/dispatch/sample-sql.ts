@@ -21,7 +21,7 @@ export async function queryLocatedSamples(
   parameters: readonly SqlValue[],
 ): Promise<LocatedSample[]> {
   const rows = await database.queryRows<{ locId: string; data: string }>(
-    `SELECT locations.data ->> 'locId' AS locId, records.data ${clauses}`,
+    `SELECT locations.loc_id AS locId, records.data ${clauses}`,
     parameters,
   );
   return rows.map(({ locId, data }) => ({ locId, record: JSON.parse(data) as LogRecord }));

@@ -20,7 +20,7 @@ export interface SampleFilter {
 }
 
 const SEARCHABLE_TEXT = `lower(printf('%s %s %s',
-  locations.data ->> 'locId', records.barcode, ${selectValue(FIELD_KEYS.samples.type)}))`;
+  locations.loc_id, records.barcode, ${selectValue(FIELD_KEYS.samples.type)}))`;
 
 /** By location, then in depth order. Every match is returned when `limit` is omitted. */
 export function listUndispatchedSamples(

@@ -8,15 +8,13 @@ export type LocationOutline = Pick<
   "id" | "locId" | "activityCode" | "status" | "lat" | "lon" | "easting" | "northing"
 >;
 
-/** Every undeleted location of a project in natural order, without parsing whole rows. */
+/** Every undeleted location of a project in natural order, read from an index alone. */
 export function listLocationOutlines(
   { database }: LocalStore,
   projectId: string,
 ): Promise<LocationOutline[]> {
   return database.queryRows(
-    `SELECT id, data ->> 'locId' AS locId, activity_code AS activityCode, status,
-       data ->> 'lat' AS lat, data ->> 'lon' AS lon,
-       data ->> 'easting' AS easting, data ->> 'northing' AS northing
+    `SELECT id, loc_id AS locId, activity_code AS activityCode, status, lat, lon, easting, northing
      FROM locations WHERE project_id = ? AND NOT deleted ORDER BY sort_key, id`,
     [projectId],
   );

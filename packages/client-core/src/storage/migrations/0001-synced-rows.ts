@@ -27,12 +27,19 @@ CREATE TABLE locations (
   type TEXT NOT NULL AS (data ->> 'type') STORED,
   activity_code TEXT NOT NULL AS (data ->> 'activityCode') STORED,
   deleted INTEGER NOT NULL AS (data ->> 'deleted') STORED,
+  loc_id TEXT AS (data ->> 'locId'),
+  lat REAL AS (data ->> 'lat'),
+  lon REAL AS (data ->> 'lon'),
+  easting REAL AS (data ->> 'easting'),
+  northing REAL AS (data ->> 'northing'),
   normalized_loc_id TEXT NOT NULL,
   sort_key TEXT NOT NULL,
   data TEXT NOT NULL
 );
+-- Holds every column that search, filters and the map read, so that they parse no JSON.
 CREATE INDEX locations_by_sort_key
-  ON locations (project_id, sort_key, id, normalized_loc_id, status, type, activity_code)
+  ON locations (project_id, sort_key, id, normalized_loc_id, status, type, activity_code,
+                loc_id, lat, lon, easting, northing)
   WHERE NOT deleted;
 
 CREATE TABLE location_counts (
@@ -71,6 +78,15 @@ CREATE TABLE records (
 CREATE INDEX records_by_location ON records (location_id, table_key) WHERE NOT deleted;
 CREATE INDEX records_by_project ON records (project_id, table_key) WHERE NOT deleted;
 CREATE INDEX records_by_barcode ON records (barcode) WHERE barcode IS NOT NULL;
+-- A query uses these two only if it repeats their expressions exactly.
+CREATE INDEX dispatched_samples
+  ON records (project_id, data ->> '$.values.dispatchRef', data ->> '$.values.dispatchedAt',
+              data ->> '$.values.laboratory', data ->> '$.values.carrier')
+  WHERE table_key = 'samples' AND data ->> '$.values.dispatchRef' IS NOT NULL;
+CREATE INDEX undispatched_samples
+  ON records (location_id, table_key, data ->> '$.values.dispatchRef', barcode,
+              data ->> '$.values.type')
+  WHERE table_key = 'samples' AND data ->> '$.values.dispatchRef' IS NULL AND NOT deleted;
 
 CREATE TABLE previous_barcodes (
   barcode TEXT NOT NULL COLLATE NOCASE,

@@ -36,6 +36,6 @@ export function queryNearestLocations(
   );
 }
 
-function squareOffset(coordinate: keyof Location): string {
-  return `(data ->> '${coordinate}' - ?) * (data ->> '${coordinate}' - ?)`;
+function squareOffset(column: "easting" | "northing" | "lat" | "lon"): string {
+  return `(${column} - ?) * (${column} - ?)`;
 }
