@@ -27,6 +27,7 @@ export async function pullProject(context: SyncContext, project: Project): Promi
     // A record is never stored before the pack version that defines its form.
     const packVersions = [project, ...page.records].map(({ packVersion }) => packVersion);
     await downloadPacks(context, project.packId, packVersions);
+    await store.database.waitUntilIdle();
     const isApplied = await store.replication.applyPage(run, { projectId, cursor }, page);
     if (!isApplied) return pullProject(context, project);
     cursor = page.cursor;

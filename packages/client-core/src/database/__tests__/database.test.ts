@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
 
 import { createDatabase, type Database } from "../database";
@@ -31,4 +33,32 @@ test("a write issued during a failing transaction is kept", async () => {
   ]);
 
   expect(await database.queryRows("SELECT text FROM notes")).toEqual([{ text: "kept" }]);
+});
+
+/** Each transaction lasts a turn of the event loop, as it does on a phone. */
+async function insertNotesWhile(shouldContinue: (noteCount: number) => boolean) {
+  for (let noteCount = 0; shouldContinue(noteCount); noteCount += 1) {
+    await database.runTransaction(async (transaction) => {
+      await setImmediate();
+      await transaction.runStatement("INSERT INTO notes VALUES ('note')");
+    });
+  }
+}
+
+test("waitUntilIdle resolves after another caller's whole series of statements", async () => {
+  void insertNotesWhile((noteCount) => noteCount < 5);
+
+  await database.waitUntilIdle();
+
+  expect(await database.queryRows("SELECT text FROM notes")).toHaveLength(5);
+});
+
+test("waitUntilIdle resolves even if another caller never stops", async () => {
+  let isWaiting = true;
+  const insertion = insertNotesWhile(() => isWaiting);
+
+  await expect(database.waitUntilIdle()).resolves.toBeUndefined();
+
+  isWaiting = false;
+  await insertion;
 });
