@@ -25,9 +25,12 @@ export interface LocationForm {
   readonly location: Location;
 }
 
-export function evaluateDraft(draft: LocationDraft, context: FormContext): LocationForm {
-  const { before, edits, depthUnit } = draft;
-  const initial = before ?? createInitialLocation(context, edits.activityCode);
+/** A caller can pass a memoized `initial`, because suggesting an ID reads every existing one. */
+export function evaluateDraft(
+  { before, edits, depthUnit }: LocationDraft,
+  context: FormContext,
+  initial = getInitialLocation(before, context, edits.activityCode),
+): LocationForm {
   const fields = {
     ...formatFields(initial, depthUnit),
     type: getFollowingType(initial, edits.activityCode, context.pack),
@@ -75,10 +78,13 @@ export function listLocationTypes({ locationTypes = [], profiles }: PackDefiniti
   return locationTypes.length > 0 ? locationTypes : profiles.map(({ code }) => code);
 }
 
-function createInitialLocation(
+/** The stored location, or else a new one with the next ID for `activityCode`. */
+export function getInitialLocation(
+  storedLocation: Location | null,
   { project, pack, outlines }: FormContext,
   activityCode = pack.profiles[0]?.code ?? "",
 ): Location {
+  if (storedLocation) return storedLocation;
   return createLocation({
     id: "",
     projectId: project.id,

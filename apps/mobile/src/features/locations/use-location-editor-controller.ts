@@ -3,7 +3,7 @@ import { saveLocation } from "@rockhead/client-core/locations";
 import { useToast } from "@rockhead/ui/toast";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { type StoredDraft, useDraftWriter } from "../../queries/use-draft";
@@ -12,7 +12,7 @@ import { navigateBack } from "../../services/navigate-back";
 import { useSession } from "../../services/session-context";
 import type { EditorScope } from "./editor-scope";
 import type { FormEdits, LocationDraft } from "./form-types";
-import { evaluateDraft, type LocationForm, rebaseDraft } from "./location-form";
+import { evaluateDraft, getInitialLocation, type LocationForm, rebaseDraft } from "./location-form";
 import { describeBlockedSave } from "./location-presentation";
 
 export interface LocationEditorProps {
@@ -50,8 +50,12 @@ export function useLocationEditorController(props: LocationEditorProps): Locatio
   const { deleteDraft } = useDraftWriter(draftKey);
   const draftState = useDraftState(props);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
-  const { before } = draftState.draft;
-  const form = evaluateDraft(draftState.draft, scope);
+  const { before, edits } = draftState.draft;
+  const initial = useMemo(
+    () => getInitialLocation(before, scope, edits.activityCode),
+    [before, scope, edits.activityCode],
+  );
+  const form = evaluateDraft(draftState.draft, scope, initial);
 
   const save = useMutation({
     async mutationFn(id: string) {
