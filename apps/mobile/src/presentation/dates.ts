@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, format, isSameYear } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
 
 /** "Today", "Yesterday", "4 Jan", or "4 Jan 2026" in another year. */
 export function formatDay(date: Date | string, now: Date): string {

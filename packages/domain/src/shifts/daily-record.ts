@@ -1,5 +1,6 @@
 import type { LogRecord, SignatureValue } from "@rockhead/api-client";
-import { format, isSameDay } from "date-fns";
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
 
 import { DISPATCH_FIELDS } from "../dispatch";
 import { formatDateValue, parseDateValue } from "../records";

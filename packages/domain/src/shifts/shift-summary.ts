@@ -1,5 +1,7 @@
 import type { LogRecord } from "@rockhead/api-client";
-import { differenceInMinutes, endOfMinute, startOfMinute } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { endOfMinute } from "date-fns/endOfMinute";
+import { startOfMinute } from "date-fns/startOfMinute";
 
 import { roundNumber } from "../numbers";
 import { getLoggedDepth, getRecordTime, parseDateValue, sortByDepth } from "../records";

@@ -1,6 +1,7 @@
 import type { CrewMember, Invitation, Project } from "@rockhead/api-client";
 import { formatCount } from "@rockhead/domain/numbers";
-import { formatDistanceStrict, isAfter } from "date-fns";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { isAfter } from "date-fns/isAfter";
 
 import { formatDayAndTime } from "../../presentation/dates";
 import { joinDetails } from "../../presentation/details";

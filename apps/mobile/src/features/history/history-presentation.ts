@@ -1,5 +1,5 @@
 import type { Conflict, HistoryEntry } from "@rockhead/api-client";
-import { isEqual as isSameTime } from "date-fns";
+import { isEqual as isSameTime } from "date-fns/isEqual";
 
 import {
   type FieldDifference,

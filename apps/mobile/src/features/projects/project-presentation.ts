@@ -1,5 +1,5 @@
 import type { StoredProject } from "@rockhead/client-core/storage";
-import { isSameDay } from "date-fns";
+import { isSameDay } from "date-fns/isSameDay";
 
 import { formatCount } from "@rockhead/domain/numbers";
 import { formatDay, formatTime } from "../../presentation/dates";
