@@ -52,7 +52,7 @@ test("an activity without a Progress table saves only the shift", () => {
   expect(createSections({ activityCode: "TP" }).map(({ table }) => table.key)).toEqual(["shifts"]);
 });
 
-test("the end is checked against the start, which the form does not show", () => {
+test("the end of a shift is checked against its start", () => {
   const location = buildLocation(randomUUID());
   const shift = buildRecord(location, {
     tableKey: "shifts",
