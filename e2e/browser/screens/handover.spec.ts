@@ -144,4 +144,6 @@ test("Sample dispatch", async ({ page }) => {
   await pressButton(page, "Back");
   await page.getByRole("button", { name: /^Pennine/ }).waitFor();
   await inspectScreen(page, "dispatch-list");
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await downloadFile(page, "Share PDF");
 });

@@ -1,8 +1,8 @@
 import { getTextValue } from "@rockhead/domain/tables";
 
-import type { DraftGroup } from "./draft-group";
 import { type CellValues, createCells, getTypeDecimals } from "../ags-mapping/cell-values";
 import { parseColumns } from "../ags-mapping/dictionary";
+import type { DraftGroup } from "./draft-group";
 
 export const CODE_SEPARATOR = "+";
 

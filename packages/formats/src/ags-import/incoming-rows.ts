@@ -2,13 +2,13 @@ import type { FieldValue } from "@rockhead/api-client";
 import { getTextValue, type RecordValues } from "@rockhead/domain/tables";
 
 import { type CellsByHeading, getCellsByHeading, type ParsedAgsRow } from "../ags";
-import { parseCell, parseQuantity } from "./parse-cell";
-import type { SourceGroup } from "./source-groups";
-import { readSptValue } from "./spt-values";
 import type { CellValues } from "../ags-mapping/cell-values";
 import type { TableMapping } from "../ags-mapping/group-mappings";
 import { buildRecordCells } from "../ags-mapping/record-cells";
 import { isNullMarker } from "../import-plan/null-markers";
+import { parseCell, parseQuantity } from "./parse-cell";
+import type { SourceGroup } from "./source-groups";
+import { readSptValue } from "./spt-values";
 
 export interface IncomingRow {
   readonly fileCells: CellsByHeading;

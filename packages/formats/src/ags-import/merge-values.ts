@@ -8,11 +8,11 @@ import {
   type RecordValues,
 } from "@rockhead/domain/tables";
 
+import { SPT_HEADINGS } from "../ags-mapping/spt-cells";
 import { type IncomingRow, readFileCells } from "./incoming-rows";
 import type { StoredRow } from "./match-records";
 import type { SourceGroup } from "./source-groups";
 import { mergeSptValues } from "./spt-values";
-import { SPT_HEADINGS } from "../ags-mapping/spt-cells";
 
 /**
  * The headings under which the file states something other than what `stored` exports as. A blank

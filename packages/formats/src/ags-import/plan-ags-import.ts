@@ -3,10 +3,6 @@ import { normalizeLocId } from "@rockhead/domain/locations";
 
 import { readAgs } from "../ags";
 import type { ImportOptions, ImportPlan } from "../import-plan";
-import { readLocationRows } from "./location-rows";
-import { planRecords } from "./plan-records";
-import { flagConflicts } from "./record-flags";
-import { listSourceGroups, type SourceGroup } from "./source-groups";
 import { createImportContext, type ImportContext } from "../import-plan/import-context";
 import type { GroupCounter } from "../import-plan/plan-builder";
 import { planLocation } from "../import-plan/plan-location";
@@ -19,6 +15,10 @@ import {
   groupLiveRecordsByLocationId,
   type ProjectData,
 } from "../project-data";
+import { readLocationRows } from "./location-rows";
+import { planRecords } from "./plan-records";
+import { flagConflicts } from "./record-flags";
+import { listSourceGroups, type SourceGroup } from "./source-groups";
 
 /** Plans the import of an AGS4 file's locations and logs into `data`, the whole project. */
 export async function planAgsImport(

@@ -1,10 +1,10 @@
 import { roundNumber } from "@rockhead/domain/numbers";
 
-import type { CsvColumn, CsvProperty } from "./csv-headers";
-import { type DecimalMark, parseGroupedNumber } from "./csv-numbers";
 import { findMetresPerUnit } from "../import-plan/length-units";
 import { isNullMarker } from "../import-plan/null-markers";
 import { parseAngle } from "../import-plan/parse-angle";
+import type { CsvColumn, CsvProperty } from "./csv-headers";
+import { type DecimalMark, parseGroupedNumber } from "./csv-numbers";
 
 /** A blank cell has neither property. `problem` completes a sentence that starts with the cell. */
 interface ParsedCell {

@@ -1,8 +1,8 @@
 import type { TableDef } from "@rockhead/api-client";
 import { buildField, buildPack, buildTable } from "@rockhead/dev/fixtures/pack-definitions";
 
-import { buildTableRecord, exportProject } from "./export-helpers";
 import type { VersionedPack } from "../../project-data";
+import { buildTableRecord, exportProject } from "./export-helpers";
 
 function buildVersions(...tables: TableDef[]): VersionedPack[] {
   return tables.map((table, index) => ({ ...buildPack([table]), version: index + 1 }));

@@ -1,7 +1,9 @@
 import { listUndispatchedSampleIds } from "@rockhead/client-core/dispatch";
+import { formatCount } from "@rockhead/domain/numbers";
 import { Button } from "@rockhead/ui/button";
 import { EmptyState } from "@rockhead/ui/empty-state";
 import { SearchField } from "@rockhead/ui/search-field";
+import { useToast } from "@rockhead/ui/toast";
 import { ToggleRow } from "@rockhead/ui/toggle-row";
 import SearchX from "lucide-react-native/icons/search-x";
 import Truck from "lucide-react-native/icons/truck";
@@ -15,8 +17,6 @@ import { useSession } from "../../../services/session-context";
 import { describeSample, getSampleTitle } from "../dispatch-presentation";
 import type { ControllerProps } from "../use-new-dispatch-controller";
 import { SampleList } from "./sample-list";
-import { formatCount } from "@rockhead/domain/numbers";
-import { useToast } from "@rockhead/ui/toast";
 
 export function SamplePicker({ controller }: ControllerProps): ReactElement {
   const { store } = useSession();
