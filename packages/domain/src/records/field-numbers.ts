@@ -22,13 +22,16 @@ export function toStoredNumber(field: FieldDef, value: number, depthUnit: DepthU
 /** Converts the number in a stored reading such as ">5". Other text is unchanged. */
 export function formatStoredReading(field: FieldDef, text: string, depthUnit: DepthUnit): string {
   if (!isConverted(field, depthUnit)) return text;
-  return replaceBound(text, (bound) => formatStoredNumber(field, bound, depthUnit));
+  return replaceBound(text, (bound) => formatStoredNumber(field, bound, depthUnit)) ?? text;
 }
 
-/** The inverse of `formatStoredReading`. */
+/** The inverse of `formatStoredReading`. Text such as "about 5" is not converted, so it gains its unit. */
 export function toStoredReading(field: FieldDef, text: string, depthUnit: DepthUnit): string {
   if (!isConverted(field, depthUnit)) return text;
-  return replaceBound(text, (bound) => formatNumber(convertToMetres(bound, depthUnit)));
+  const convertedText = replaceBound(text, (bound) =>
+    formatNumber(convertToMetres(bound, depthUnit)),
+  );
+  return convertedText ?? (/\d$/.test(text) ? `${text} ${depthUnit}` : text);
 }
 
 /** An `int` stays in metres, since whole feet are not whole metres. */
@@ -38,8 +41,9 @@ function isConverted(field: FieldDef, depthUnit: DepthUnit): boolean {
   );
 }
 
-function replaceBound(text: string, formatBound: (bound: number) => string): string {
+/** Null unless `text` is a comparison sign and a number. */
+function replaceBound(text: string, formatBound: (bound: number) => string): string | null {
   const [, operator = "", boundText = ""] = BOUNDED_READING_PATTERN.exec(text) ?? [];
   const bound = parseDecimal(boundText);
-  return bound === null ? text : operator + formatBound(bound);
+  return bound === null ? null : operator + formatBound(bound);
 }

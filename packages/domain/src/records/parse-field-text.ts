@@ -14,6 +14,10 @@ export interface ParsedField {
 
 /** Larger numbers are no longer exact at 6 decimals. */
 const MAX_MAGNITUDE = 1_000_000_000;
+/** "1,000" would otherwise be read as the whole number 1. */
+const THOUSANDS_GROUP_PATTERN = /[.,]\d{3}$/;
+/** "1..5" is a slip on the number pad, and not a reading in words. */
+const REPEATED_POINT_PATTERN = /^[<>=-]*\d*([.,]{2}|\.\d*\.)[\d.,]*$/;
 const BOOLEAN_BY_TEXT = new Map([
   ["yes", true],
   ["no", false],
@@ -41,7 +45,9 @@ export function parseFieldText(
     case "int":
       return parseNumberText(field, trimmedText, depthUnit);
     case "reading":
-      if (isIncompleteNumber(trimmedText)) return { error: "Enter a number." };
+      if (isIncompleteNumber(trimmedText) || REPEATED_POINT_PATTERN.test(trimmedText)) {
+        return { error: "Enter a number." };
+      }
       return parseDecimal(trimmedText) === null
         ? { value: toStoredReading(field, trimmedText, depthUnit) }
         : parseNumberText(field, trimmedText, depthUnit);
@@ -71,7 +77,8 @@ export function isIncompleteNumber(text: string): boolean {
 
 function parseNumberText(field: FieldDef, text: string, depthUnit: DepthUnit): ParsedField {
   const number = parseDecimal(text);
-  if (field.type === "int" && !Number.isInteger(number)) return { error: "Enter a whole number." };
+  const isWholeNumber = Number.isInteger(number) && !THOUSANDS_GROUP_PATTERN.test(text);
+  if (field.type === "int" && !isWholeNumber) return { error: "Enter a whole number." };
   if (number === null) return { error: "Enter a number." };
   if (Math.abs(number) >= MAX_MAGNITUDE) return { error: "This number is too large." };
   return { value: toStoredNumber(field, number, depthUnit) };
