@@ -1,5 +1,6 @@
 import type { Location } from "@rockhead/api-client";
 
+import { groupBy } from "../collections";
 import type { GridPosition } from "../coordinates";
 import { containsPoint, convertToScreen, type Point, type Viewport } from "./viewport";
 
@@ -64,16 +65,10 @@ function groupByCell(
 ): PinGroup[] {
   const minCellSizeM = Math.sqrt((width * height) / MAX_CLUSTER_CELL_COUNT) * metresPerPixel;
   const cellSizeM = 2 ** Math.ceil(Math.log2(minCellSizeM));
-  const groupsByCell = new Map<number, PinGroup>();
-  for (const pin of pins) {
-    const { easting, northing } = pin.position;
+  const groupsByCell = groupBy(pins, ({ position: { easting, northing } }) => {
     // Unique among visible cells, since the view has fewer columns of cells than of pixels.
-    const cellIndex =
-      Math.floor(northing / cellSizeM) * Math.ceil(width) + Math.floor(easting / cellSizeM);
-    const group = groupsByCell.get(cellIndex);
-    if (group) group.push(pin);
-    else groupsByCell.set(cellIndex, [pin]);
-  }
+    return Math.floor(northing / cellSizeM) * Math.ceil(width) + Math.floor(easting / cellSizeM);
+  });
   return [...groupsByCell.values()];
 }
 

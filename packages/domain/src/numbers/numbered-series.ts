@@ -1,3 +1,5 @@
+import { countBy } from "../collections";
+
 const NUMBERED_ID_PATTERN = /^(.*?)(\d{1,9})\D*$/;
 
 interface NumberedId {
@@ -7,10 +9,7 @@ interface NumberedId {
 
 /** The most frequent text before the last number in `ids`: "BH" for BH1, BH2A and TP1. */
 export function findCommonestPrefix(ids: readonly string[]): string | undefined {
-  const countByPrefix = new Map<string, number>();
-  for (const { prefix } of parseNumberedIds(ids)) {
-    countByPrefix.set(prefix, (countByPrefix.get(prefix) ?? 0) + 1);
-  }
+  const countByPrefix = countBy(parseNumberedIds(ids), ({ prefix }) => prefix);
   return [...countByPrefix].sort((left, right) => right[1] - left[1])[0]?.[0];
 }
 

@@ -1,5 +1,6 @@
 import type { LogRecord } from "@rockhead/api-client";
 
+import { countBy } from "../collections";
 import { groupLiveRows } from "../validation/group-rows";
 
 /** The records of one location that one user was the last to save. */
@@ -28,9 +29,7 @@ export function listContributions(records: readonly LogRecord[]): Contribution[]
 
 /** Greatest count first. */
 function countByTable(records: readonly LogRecord[]): Contribution["tableCounts"] {
-  const counts = new Map<string, number>();
-  for (const { tableKey } of records) counts.set(tableKey, (counts.get(tableKey) ?? 0) + 1);
-  return [...counts]
+  return [...countBy(records, ({ tableKey }) => tableKey)]
     .map(([tableKey, recordCount]) => ({ tableKey, recordCount }))
     .sort((left, right) => right.recordCount - left.recordCount);
 }

@@ -1,15 +1,11 @@
+import { groupBy } from "../collections";
+
 /** Groups the undeleted `rows` by key. A row whose key is null is left out. */
 export function groupLiveRows<Row extends { readonly deleted: boolean }>(
   rows: readonly Row[],
   getKey: (row: Row) => string | null,
 ): Row[][] {
-  const groupByKey = new Map<string, Row[]>();
-  for (const row of rows) {
-    const key = row.deleted ? null : getKey(row);
-    if (key === null) continue;
-    const group = groupByKey.get(key) ?? [];
-    group.push(row);
-    groupByKey.set(key, group);
-  }
-  return [...groupByKey.values()];
+  const groupsByKey = groupBy(rows, (row) => (row.deleted ? null : getKey(row)));
+  groupsByKey.delete(null);
+  return [...groupsByKey.values()];
 }

@@ -1,4 +1,5 @@
 import type { Project } from "@rockhead/api-client";
+import { groupBy } from "@rockhead/domain/collections";
 import { toDateValue } from "@rockhead/domain/records";
 
 import { type AgsGroup, writeAgs } from "../ags";
@@ -9,7 +10,6 @@ import { buildGroupMappings } from "../ags-mapping/group-mappings";
 import { forEachWithProgress, type ProgressListener, scaleProgress } from "../progress";
 import {
   type DataFlag,
-  groupBy,
   groupLiveRecordsByLocationId,
   indexPacks,
   listLiveLocations,

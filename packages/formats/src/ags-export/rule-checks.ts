@@ -1,10 +1,11 @@
 import type { Location } from "@rockhead/api-client";
+import { groupBy } from "@rockhead/domain/collections";
 import { getRecordNoun } from "@rockhead/domain/tables";
 
 import { toAgsText } from "../ags";
 import { buildCellsKey } from "../ags-mapping/cell-values";
 import { findStandardColumns, listKeyHeadings } from "../ags-mapping/dictionary";
-import { createLocationFlag, createRecordFlag, type DataFlag, groupBy } from "../project-data";
+import { createLocationFlag, createRecordFlag, type DataFlag } from "../project-data";
 import type { RecordGroup, RecordRow } from "./record-rows";
 
 export function checkLocations(locations: readonly Location[]): DataFlag[] {

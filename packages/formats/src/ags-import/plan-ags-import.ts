@@ -1,4 +1,5 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
+import { groupBy } from "@rockhead/domain/collections";
 import { normalizeLocId } from "@rockhead/domain/locations";
 
 import { readAgs } from "../ags";
@@ -11,7 +12,6 @@ import type { Result } from "../input";
 import { forEachWithProgress, scaleProgress } from "../progress";
 import {
   createLocationFlag,
-  groupBy,
   groupLiveRecordsByLocationId,
   type ProjectData,
 } from "../project-data";

@@ -1,4 +1,5 @@
 import type { TableDef } from "@rockhead/api-client";
+import { groupBy } from "@rockhead/domain/collections";
 import { findField } from "@rockhead/domain/tables";
 
 import {
@@ -18,7 +19,7 @@ import type { ImportContext } from "../import-plan/import-context";
 import type { GroupCounter } from "../import-plan/plan-builder";
 import { isValidLocId } from "../import-plan/plan-location-rows";
 import { forEachWithProgress } from "../progress";
-import { groupBy, mergeTables } from "../project-data";
+import { mergeTables } from "../project-data";
 
 /** A group of the file that the project's pack has a table for. */
 export interface SourceGroup {

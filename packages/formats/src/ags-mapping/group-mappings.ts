@@ -1,7 +1,7 @@
 import type { FieldDef, TableDef } from "@rockhead/api-client";
+import { groupBy } from "@rockhead/domain/collections";
 
 import { toAgsText } from "../ags";
-import { groupBy } from "../project-data";
 import { allocateGroupName, allocateHeading } from "./custom-names";
 import { type ColumnDefinition, findStandardColumns } from "./dictionary";
 import { PARENT_BY_GROUP, RESERVED_GROUPS } from "./dictionary-headings";

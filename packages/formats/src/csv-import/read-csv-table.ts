@@ -1,8 +1,9 @@
+import { groupBy } from "@rockhead/domain/collections";
+
 import { findMetresPerUnit } from "../import-plan/length-units";
 import { createFailure, decodeText, type Result } from "../input";
 import { type DelimitedRow, forEachDelimitedRow, isBlankCell } from "../input/delimited-rows";
 import type { ProgressListener } from "../progress";
-import { groupBy } from "../project-data";
 import { isLengthColumn } from "./csv-cells";
 import { type CsvColumn, type CsvPositionSource, recognizeColumns } from "./csv-headers";
 

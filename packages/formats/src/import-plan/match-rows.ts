@@ -1,4 +1,4 @@
-import { groupBy } from "../project-data";
+import { groupBy } from "@rockhead/domain/collections";
 
 /** Pairs rows whose keys are equal. A row whose key is null takes no part. */
 export type MatchPass<Incoming, Stored> = readonly [

@@ -1,4 +1,3 @@
-export * from "./group-by";
 export * from "./merge-tables";
 export * from "./project-data";
 export * from "./value-text";

@@ -1,8 +1,8 @@
 import type { FieldDef, TableDef } from "@rockhead/api-client";
+import { groupBy } from "@rockhead/domain/collections";
 import { addDispatchFields } from "@rockhead/domain/dispatch";
 import { findField, getOrderedFields } from "@rockhead/domain/tables";
 
-import { groupBy } from "./group-by";
 import type { ProjectData } from "./project-data";
 
 /**

@@ -1,4 +1,5 @@
 import type { Location, LogRecord, PackDefinition, Project, TableDef } from "@rockhead/api-client";
+import { groupBy } from "@rockhead/domain/collections";
 import { calculateValues } from "@rockhead/domain/records";
 import {
   findRecordTable,
@@ -7,8 +8,6 @@ import {
   type RecordValues,
 } from "@rockhead/domain/tables";
 import { formatDepthRange } from "@rockhead/domain/units";
-
-import { groupBy } from "./group-by";
 
 export type VersionedPack = PackDefinition & { readonly version: number };
 

@@ -1,4 +1,5 @@
 import type { Photo, TableDef } from "@rockhead/api-client";
+import { groupBy } from "@rockhead/domain/collections";
 import { sortByDepth } from "@rockhead/domain/records";
 
 import { createUniqueNameAllocator, toSafeFileName } from "../file-names";
@@ -7,7 +8,6 @@ import { forEachWithProgress, type ProgressListener, scaleProgress } from "../pr
 import {
   createLocationFlag,
   type DataFlag,
-  groupBy,
   groupLiveRecordsByLocationId,
   indexPacks,
   listLiveLocations,

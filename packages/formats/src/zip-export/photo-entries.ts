@@ -1,14 +1,10 @@
 import type { Location, LogRecord, Photo, TableDef } from "@rockhead/api-client";
+import { groupBy } from "@rockhead/domain/collections";
 import { FIELD_KEYS, getSingularLabel, getTextValue, TABLE_KEYS } from "@rockhead/domain/tables";
 import { formatDepthRange } from "@rockhead/domain/units";
 
 import { createUniqueNameAllocator, toSafeFileName } from "../file-names";
-import {
-  groupBy,
-  groupLiveRecordsByLocationId,
-  listLiveLocations,
-  type ProjectData,
-} from "../project-data";
+import { groupLiveRecordsByLocationId, listLiveLocations, type ProjectData } from "../project-data";
 
 export interface PhotoEntry<Row extends Photo = Photo> {
   readonly photo: Row;

@@ -1,5 +1,6 @@
 import type { ConfigPack, TableDef } from "@rockhead/api-client";
 import type { LocalStore, StoredRecord } from "@rockhead/client-core/storage";
+import { countBy } from "@rockhead/domain/collections";
 import { getLocationTables } from "@rockhead/domain/records";
 import type { LogSource } from "@rockhead/domain/strip-log";
 import type { DepthUnit } from "@rockhead/domain/units";
@@ -57,9 +58,6 @@ export function toLogSource(
 }
 
 async function countPhotos(store: LocalStore, locationId: string): Promise<Record<string, number>> {
-  const counts: Record<string, number> = {};
-  for (const { parentId } of await store.photos.listLocationPhotos(locationId)) {
-    counts[parentId] = (counts[parentId] ?? 0) + 1;
-  }
-  return counts;
+  const photos = await store.photos.listLocationPhotos(locationId);
+  return Object.fromEntries(countBy(photos, ({ parentId }) => parentId));
 }

@@ -1,0 +1,2 @@
+export * from "./concatenate-chunks";
+export * from "./group-by";
