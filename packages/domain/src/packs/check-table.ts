@@ -1,7 +1,7 @@
 import type { LinkedRecordTemplate, TableDef } from "@rockhead/api-client";
 
 import { checkCondition, checkExpression } from "../expressions";
-import { findField, findTable } from "../tables";
+import { FIELD_KEYS, findField, findTable, isCalculatedField, TABLE_KEYS } from "../tables";
 import { isOverlapForbidden } from "../validation";
 import { collectErrors, prefixMessage, type CheckResults, type TableScope } from "./pack-problem";
 
@@ -22,7 +22,7 @@ export function checkTable(scope: TableScope): CheckResults {
 export function getTableErrors(table: TableDef): Partial<Record<keyof TableDef, string>> {
   return collectErrors({
     label: (table.label.trim() === "" || table.key.trim() === "") && "Give this table a name.",
-    fields: table.fields.length === 0 && "Add at least one field.",
+    fields: checkFieldList(table),
     depthKeys: checkDepthKeys(table),
     agsGroup:
       !AGS_GROUP_PATTERN.test(table.agsGroup ?? "") &&
@@ -50,6 +50,17 @@ export function checkLinkedRecordTemplate(
     offeredWhen.trim() !== "" && prefixMessage(prefix, checkCondition(offeredWhen, sourceKeys)),
     ...valueResults,
   ];
+}
+
+function checkFieldList(table: TableDef): string | null {
+  if (table.fields.length === 0) return "Add at least one field.";
+  if (table.key !== TABLE_KEYS.samples) return null;
+  const refField = findField(table, FIELD_KEYS.samples.ref);
+  if (!refField)
+    return "Add the ready-made field Ref. A sample has no barcode or label without it.";
+  return isCalculatedField(refField)
+    ? `${refField.label} goes into the barcode, so it can’t be calculated.`
+    : null;
 }
 
 function checkDepthKeys(table: TableDef): string | null {

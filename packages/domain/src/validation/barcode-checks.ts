@@ -1,4 +1,6 @@
-import { isEncodableInCode128 } from "../barcodes";
+import type { LogRecord } from "@rockhead/api-client";
+
+import { isEncodableInCode128, normalizeBarcode } from "../barcodes";
 import { findCommonestPrefix, getNextId } from "../numbers";
 import { getSampleBarcode } from "../records";
 import { FIELD_KEYS, getTextValue, TABLE_KEYS } from "../tables";
@@ -30,8 +32,10 @@ export function checkDuplicateBarcode(context: ValidationContext): Finding[] {
   const sample = { tableKey: table.key, values: form.valuesToStore };
   const barcode = getSampleBarcode(sample, projectCode, location.locId);
   if (barcode === null) return [];
+  const hasBarcode = (record: LogRecord): boolean =>
+    normalizeBarcode(record.barcode) === normalizeBarcode(barcode);
   const isDuplicate = records.some(
-    (record) => record.barcode === barcode && !record.deleted && record.id !== storedRecord?.id,
+    (record) => hasBarcode(record) && !record.deleted && record.id !== storedRecord?.id,
   );
   if (!isDuplicate) return [];
   return [
@@ -40,7 +44,7 @@ export function checkDuplicateBarcode(context: ValidationContext): Finding[] {
       severity: "critical",
       fieldKey: REF_KEY,
       message: `Another sample already has the barcode ${barcode}.`,
-      isPreexisting: storedRecord?.barcode === barcode,
+      isPreexisting: storedRecord !== undefined && hasBarcode(storedRecord),
       fix: suggestUnusedRef(context),
     },
   ];

@@ -4,7 +4,8 @@ import { compareNumbers } from "../numbers";
 import { getNumberValue, getRecordNoun } from "../tables";
 import { formatDepth } from "../units";
 import { isInterval, isOverlapForbidden } from "./intervals";
-import type { ValidationContext } from "./validation-context";
+import { checkPackRules } from "./pack-rule-checks";
+import { createValidationContext, type ValidationContext } from "./validation-context";
 
 export interface BoundaryMove {
   /** "Move the top of the stratum below to 1.50 m" */
@@ -20,7 +21,17 @@ const BOUNDARIES = [
 
 export function getBoundaryMoves(context: ValidationContext): BoundaryMove[] {
   if (!isOverlapForbidden(context.table) || !isInterval(context.depths)) return [];
-  return BOUNDARIES.flatMap((boundary) => getBoundaryMove(context, boundary) ?? []);
+  return BOUNDARIES.flatMap((boundary) => getBoundaryMove(context, boundary) ?? []).filter(
+    ({ record }) => !breaksPackRule(context, record),
+  );
+}
+
+/** Such a move is made in the neighbour's own form, which can show the finding and take a reason. */
+function breaksPackRule(context: ValidationContext, { id, values }: LogRecord): boolean {
+  const storedRecord = context.siblings.find((sibling) => sibling.id === id);
+  return checkPackRules(createValidationContext({ ...context, storedRecord, values })).some(
+    ({ isPreexisting }) => !isPreexisting,
+  );
 }
 
 function getBoundaryMove(

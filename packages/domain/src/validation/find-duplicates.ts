@@ -1,5 +1,6 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
 
+import { normalizeBarcode } from "../barcodes";
 import { normalizeLocId } from "../locations";
 import { groupLiveRows } from "./group-rows";
 
@@ -7,7 +8,8 @@ import { groupLiveRows } from "./group-rows";
 export function findDuplicateBarcodes<Row extends Pick<LogRecord, "barcode" | "deleted">>(
   records: readonly Row[],
 ): Row[][] {
-  return groupLiveRows(records, (record) => record.barcode).filter((group) => group.length > 1);
+  const groups = groupLiveRows(records, (record) => normalizeBarcode(record.barcode));
+  return groups.filter((group) => group.length > 1);
 }
 
 /** Groups of one project's undeleted `locations` that share an ID. */

@@ -68,6 +68,15 @@ test.each([
   ]);
 });
 
+test.each([
+  ["Add the ready-made field Ref", buildField("type")],
+  ["can’t be calculated", buildField("ref", { formula: "1" })],
+])("a samples table that gives no barcode is reported with %j", (expected, field) => {
+  expect(checkPack(buildPack([buildTable([field], { key: "samples" })]))).toMatchObject([
+    { address: { kind: "table" }, message: expect.stringContaining(expected) },
+  ]);
+});
+
 test("a field's type must match across profiles", () => {
   const pack = buildPackWithFields(buildField("a"));
   const tables = [buildTable([buildField("a", { type: "text" })])];

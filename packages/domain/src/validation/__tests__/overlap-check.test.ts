@@ -89,3 +89,19 @@ describe("a shared boundary", () => {
     expect(findBoundaryMoves(buildInput({ top: 1, base: 3 }, edit))).toEqual([]);
   });
 });
+
+test.each([
+  [2.1, 1],
+  [2.5, 0],
+])(
+  "a base of %d offers %d moves of a 2 to 3 m core run that recovered 0.9 m",
+  (base, moveCount) => {
+    const storedRecord = buildStratum(1, 2, { tableKey: "coreRuns" });
+    const lowerRun = buildStratum(2, 3, {
+      tableKey: "coreRuns",
+      values: { top: 2, base: 3, recovered: 0.9 },
+    });
+    const edit = { table: getStandardTable("coreRuns"), storedRecord, records: [lowerRun] };
+    expect(findBoundaryMoves(buildInput({ top: 1, base }, edit))).toHaveLength(moveCount);
+  },
+);
