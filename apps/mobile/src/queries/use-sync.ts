@@ -4,7 +4,7 @@ import { useToast } from "@rockhead/ui/toast";
 import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-import { describeErrorCode } from "../presentation/error-messages";
+import { describeSyncProblem } from "../presentation/sync-problem";
 import { useSession } from "../services/session-context";
 import { useLocalQuery } from "./use-local-query";
 
@@ -18,16 +18,14 @@ export function useSyncStatus(): SyncStatus {
 
 /** The Sync button of any screen but Sync itself: the outcome is reported in a toast. */
 export function useManualSync(): UseMutationResult<void, Error, void> {
-  const { sync } = useSession();
+  const { sync, store } = useSession();
   const showToast = useToast();
   return useMutation({
     async mutationFn() {
       const [errorCode] = (await sync.runSync()).errors;
-      showToast(
-        errorCode
-          ? { message: describeErrorCode(errorCode), isLong: true }
-          : { message: "Records synced" },
-      );
+      const rejections = await store.rejections.listRejections();
+      const problem = describeSyncProblem(errorCode, rejections.length);
+      showToast({ message: problem ?? "Records synced", isLong: problem !== null });
     },
   });
 }
