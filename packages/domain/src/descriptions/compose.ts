@@ -1,6 +1,7 @@
+import { capitalizeText, joinPhrases } from "../text";
 import type { DescriptionSlotKey } from "./default-terms";
+import { continueText } from "./phrases";
 import { isPrincipalSoil, VERY_COARSE_SOILS, type Selection } from "./slots";
-import { capitalizeText, continueText } from "./text";
 
 export interface ComposedText {
   /** The first sentence up to and including the principal type, without a leading capital. */
@@ -83,12 +84,15 @@ function formatParticles({ gravelShape, gravelSize, sandSize }: Selection): stri
 }
 
 function formatLithology({ gravelLithology }: Selection): string {
-  return formatClause("of ", joinList(gravelLithology));
+  return formatClause("of ", joinPhrases(gravelLithology));
 }
 
 function formatInclusions({ cobbleContent, inclusionFrequency, inclusions }: Selection): string {
-  const inclusionText = joinWords([joinWords(inclusionFrequency), joinList(inclusions)]);
-  return formatClause("with ", joinList([joinWords(cobbleContent), inclusionText].filter(Boolean)));
+  const inclusionText = joinWords([joinWords(inclusionFrequency), joinPhrases(inclusions)]);
+  return formatClause(
+    "with ",
+    joinPhrases([joinWords(cobbleContent), inclusionText].filter(Boolean)),
+  );
 }
 
 /** Terms selected after "mottled" describe the mottling. */
@@ -106,7 +110,7 @@ function formatColor(terms: readonly string[]): string {
   const shades = terms.filter((term) => SHADES.includes(term));
   const tints = terms.filter((term) => term.endsWith("ish"));
   const hues = terms.filter((term) => !shades.includes(term) && !tints.includes(term));
-  return joinWords([joinRange(shades), ...tints, joinList(hues)]);
+  return joinWords([joinRange(shades), ...tints, joinPhrases(hues)]);
 }
 
 function formatClause(prefix: string, content: string, suffix = ""): string {
@@ -119,8 +123,4 @@ function joinWords(words: readonly string[] = []): string {
 
 function joinRange(terms: readonly string[] = []): string {
   return terms.join(" to ");
-}
-
-function joinList(terms: readonly string[] = []): string {
-  return [terms.slice(0, -1).join(", "), ...terms.slice(-1)].filter(Boolean).join(" and ");
 }

@@ -4,12 +4,13 @@
  * Where it cannot, it appends its term, as typing would.
  */
 
+import { capitalizeText } from "../text";
 import { composeText } from "./compose";
 import type { DescriptionSlotKey, DescriptionTerms } from "./default-terms";
 import { parseSelection } from "./parse";
+import { continueText, findPhrases } from "./phrases";
 import { toggleSelection } from "./selection";
 import { DESCRIPTION_SLOTS } from "./slots";
-import { capitalizeText, continueText, findPhrases } from "./text";
 
 export interface DescriptionChipGroup {
   readonly slotKey: DescriptionSlotKey;

@@ -1,4 +1,3 @@
 export * from "./composer";
 export * from "./default-terms";
 export { DESCRIPTION_SLOTS } from "./slots";
-export { capitalizeText } from "./text";

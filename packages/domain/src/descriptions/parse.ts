@@ -1,8 +1,8 @@
 import { getSentenceKind, type SentenceKind } from "./compose";
 import type { DescriptionSlotKey, DescriptionTerms } from "./default-terms";
+import { findPhrases } from "./phrases";
 import { removeInapplicableSlots } from "./selection";
 import { DESCRIPTION_SLOTS, type Selection } from "./slots";
-import { findPhrases } from "./text";
 
 /** The inverse of `composeText`. Words of `text` that are not in `terms` are ignored. */
 export function parseSelection(text: string, terms: DescriptionTerms): Selection {

@@ -1,4 +1,5 @@
 import { isReferenceableKey } from "../expressions";
+import { capitalizeText } from "../text";
 
 const FALLBACK_WORD = "field";
 
@@ -14,7 +15,7 @@ export function createKeyFromLabel(label: string, usedKeys: readonly string[]): 
   const words: string[] = plainLabel.match(/[a-z0-9]+/g) ?? [];
   const startsWithLetter = /^[a-z]/.test(words[0] ?? "");
   const baseKey = (startsWithLetter ? words : [FALLBACK_WORD, ...words])
-    .map((word, index) => (index === 0 ? word : word.charAt(0).toUpperCase() + word.slice(1)))
+    .map((word, index) => (index === 0 ? word : capitalizeText(word)))
     .join("");
 
   let key = baseKey;

@@ -1,7 +1,8 @@
 import type { PackDefinition, Rule } from "@rockhead/api-client";
 
+import { joinPhrases } from "../text";
 import { listTableChanges } from "./list-table-changes";
-import { compareLists, joinPhrases, listChangedProperties, type PackChange } from "./pack-change";
+import { compareLists, listChangedProperties, type PackChange } from "./pack-change";
 
 const PACK_PROPERTY_LABELS: Record<Exclude<keyof PackDefinition, "profiles" | "rules">, string> = {
   name: "pack’s name",

@@ -1,12 +1,8 @@
 import type { FieldDef, TableDef } from "@rockhead/api-client";
 
 import { getOrderedFields } from "../tables";
-import {
-  compareLists,
-  joinPhrases,
-  listChangedProperties,
-  type UnscopedChange,
-} from "./pack-change";
+import { joinPhrases } from "../text";
+import { compareLists, listChangedProperties, type UnscopedChange } from "./pack-change";
 
 const TABLE_PROPERTY_LABELS: Record<Exclude<keyof TableDef, "key" | "fields">, string> = {
   label: "name",

@@ -54,12 +54,6 @@ export function listChangedProperties<Item>(
     .flatMap((property) => labels[property] ?? []);
 }
 
-/** "a, b and c" */
-export function joinPhrases(phrases: readonly string[]): string {
-  if (phrases.length < 2) return phrases.join("");
-  return `${phrases.slice(0, -1).join(", ")} and ${phrases[phrases.length - 1]}`;
-}
-
 function isUnset(value: unknown): boolean {
   return [undefined, false, "", [], {}].some((unsetValue) => isEqual(value, unsetValue));
 }

@@ -1,4 +1,4 @@
-import { capitalizeText } from "../descriptions";
+import { capitalizeText } from "../text";
 import type { SuggestionModel } from "./suggestion-model";
 import { joinTokens, splitPartialWord, splitTokens, startsWithPunctuation } from "./tokens";
 

@@ -1,5 +1,5 @@
-import { capitalizeText } from "@rockhead/domain/descriptions";
 import type { PicklistOption } from "@rockhead/domain/pack-edits";
+import { capitalizeText } from "@rockhead/domain/text";
 import { Button } from "@rockhead/ui/button";
 import { SheetBody } from "@rockhead/ui/sheet";
 import { TextField } from "@rockhead/ui/text-field";

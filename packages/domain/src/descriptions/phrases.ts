@@ -1,6 +1,4 @@
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
+import { capitalizeText } from "../text";
 
 /** Finds whole-word occurrences of `phrases` in `text`, preferring the longest at each index. */
 export function findPhrases(
