@@ -1,3 +1,4 @@
+import { formatInteger } from "@rockhead/domain/numbers";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
 import { Fragment, type ReactElement, useState } from "react";
@@ -29,7 +30,7 @@ export function PagedGroup<Item>({
       {items.length > limit && (
         <ListRow
           title="Show more"
-          value={`${(items.length - limit).toLocaleString("en-GB")} left`}
+          value={`${formatInteger(items.length - limit)} left`}
           color="primary"
           hasChevron={false}
           onPress={() => setLimit(limit + PAGE_SIZE)}

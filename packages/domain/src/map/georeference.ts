@@ -4,6 +4,7 @@ import {
   MEAN_EARTH_RADIUS_M,
   RADIANS_PER_DEGREE,
 } from "../coordinates";
+import { clampNumber } from "../numbers";
 import type { Point } from "./viewport";
 
 const MAX_MERCATOR_LATITUDE = 89;
@@ -76,7 +77,7 @@ function calculateParallelLengthM(lat: number): number {
 }
 
 function clampLatitude(lat: number): number {
-  return Math.max(-MAX_MERCATOR_LATITUDE, Math.min(lat, MAX_MERCATOR_LATITUDE));
+  return clampNumber(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE);
 }
 
 /** Clockwise, since `y` grows downwards. */

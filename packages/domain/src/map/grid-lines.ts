@@ -1,5 +1,5 @@
 import { type GeographicPosition, normalizeLongitude } from "../coordinates";
-import { formatNumber } from "../numbers";
+import { floorToRoundNumber, formatNumber } from "../numbers";
 import {
   convertFromMercator,
   convertMercatorToPlane,
@@ -24,12 +24,6 @@ export function layOutGridLines(viewport: Viewport, projection: MapProjection): 
   return projection.kind === "grid"
     ? layOutMetricGrid(viewport)
     : layOutGraticule(viewport, projection.georeference);
-}
-
-/** The largest of 1, 2 or 5 times a power of ten that is at most `value`. */
-export function floorToRoundNumber(value: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(value));
-  return magnitude * ([5, 2].find((multiple) => multiple * magnitude <= value) ?? 1);
 }
 
 function layOutMetricGrid(viewport: Viewport): GridLine[] {

@@ -1,6 +1,7 @@
+import { floorToRoundNumber } from "../numbers";
 import { type Box, estimateTextWidth } from "../strip-log";
 import { calculateScaleFactor } from "./georeference";
-import { floorToRoundNumber, type GridLine, layOutGridLines } from "./grid-lines";
+import { type GridLine, layOutGridLines } from "./grid-lines";
 import type { MapProjection } from "./map-projection";
 import { createMarker, layOutMarkers, type MapMarker, type MapPin } from "./markers";
 import {

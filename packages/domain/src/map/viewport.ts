@@ -1,4 +1,5 @@
 import type { GridPosition } from "../coordinates";
+import { clampNumber } from "../numbers";
 import type { Box } from "../strip-log";
 
 const MIN_METRES_PER_PIXEL = 0.01;
@@ -77,5 +78,5 @@ function measureRange(values: readonly number[]): { middle: number; span: number
 }
 
 function clampScale(metresPerPixel: number): number {
-  return Math.max(MIN_METRES_PER_PIXEL, Math.min(metresPerPixel, MAX_METRES_PER_PIXEL));
+  return clampNumber(metresPerPixel, MIN_METRES_PER_PIXEL, MAX_METRES_PER_PIXEL);
 }

@@ -6,7 +6,12 @@ export function formatNumber(value: number, decimals?: number): string {
   return roundNumber(value, decimals).toFixed(Math.min(decimals, SIGNIFICANT_DECIMALS));
 }
 
+/** "2,000" */
+export function formatInteger(value: number): string {
+  return value.toLocaleString("en-GB");
+}
+
 /** "1 field", "2,000 fields" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString("en-GB")} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }

@@ -1,3 +1,4 @@
+export * from "./clamp-number";
 export * from "./format-number";
 export * from "./numbered-series";
 export * from "./parse-decimal";

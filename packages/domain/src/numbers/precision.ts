@@ -13,3 +13,9 @@ export function roundNumber(value: number, decimals: number = SIGNIFICANT_DECIMA
   const magnitude = (Math.round(Math.round(Math.abs(value) * SCALE) / step) * step) / SCALE;
   return value < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
+
+/** The largest of 1, 2 or 5 times a power of ten that is at most `value`. */
+export function floorToRoundNumber(value: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(value));
+  return magnitude * ([5, 2].find((multiple) => multiple * magnitude <= value) ?? 1);
+}

@@ -1,4 +1,4 @@
-import { formatNumber, roundNumber } from "../numbers";
+import { clampNumber, formatNumber, roundNumber } from "../numbers";
 import { convertFromMetres, convertToMetres, type DepthUnit } from "../units";
 import type { Box } from "./shapes";
 
@@ -28,7 +28,7 @@ export interface DepthTick {
 
 /** A `depth` outside the range of `scale` maps to its nearer end. */
 export function getDepthY(scale: DepthScale, depth: number): number {
-  const clampedDepth = Math.min(Math.max(depth, scale.top), scale.base);
+  const clampedDepth = clampNumber(depth, scale.top, scale.base);
   return scale.topY + (clampedDepth - scale.top) * scale.unitsPerMetre;
 }
 

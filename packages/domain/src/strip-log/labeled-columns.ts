@@ -1,4 +1,4 @@
-import { formatNumber } from "../numbers";
+import { clampNumber, formatNumber } from "../numbers";
 import { getDepthY, getRangeBox, type LogColumn } from "./depth-scale";
 import { createFittedText, estimateTextWidth, spreadLabels } from "./labels";
 import { createRecordElement, getItemColor, type LogElement } from "./log-element";
@@ -134,5 +134,5 @@ function createLabel(item: LogItem, text: string, [x, y]: Point, column: LogColu
 }
 
 function getBarWidth(fraction: number, column: LogColumn): number {
-  return column.width * Math.min(Math.max(fraction, 0), 1);
+  return column.width * clampNumber(fraction, 0, 1);
 }

@@ -1,3 +1,4 @@
+import { clampNumber } from "../numbers";
 import { createText, type Point, type TextShape, type TextStyle } from "./shapes";
 
 /** `y` is the top edge. */
@@ -22,7 +23,7 @@ export function spreadLabels<Label extends VerticalExtent>(
   let remainingHeight = labels.reduce((sum, label) => sum + label.height, 0);
   let previousEndY = minY;
   return labels.map((label) => {
-    const y = Math.min(Math.max(label.y, previousEndY), maxY - remainingHeight);
+    const y = clampNumber(label.y, previousEndY, maxY - remainingHeight);
     previousEndY = y + label.height;
     remainingHeight -= label.height;
     return { ...label, y };
@@ -41,7 +42,7 @@ export function createFittedText(
   style: TextStyle,
 ): TextShape {
   const fittingSize = maxWidth / estimateTextWidth(text, 1);
-  const fontSize = Math.min(style.fontSize, Math.max(fittingSize, style.fontSize * MIN_FONT_SCALE));
+  const fontSize = clampNumber(fittingSize, style.fontSize * MIN_FONT_SCALE, style.fontSize);
   const maxLength = Math.max(1, Math.floor(maxWidth / (fontSize * CHARACTER_WIDTH)));
   const fittedText = fontSize > fittingSize ? `${text.slice(0, maxLength - 1)}…` : text;
   return createText(fittedText, position, { ...style, fontSize });

@@ -1,3 +1,5 @@
+import { clampNumber } from "@rockhead/domain/numbers";
+
 const ELLIPSIS = "...";
 const MIN_FONT_SCALE = 0.65;
 /** 2 mm at 203 dpi. */
@@ -29,7 +31,7 @@ export function fitText(
 ): FittedText {
   const line = text.replace(NON_PRINTING_PATTERN, " ").trim();
   const fittingFontSize = Math.floor(maxWidth / estimateWidthEm(line));
-  const fontSize = Math.min(maxFontSize, Math.max(minFontSize, fittingFontSize));
+  const fontSize = clampNumber(fittingFontSize, minFontSize, maxFontSize);
   const fittedLine = fontSize <= fittingFontSize ? line : truncateText(line, maxWidth / fontSize);
   return { text: fittedLine, fontSize, width: Math.ceil(estimateWidthEm(fittedLine) * fontSize) };
 }

@@ -1,3 +1,5 @@
+import { clampNumber } from "@rockhead/domain/numbers";
+
 /** The coordinate space of `SignatureValue.path`. */
 export const SIGNATURE_WIDTH = 600;
 export const SIGNATURE_HEIGHT = 200;
@@ -27,6 +29,6 @@ function appendCommand(path: string, command: string): string {
 
 function formatCoordinates({ x, y }: PadPoint, padWidth: number): string {
   const scaleCoordinate = (coordinate: number, limit: number): number =>
-    Math.min(limit, Math.max(0, Math.round((coordinate * SIGNATURE_WIDTH) / padWidth)));
+    clampNumber(Math.round((coordinate * SIGNATURE_WIDTH) / padWidth), 0, limit);
   return `${scaleCoordinate(x, SIGNATURE_WIDTH)} ${scaleCoordinate(y, SIGNATURE_HEIGHT)}`;
 }

@@ -1,4 +1,4 @@
-import { formatCount } from "@rockhead/domain/numbers";
+import { formatCount, formatInteger } from "@rockhead/domain/numbers";
 import type { ImportPlan, Outcome, OutcomeCounts } from "@rockhead/formats/import-plan";
 
 import type { Stat } from "../../components/stat-grid";
@@ -24,7 +24,7 @@ export function listRowTotals(plan: ImportPlan, isSaved: boolean): Stat[] {
 export function describeOutcomes(counts: OutcomeCounts, isSaved: boolean): string {
   const labels = isSaved ? SAVED_LABELS : PREVIEW_LABELS;
   const parts = OUTCOMES.filter((outcome) => counts[outcome] > 0).map(
-    (outcome) => `${counts[outcome].toLocaleString("en-GB")} ${labels[outcome].toLowerCase()}`,
+    (outcome) => `${formatInteger(counts[outcome])} ${labels[outcome].toLowerCase()}`,
   );
   return joinDetails(...parts) || "No rows";
 }

@@ -1,5 +1,5 @@
 import type { Conflict } from "@rockhead/api-client";
-import { formatNumber } from "@rockhead/domain/numbers";
+import { floorToRoundNumber, formatNumber } from "@rockhead/domain/numbers";
 
 import { getSidePosition, measureOffset } from "./position-presentation";
 
@@ -49,7 +49,7 @@ export function layOutPlan(conflict: Conflict, size: Size): PlanLayout | null {
     radius: radius * pixelsPerMetre,
   });
 
-  const step = roundDownToStep(size.height / 3 / pixelsPerMetre);
+  const step = floorToRoundNumber(size.height / 3 / pixelsPerMetre);
   return {
     winner: projectCircle(winner),
     loser: projectCircle(loser),
@@ -64,10 +64,4 @@ function measureExtent(
   const min = Math.min(...circles.map((circle) => circle[axis] - circle.radius));
   const max = Math.max(...circles.map((circle) => circle[axis] + circle.radius));
   return { midpoint: (min + max) / 2, span: Math.max(MIN_SPAN_M, max - min) };
-}
-
-/** The greatest of 1, 2 or 5 times a power of ten that does not exceed `length`. */
-function roundDownToStep(length: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(length));
-  return magnitude * ([5, 2].find((factor) => factor * magnitude <= length) ?? 1);
 }

@@ -1,5 +1,5 @@
 import type { PendingSummary, StoredProject, SyncLog } from "@rockhead/client-core/storage";
-import { formatCount, formatNumber } from "@rockhead/domain/numbers";
+import { formatCount, formatInteger, formatNumber } from "@rockhead/domain/numbers";
 import { summarizePackChanges } from "@rockhead/domain/packs";
 import type { DepthUnit } from "@rockhead/domain/units";
 import type { BadgeProps } from "@rockhead/ui/badge";
@@ -151,7 +151,7 @@ function buildPendingEntries({ rowCount, photoCount, photoByteSize }: PendingSum
 }
 
 function describeQueue(count: number, waitingText: string): Pick<SyncEntry, "subtitle" | "badge"> {
-  const label = count.toLocaleString("en-GB");
+  const label = formatInteger(count);
   return count > 0
     ? { subtitle: waitingText, badge: { label, tone: "info" } }
     : { subtitle: "Nothing waiting", badge: { label, tone: "success" } };

@@ -1,4 +1,5 @@
 import type { SyncLog } from "@rockhead/client-core/storage";
+import { formatInteger } from "@rockhead/domain/numbers";
 import { Card } from "@rockhead/ui/card";
 import { EmptyState } from "@rockhead/ui/empty-state";
 import { ListTitle } from "@rockhead/ui/list-group";
@@ -91,7 +92,7 @@ function CountCard({
     <Card className="flex-1 gap-0 py-3">
       <Text variant="label">{label}</Text>
       <Text variant="heading" className="text-2xl">
-        {count.toLocaleString("en-GB")}
+        {formatInteger(count)}
       </Text>
     </Card>
   );

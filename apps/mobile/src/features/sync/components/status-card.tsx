@@ -1,4 +1,5 @@
 import type { SyncProgress } from "@rockhead/client-core/sync";
+import { formatInteger } from "@rockhead/domain/numbers";
 import { Card } from "@rockhead/ui/card";
 import { Icon } from "@rockhead/ui/icon";
 import { ProgressBar } from "@rockhead/ui/progress-bar";
@@ -56,5 +57,5 @@ export function StatusCard({
 }
 
 function formatProgress({ completedCount, totalCount }: SyncProgress): string {
-  return `${completedCount.toLocaleString("en-GB")} of ${totalCount.toLocaleString("en-GB")}`;
+  return `${formatInteger(completedCount)} of ${formatInteger(totalCount)}`;
 }

@@ -1,0 +1,4 @@
+/** `max` takes precedence if it is less than `min`. */
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
