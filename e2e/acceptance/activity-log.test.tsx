@@ -91,6 +91,21 @@ test("the water timer prompts the reading that is due after a restart", async ()
   expect(screen.getByLabelText("After")).toHaveDisplayValue("10");
 });
 
+test("the screen stays awake until the last water reading has lapsed", async () => {
+  const { device } = await startAtLocation();
+  await openNewRecord("Water strikes", "water strike");
+  await enterText("Depth", "3.4");
+  await saveRecord();
+  await waitFor(() => expect(device.wakeLock.acquire).toHaveBeenCalledTimes(1));
+  expect(device.wakeLock.release).not.toHaveBeenCalled();
+
+  device.clock.advanceTime(30 * MINUTE_MS);
+
+  await waitFor(() =>
+    expect(device.wakeLock.release.mock.calls).toEqual(device.wakeLock.acquire.mock.calls),
+  );
+});
+
 test("a shift records its progress at both ends and leads to its daily record", async () => {
   const context = await startAtLocation({ records: [{ values: CLAY }] });
   await pressControl("tab", "Shifts");

@@ -45,6 +45,7 @@ export async function createAppDevice() {
     clock,
     generateId: randomUUID,
     haptics: { signalSuccess: jest.fn(), signalFailure: jest.fn() },
+    wakeLock: { acquire: jest.fn(), release: jest.fn() },
     positionProvider: createFakePositionProvider(clock),
     camera: createFakeCamera({ takePicture }),
     labelPrinter: createFakePrinter(),

@@ -15,6 +15,7 @@ import { readAsset } from "./read-asset";
 import { resizeImage } from "./resize-image";
 import { secureStore } from "./secure-store";
 import { openSqlConnection } from "./sql-connection";
+import { wakeLock } from "./wake-lock";
 
 /** The printer is separate because importing it requires the native Bluetooth module. */
 export function createDeviceServices(): Omit<Services, "labelPrinter"> {
@@ -34,6 +35,7 @@ export function createDeviceServices(): Omit<Services, "labelPrinter"> {
     clock: { getCurrentTime: () => new Date() },
     generateId: randomUUID,
     haptics,
+    wakeLock,
     positionProvider: createPositionProvider(),
     camera,
     fileStore,

@@ -22,6 +22,12 @@ export interface Haptics {
   signalFailure(): void;
 }
 
+/** Keeps the screen from locking while any tag is held. */
+export interface WakeLock {
+  acquire(tag: string): void;
+  release(tag: string): void;
+}
+
 /** Everything that the app needs from the device. An entry point builds it. */
 export interface Services extends PhotoPlatform {
   readonly apiUrl: string;
@@ -35,6 +41,7 @@ export interface Services extends PhotoPlatform {
   readonly clock: Clock;
   readonly generateId: GenerateId;
   readonly haptics: Haptics;
+  readonly wakeLock: WakeLock;
   readonly positionProvider: PositionProvider;
   readonly camera: Camera;
   readonly labelPrinter: LabelPrinter;
