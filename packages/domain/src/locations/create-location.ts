@@ -1,5 +1,7 @@
 import type { Location } from "@rockhead/api-client";
 
+import { BLANK_POSITION } from "./location-position";
+
 type RequiredKey = "id" | "projectId" | "updatedAt" | "updatedBy";
 
 /** A planned location that is blank except for `fields`. */
@@ -9,12 +11,7 @@ export function createLocation(fields: Pick<Location, RequiredKey> & Partial<Loc
     type: "",
     activityCode: "",
     status: "planned",
-    lat: null,
-    lon: null,
-    easting: null,
-    northing: null,
-    gpsAccuracyM: null,
-    positionSource: null,
+    ...BLANK_POSITION,
     groundLevel: null,
     plannedDepth: null,
     finalDepth: null,

@@ -6,6 +6,15 @@ export type LocationPosition = Pick<
   "lat" | "lon" | "easting" | "northing" | "gpsAccuracyM" | "positionSource"
 >;
 
+export const BLANK_POSITION: LocationPosition = {
+  lat: null,
+  lon: null,
+  easting: null,
+  northing: null,
+  gpsAccuracyM: null,
+  positionSource: null,
+};
+
 export function getPosition(location: LocationPosition): LocationPosition {
   const { lat, lon, easting, northing, gpsAccuracyM, positionSource } = location;
   return { lat, lon, easting, northing, gpsAccuracyM, positionSource };

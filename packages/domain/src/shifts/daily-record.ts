@@ -1,4 +1,5 @@
 import type { LogRecord, SignatureValue } from "@rockhead/api-client";
+import { minutesInHour } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 
@@ -51,7 +52,6 @@ export interface DailyRecord {
 const { shifts, samples, standingTime, strata } = FIELD_KEYS;
 
 const TIME_PATTERN = "HH:mm";
-const MINUTES_PER_HOUR = 60;
 const SIGNATURE_FIELDS = [
   { fieldKey: shifts.drillerSignature, label: "Driller" },
   { fieldKey: shifts.supervisorSignature, label: "Supervisor" },
@@ -131,8 +131,8 @@ function formatStartTime({ values, createdAt }: LogRecord): string {
 
 /** "45 min", "2 h", "1 h 30 min" */
 function formatMinutes(totalMinutes: number): string {
-  const hours = Math.trunc(totalMinutes / MINUTES_PER_HOUR);
-  const minutes = Math.round(totalMinutes % MINUTES_PER_HOUR);
+  const hours = Math.trunc(totalMinutes / minutesInHour);
+  const minutes = Math.round(totalMinutes % minutesInHour);
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }

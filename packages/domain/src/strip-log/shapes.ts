@@ -62,7 +62,7 @@ export type Shape = HatchShape | PathShape | TextShape;
 
 const COORDINATE_DECIMALS = 2;
 /** Half the height of a capital letter, as a fraction of the font size. */
-const BASELINE_OFFSET = 0.33;
+export const BASELINE_OFFSET = 0.33;
 
 export function createLine(points: readonly Point[], style: PathStyle): PathShape {
   const coordinates = points.map((point) =>

@@ -1,5 +1,6 @@
 import type { FieldValue } from "@rockhead/api-client";
 import { formatNumber, parseDecimal, roundNumber } from "@rockhead/domain/numbers";
+import { secondsInHour, secondsInMinute } from "date-fns/constants";
 
 import { toAgsText } from "../ags";
 import { formatLocalTime, formatStructuredValue } from "../project-data";
@@ -13,9 +14,6 @@ export type CellValues = Readonly<Record<string, CellValue>>;
 
 /** A column gains decimals, up to this many, when the dictionary's would round a stored value. */
 export const MAX_WIDENED_DECIMALS = 3;
-
-const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3600;
 
 /** Stores `value` as AGS text or as a number, unless it is blank. */
 export function setCell(
@@ -82,11 +80,11 @@ function convertText(text: string, binding: FieldBinding): CellValue {
 function formatDuration(minutes: number, unit: string): string {
   if (minutes < 0) return `-${formatDuration(-minutes, unit)}`;
   const hasSeconds = unit.endsWith("ss");
-  const seconds = Math.round((hasSeconds ? minutes : Math.round(minutes)) * SECONDS_PER_MINUTE);
+  const seconds = Math.round((hasSeconds ? minutes : Math.round(minutes)) * secondsInMinute);
   return [
-    Math.floor(seconds / SECONDS_PER_HOUR),
-    Math.floor((seconds % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE),
-    ...(hasSeconds ? [seconds % SECONDS_PER_MINUTE] : []),
+    Math.floor(seconds / secondsInHour),
+    Math.floor((seconds % secondsInHour) / secondsInMinute),
+    ...(hasSeconds ? [seconds % secondsInMinute] : []),
   ]
     .map((part) => String(part).padStart(2, "0"))
     .join(":");

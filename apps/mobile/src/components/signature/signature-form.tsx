@@ -6,11 +6,10 @@ import { TextField } from "@rockhead/ui/text-field";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { MAX_NAME_LENGTH } from "../../presentation/text-checks";
 import { useServices } from "../../services/app-context";
 import { useSession } from "../../services/session-context";
 import { SignaturePad } from "./signature-pad";
-
-const MAX_NAME_LENGTH = 200;
 
 interface SignatureFormProps {
   readonly onSign: (signature: SignatureValue) => void;

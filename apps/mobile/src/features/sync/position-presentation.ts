@@ -6,7 +6,7 @@ import {
   getGridPosition,
   RADIANS_PER_DEGREE,
 } from "@rockhead/domain/coordinates";
-import type { LocationPosition } from "@rockhead/domain/locations";
+import { BLANK_POSITION, type LocationPosition } from "@rockhead/domain/locations";
 import { formatNumber } from "@rockhead/domain/numbers";
 
 import { joinDetails } from "../../presentation/details";
@@ -23,15 +23,6 @@ interface Offset {
   readonly eastM: number;
   readonly northM: number;
 }
-
-const BLANK_POSITION: LocationPosition = {
-  lat: null,
-  lon: null,
-  easting: null,
-  northing: null,
-  gpsAccuracyM: null,
-  positionSource: null,
-};
 
 export function getSidePosition({ fields }: ConflictSide): LocationPosition {
   return { ...BLANK_POSITION, ...fields };

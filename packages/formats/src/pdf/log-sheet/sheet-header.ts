@@ -1,4 +1,4 @@
-import { findNationalGrid } from "@rockhead/domain/coordinates";
+import { findNationalGrid, formatLatLon } from "@rockhead/domain/coordinates";
 import { formatNumber } from "@rockhead/domain/numbers";
 import { formatDateValue } from "@rockhead/domain/records";
 import { listFilledFields, selectTableRecords } from "@rockhead/domain/strip-log";
@@ -58,5 +58,5 @@ function formatPosition({ project, location }: SheetSource): FieldCell {
     return { label, text: `${formatNumber(easting, 2)} E, ${formatNumber(northing, 2)} N` };
   }
   if (lat === null || lon === null) return { label: "Coordinates", text: "" };
-  return { label: "Latitude, longitude", text: `${formatNumber(lat, 6)}, ${formatNumber(lon, 6)}` };
+  return { label: "Latitude, longitude", text: formatLatLon(lat, lon) };
 }

@@ -1,11 +1,8 @@
-import type { Box } from "@rockhead/domain/strip-log";
+import { BASELINE_OFFSET, type Box } from "@rockhead/domain/strip-log";
 import { BODY_FONT_FAMILIES } from "@rockhead/ui/fonts";
 import { type ColorToken, useThemeColor } from "@rockhead/ui/theme-color";
 import type { ReactElement } from "react";
 import { Text } from "react-native-svg";
-
-/** Half the height of a capital letter, as a fraction of the font size. */
-const BASELINE_OFFSET = 0.33;
 
 interface CenteredTextProps {
   readonly text: string;
