@@ -141,6 +141,19 @@ test("discarding a rejected change brings back the server's value", async () => 
   expect(await screen.findByText("Firm brown CLAY")).toBeOnTheScreen();
 });
 
+test("the Sync tab counts a rejected change until it is dealt with", async () => {
+  await startWithSharedHole();
+  await saveStratumDescription("Stiff CL\u0000AY");
+  await syncNow("1 pending");
+  await screen.findByLabelText("Sync, 1 for your attention");
+
+  await pressButton("Change not accepted");
+  await pressButton("Discard change");
+  await pressButton("Discard");
+
+  expect(await screen.findByLabelText("Sync")).toBeOnTheScreen();
+});
+
 test("correcting a rejected change sends it", async () => {
   const { organization, project } = await startWithSharedHole();
   await saveStratumDescription("Stiff CL\u0000AY");
@@ -178,7 +191,7 @@ test("unsent work in a project that the user was removed from is still counted",
       body: { projectIds: [] },
     }),
   );
-  await pressControl("tab", "Sync");
+  await pressControl("tab", /^Sync/);
 
   await setOnline(device, true);
 

@@ -130,7 +130,7 @@ test("Sync, its entries and History", async ({ page, context }) => {
   await inspectWhenVisible(page, "This needs a connection", "history-offline");
   for (let screenCount = 0; screenCount < 3; screenCount += 1) await pressButton(page, "Back");
 
-  await selectTab(page, "Sync");
+  await selectTab(page, /^Sync/);
   await inspectWhenVisible(page, "1 pending", "sync-offline");
   await context.setOffline(false);
   await pressButton(page, "Sync now");

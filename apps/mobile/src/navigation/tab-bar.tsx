@@ -1,3 +1,4 @@
+import { CountBadge } from "@rockhead/ui/count-badge";
 import { Icon } from "@rockhead/ui/icon";
 import { Pressable } from "@rockhead/ui/pressable";
 import { Text } from "@rockhead/ui/text";
@@ -8,6 +9,8 @@ import Settings from "lucide-react-native/icons/settings";
 import Shield from "lucide-react-native/icons/shield";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
+import { useAttentionCount } from "../queries/use-attention-count";
 
 const TABS = [
   { routeName: "(projects)", label: "Projects", icon: FolderOpen },
@@ -21,6 +24,7 @@ export function TabBar({
   navigation,
   isRail,
 }: BottomTabBarProps & { readonly isRail: boolean }): ReactElement {
+  const attentionCount = useAttentionCount();
   const layoutClass = isRail
     ? "gap-2 border-r pt-safe-offset-4 pl-safe"
     : "flex-row justify-center border-t px-safe pb-safe";
@@ -32,6 +36,7 @@ export function TabBar({
 
         const isSelected = route === state.routes[state.index];
         const color = isSelected ? "primary" : "muted-foreground";
+        const badgeCount = routeName === "sync" ? attentionCount : 0;
         const selectTab = (): void => {
           // The selected tab's stack listens for this event and returns to its first screen.
           navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -41,12 +46,14 @@ export function TabBar({
           <Pressable
             key={routeName}
             role="tab"
+            aria-label={badgeCount > 0 ? `${label}, ${badgeCount} for your attention` : label}
             aria-selected={isSelected}
             onPress={selectTab}
             className={`min-h-16 items-center justify-center py-1 ${isRail ? "w-22" : "max-w-36 flex-1"}`}
           >
             <View className={`rounded-2xl px-4 py-1 ${isSelected ? "bg-primary-soft" : "bg-card"}`}>
               <Icon glyph={icon} color={color} />
+              <CountBadge count={badgeCount} className="absolute -top-1 right-0" />
             </View>
             <Text variant="caption" color={color}>
               {label}

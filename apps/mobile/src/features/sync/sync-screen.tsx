@@ -22,7 +22,18 @@ export function SyncScreen(): ReactElement {
   const { entries, selectedEntry } = controller;
 
   return (
-    <Screen title="Sync">
+    <Screen
+      title="Sync"
+      headerActions={
+        <Button
+          label="Sync now"
+          icon={RefreshCw}
+          size="compact"
+          isBusy={controller.isSyncing}
+          onPress={controller.startSync}
+        />
+      }
+    >
       <ListDetailLayout
         detail={
           controller.overviewQuery.isSuccess && (
@@ -32,7 +43,7 @@ export function SyncScreen(): ReactElement {
       >
         <QueryBoundary query={controller.overviewQuery}>
           {(overview) => (
-            <ScrollView contentContainerClassName="gap-4 px-4 pb-24">
+            <ScrollView contentContainerClassName="gap-4 px-4 pb-6">
               <StatusCard overview={overview} />
               <EntryGroup
                 title="Needs your attention"
@@ -53,13 +64,6 @@ export function SyncScreen(): ReactElement {
             </ScrollView>
           )}
         </QueryBoundary>
-        <Button
-          label="Sync now"
-          icon={RefreshCw}
-          isBusy={controller.isSyncing}
-          onPress={controller.startSync}
-          className="absolute right-4 bottom-4 px-5 shadow-lg"
-        />
       </ListDetailLayout>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { StoredProject } from "@rockhead/client-core/storage";
 import type { Action } from "@rockhead/ui/button";
+import { CountBadge } from "@rockhead/ui/count-badge";
 import { Icon } from "@rockhead/ui/icon";
 import { Pressable } from "@rockhead/ui/pressable";
 import { Spinner } from "@rockhead/ui/spinner";
@@ -65,13 +66,10 @@ function Shortcut({ label, icon, count = 0, isBusy, onPress }: ShortcutProps): R
       <Text variant="caption" color="foreground" className="text-center md:text-base">
         {label}
       </Text>
-      {count > 0 && (
-        <View className="absolute top-1 right-2 min-w-5 items-center rounded-full bg-primary px-1.5 py-px md:relative md:top-0 md:right-0">
-          <Text variant="caption" color="primary-foreground">
-            {count}
-          </Text>
-        </View>
-      )}
+      <CountBadge
+        count={count}
+        className="absolute top-1 right-2 md:relative md:top-0 md:right-0"
+      />
     </Pressable>
   );
 }
