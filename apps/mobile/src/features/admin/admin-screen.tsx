@@ -1,3 +1,4 @@
+import { Columns } from "@rockhead/ui/columns";
 import { Screen } from "@rockhead/ui/screen";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { router } from "expo-router";
@@ -6,7 +7,6 @@ import Plus from "lucide-react-native/icons/plus";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { ConnectionRequiredNotice } from "../../components/connection-required-notice";
 import { QueryBoundary } from "../../components/query-boundary";
@@ -31,29 +31,45 @@ export function AdminScreen(): ReactElement {
 
 function AdminOverview({ organization }: { readonly organization: Organization }): ReactElement {
   const steps = listSetupSteps(organization);
+  const isSetUp = steps.every((step) => step.isComplete);
+  const areaCards = <AreaCards organization={organization} />;
   return (
     <ScrollBody>
       <ConnectionRequiredNotice />
-      {steps.some((step) => !step.isComplete) && <SetupSteps steps={steps} />}
-      <View className="gap-4 md:flex-row">
-        <AreaCard
-          icon={Layers}
-          title="Packs"
-          summary={summarizePacks(organization)}
-          description="The tables, fields and checks that crews log with, shared by any number of projects."
-          onPress={() => router.push("/packs")}
-          action={{ label: "New pack", icon: Plus, onPress: () => router.push("/packs/new") }}
-        />
-        <AreaCard
-          icon={Users}
-          title="Crew"
-          summary={summarizeCrew(organization)}
-          description="Who can sign in, their roles and the projects they work on."
-          onPress={() => router.push("/crew")}
-          action={{ label: "Invite", icon: UserPlus, onPress: () => router.push("/crew/invite") }}
-        />
-      </View>
-      {organization.projects.length > 0 && <ProjectSummary projects={organization.projects} />}
+      <Columns
+        start={isSetUp ? areaCards : <SetupSteps steps={steps} />}
+        end={
+          <>
+            {!isSetUp && areaCards}
+            {organization.projects.length > 0 && (
+              <ProjectSummary projects={organization.projects} />
+            )}
+          </>
+        }
+      />
     </ScrollBody>
+  );
+}
+
+function AreaCards({ organization }: { readonly organization: Organization }): ReactElement {
+  return (
+    <>
+      <AreaCard
+        icon={Layers}
+        title="Packs"
+        summary={summarizePacks(organization)}
+        description="The tables, fields and checks that crews log with, shared by any number of projects."
+        onPress={() => router.push("/packs")}
+        action={{ label: "New pack", icon: Plus, onPress: () => router.push("/packs/new") }}
+      />
+      <AreaCard
+        icon={Users}
+        title="Crew"
+        summary={summarizeCrew(organization)}
+        description="Who can sign in, their roles and the projects they work on."
+        onPress={() => router.push("/crew")}
+        action={{ label: "Invite", icon: UserPlus, onPress: () => router.push("/crew/invite") }}
+      />
+    </>
   );
 }

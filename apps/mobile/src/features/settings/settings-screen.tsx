@@ -1,6 +1,7 @@
 import { Columns } from "@rockhead/ui/columns";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
+import { usePaneCount } from "@rockhead/ui/pane-count";
 import { Screen } from "@rockhead/ui/screen";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { SelectRow } from "@rockhead/ui/select-row";
@@ -13,12 +14,13 @@ import Zap from "lucide-react-native/icons/zap";
 import type { ReactElement } from "react";
 
 import { LabelSizeRow } from "../../components/label-size-row";
+import { RadioGroup } from "../../components/radio-group";
 import { useSettings, useUpdateSettings } from "../../services/app-context";
 import { AccountGroup } from "./components/account-group";
 
 const UNIT_OPTIONS = [
-  { value: "m", label: "Metres" },
-  { value: "ft", label: "Feet" },
+  { value: "m", label: "Metres", description: "Depths such as 1.50 m" },
+  { value: "ft", label: "Feet", description: "Depths such as 4.92 ft" },
 ] as const;
 
 const THEME_OPTIONS = [
@@ -28,17 +30,18 @@ const THEME_OPTIONS = [
 ] as const;
 
 export function SettingsScreen(): ReactElement {
+  const isTablet = usePaneCount() > 1;
   return (
     <Screen title="Settings">
       <ScrollBody>
         <Columns
-          start={
+          start={isTablet ? <ExpandedDisplayGroups /> : <DisplayGroup />}
+          end={
             <>
-              <DisplayGroup />
               <LabelGroup />
+              <AccountGroup />
             </>
           }
-          end={<AccountGroup />}
         />
       </ScrollBody>
     </Screen>
@@ -68,6 +71,27 @@ function DisplayGroup(): ReactElement {
   );
 }
 
+function ExpandedDisplayGroups(): ReactElement {
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+  return (
+    <>
+      <RadioGroup
+        title="Units"
+        options={UNIT_OPTIONS}
+        value={settings.depthUnit}
+        onChange={(depthUnit) => updateSettings({ depthUnit })}
+      />
+      <RadioGroup
+        title="Appearance"
+        options={THEME_OPTIONS}
+        value={settings.theme}
+        onChange={(theme) => updateSettings({ theme })}
+      />
+    </>
+  );
+}
+
 function LabelGroup(): ReactElement {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
@@ -83,7 +107,7 @@ function LabelGroup(): ReactElement {
         role="switch"
         icon={Zap}
         title="Auto-print"
-        subtitle="Label each new sample as it’s saved"
+        subtitle="When a sample is first saved"
         isChecked={settings.isAutoPrintOn}
         onChange={(isAutoPrintOn) => updateSettings({ isAutoPrintOn })}
       />

@@ -18,7 +18,7 @@ interface AreaCardProps {
 
 export function AreaCard(props: AreaCardProps): ReactElement {
   return (
-    <Card className="justify-between gap-3 md:flex-1">
+    <Card className="gap-3">
       <Pressable onPress={() => props.onPress()} className="gap-2">
         <View className="flex-row items-center gap-3">
           <View className="size-12 items-center justify-center rounded-2xl bg-primary">

@@ -1,4 +1,4 @@
-import type { LogRecord } from "@rockhead/api-client";
+import type { LocationSummary } from "@rockhead/client-core/storage";
 import { resolveMaterial } from "@rockhead/domain/geology";
 import { type ReactElement, useId } from "react";
 import { View } from "react-native";
@@ -6,13 +6,10 @@ import Svg, { Rect } from "react-native-svg";
 
 import { getHatchFill, HatchPatterns } from "../../../components/geology/hatch-patterns";
 
-interface DepthBarProps {
-  readonly strata: readonly LogRecord[];
-  readonly totalDepth: number;
-}
-
-/** A hole on its side: ground level at the left and `totalDepth` at the right. */
-export function DepthBar({ strata, totalDepth }: DepthBarProps): ReactElement {
+/** A hole on its side: ground level at the left and its final or planned depth at the right. */
+export function DepthBar({ summary }: { readonly summary: LocationSummary }): ReactElement {
+  const { location, loggedDepth, strata } = summary;
+  const totalDepth = Math.max(loggedDepth, location.finalDepth ?? location.plannedDepth ?? 0);
   const drawingId = useId();
   const toPercentage = (depth: number): string => `${(depth / totalDepth) * 100}%`;
   const segments = strata.flatMap(({ id, top, base, values }) =>

@@ -42,10 +42,7 @@ export function LocationCard({ summary, pack }: LocationCardProps): ReactElement
           </View>
           <Badge {...LOCATION_STATUS_BADGES[location.status]} />
         </View>
-        <DepthBar
-          strata={summary.strata}
-          totalDepth={Math.max(loggedDepth, location.finalDepth ?? location.plannedDepth ?? 0)}
-        />
+        <DepthBar summary={summary} />
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="label" color="foreground">
             {describeDepthProgress(loggedDepth, location.plannedDepth, depthUnit)}

@@ -1,6 +1,7 @@
 import type { StoredProject } from "@rockhead/client-core/storage";
 import { Badge, type BadgeProps } from "@rockhead/ui/badge";
 import { Card } from "@rockhead/ui/card";
+import { usePaneCount } from "@rockhead/ui/pane-count";
 import { Pressable } from "@rockhead/ui/pressable";
 import { ProgressBar } from "@rockhead/ui/progress-bar";
 import { Text } from "@rockhead/ui/text";
@@ -16,33 +17,44 @@ import { formatCount } from "@rockhead/domain/numbers";
 import { joinDetails } from "../../../presentation/details";
 import { useServices } from "../../../services/app-context";
 import { describeLastSync, describeProgress } from "../project-presentation";
+import { LocationShortcuts } from "./location-shortcuts";
 
-export function ProjectCard({ project }: { readonly project: StoredProject }): ReactElement {
+interface ProjectCardProps {
+  readonly project: StoredProject;
+}
+
+export function ProjectCard({ project }: ProjectCardProps): ReactElement {
+  const showsLocations = usePaneCount() > 1 && project.locationCount > 0;
+  return (
+    <Card className="grow gap-0 p-0">
+      <ProjectSummary project={project} />
+      {showsLocations && <LocationShortcuts projectId={project.id} />}
+    </Card>
+  );
+}
+
+function ProjectSummary({ project }: ProjectCardProps): ReactElement {
   const { clock } = useServices();
   return (
-    <Pressable onPress={() => router.push(`/projects/${project.id}`)} className="grow">
-      <Card className="grow">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" className="flex-1">
-            {joinDetails(project.code, `${project.packName} v${project.packVersion}`)}
-          </Text>
-          <Badge {...getSyncBadge(project)} />
-        </View>
-        <Text variant="heading" className="grow">
-          {project.name}
+    <Pressable onPress={() => router.push(`/projects/${project.id}`)} className="gap-2 p-4">
+      <View className="flex-row items-center gap-2">
+        <Text variant="label" className="flex-1">
+          {joinDetails(project.code, `${project.packName} v${project.packVersion}`)}
         </Text>
-        <ProgressBar
-          label="Locations complete"
-          value={project.completeLocationCount}
-          total={project.locationCount}
-        />
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="secondary">{describeProgress(project)}</Text>
-          <Text variant="secondary">
-            {describeLastSync(project.lastSyncedAt, clock.getCurrentTime())}
-          </Text>
-        </View>
-      </Card>
+        <Badge {...getSyncBadge(project)} />
+      </View>
+      <Text variant="heading">{project.name}</Text>
+      <ProgressBar
+        label="Locations complete"
+        value={project.completeLocationCount}
+        total={project.locationCount}
+      />
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Text variant="secondary">{describeProgress(project)}</Text>
+        <Text variant="secondary">
+          {describeLastSync(project.lastSyncedAt, clock.getCurrentTime())}
+        </Text>
+      </View>
     </Pressable>
   );
 }
