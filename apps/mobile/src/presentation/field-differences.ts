@@ -1,12 +1,8 @@
 import type { Location, LogRecord, Photo } from "@rockhead/api-client";
+import { VALUES_PATH_PREFIX } from "@rockhead/domain/tables";
 import isEqual from "fast-deep-equal";
 
-import {
-  type FieldWording,
-  listFieldWordings,
-  VALUES_PATH_PREFIX,
-  type WordingContext,
-} from "./field-wording";
+import { type FieldWording, listFieldWordings, type WordingContext } from "./field-wording";
 
 /** Values by field path, such as `plannedDepth` or `values.description`. Null or absent is blank. */
 export type FieldsByPath = Readonly<Record<string, unknown>>;

@@ -11,15 +11,14 @@ import type {
 } from "@rockhead/api-client";
 import { addDispatchFields } from "@rockhead/domain/dispatch";
 import { formatDateValue, formatFieldValue } from "@rockhead/domain/records";
-import { getOrderedFields } from "@rockhead/domain/tables";
+import { getOrderedFields, VALUES_PATH_PREFIX } from "@rockhead/domain/tables";
 import { type DepthUnit, formatDepth } from "@rockhead/domain/units";
+import { formatOverriddenWarning } from "@rockhead/domain/validation";
 
 import { formatAccuracy } from "./distances";
 import { getActivityName, LOCATION_STATUS_BADGES } from "./locations";
 import { formatDegrees, formatGridCoordinate, POSITION_SOURCE_LABELS } from "./positions";
 import { getRowName } from "./row-names";
-
-export const VALUES_PATH_PREFIX = "values.";
 
 export interface WordingContext {
   readonly pack: PackDefinition;
@@ -137,5 +136,5 @@ function getParentName(
 }
 
 function formatOverrides(overrides: readonly OverriddenWarning[]): string {
-  return overrides.map(({ message, reason }) => `${message} Reason: ${reason}`).join("\n");
+  return overrides.map(formatOverriddenWarning).join("\n");
 }

@@ -1,5 +1,8 @@
 import type { FieldValue, SignatureValue } from "@rockhead/api-client";
 
+/** Starts the path of an entry of `values` in conflicts and history: "values.top". */
+export const VALUES_PATH_PREFIX = "values.";
+
 /** A record's values by field key. A blank field has no entry. */
 export type RecordValues = Readonly<Record<string, FieldValue>>;
 

@@ -51,6 +51,10 @@ export function buildOverriddenWarnings(
   });
 }
 
+export function formatOverriddenWarning({ message, reason }: OverriddenWarning): string {
+  return `${message} Reason: ${reason}`;
+}
+
 function getReason(reasons: ReasonsByRuleId, finding: Finding): string | undefined {
   return getTextValue(reasons, finding.ruleId)?.trim();
 }

@@ -1,6 +1,7 @@
 import type { LogRecord, PositionSource, SignatureValue, SptValue } from "@rockhead/api-client";
 import { parseDateValue } from "@rockhead/domain/records";
 import { calculateSptResult, isSptValue } from "@rockhead/domain/spt";
+import { formatOverriddenWarning } from "@rockhead/domain/validation";
 import { lightFormat } from "date-fns/lightFormat";
 
 export const POSITION_SOURCE_LABELS: Readonly<Record<PositionSource, string>> = {
@@ -22,5 +23,5 @@ export function formatStructuredValue(value: SptValue | SignatureValue): string 
 }
 
 export function formatOverriddenWarnings({ overriddenWarnings }: LogRecord): string {
-  return overriddenWarnings.map(({ message, reason }) => `${message} Reason: ${reason}`).join("; ");
+  return overriddenWarnings.map(formatOverriddenWarning).join("; ");
 }

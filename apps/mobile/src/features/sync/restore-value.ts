@@ -1,9 +1,8 @@
 import type { Conflict } from "@rockhead/api-client";
 import type { LocalStore } from "@rockhead/client-core/storage";
 import { assignBarcode } from "@rockhead/domain/records";
-import { FIELD_KEYS, TABLE_KEYS } from "@rockhead/domain/tables";
+import { FIELD_KEYS, TABLE_KEYS, VALUES_PATH_PREFIX } from "@rockhead/domain/tables";
 
-import { VALUES_PATH_PREFIX } from "../../presentation/field-wording";
 import { readRowSubject } from "../../queries/row-subject";
 
 const BARCODE_SOURCE_PATHS = ["locId", "locationId", VALUES_PATH_PREFIX + FIELD_KEYS.samples.ref];

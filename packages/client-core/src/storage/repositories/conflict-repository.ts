@@ -1,12 +1,11 @@
 import type { Conflict, ConflictSide } from "@rockhead/api-client";
+import { VALUES_PATH_PREFIX } from "@rockhead/domain/tables";
 
 import type { SqlExecutor, SqlValue } from "../../database";
 import { readSyncedRows } from "../row-tables";
 import type { SyncedRow } from "../row-types";
 import type { StoreContext } from "../store-context";
 import { writeChanges } from "../writes/write-changes";
-
-const VALUES_PATH_PREFIX = "values.";
 
 export interface StoredConflict extends Conflict {
   /** This device's user chose a position or restored the losing value. */
