@@ -7,7 +7,9 @@ import { Text } from "./text";
 
 const chipStyle = tva({
   base: "min-h-12 max-w-full min-w-12 flex-row items-center justify-center gap-1.5 rounded-3xl border px-4 py-1",
-  variants: { isSelected: { true: "border-primary bg-primary", false: "border-border bg-card" } },
+  variants: {
+    isSelected: { true: "border-primary bg-primary", false: "border-border bg-card dark:bg-muted" },
+  },
 });
 
 interface ChipProps {

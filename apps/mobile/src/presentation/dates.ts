@@ -10,6 +10,11 @@ export function formatDay(date: Date | string, now: Date): string {
   return format(date, isSameYear(date, now) ? "d MMM" : "d MMM yyyy");
 }
 
+/** Adapts the text of `formatDay` or `formatDayAndTime` to the middle of a sentence. */
+export function lowercaseRelativeDay(dayText: string): string {
+  return dayText.replace(/^(Today|Yesterday)/, (word) => word.toLowerCase());
+}
+
 /** "07:42" */
 export function formatTime(date: Date | string): string {
   return format(date, "HH:mm");

@@ -26,10 +26,10 @@ export function describeDepthProgress(
   return `${formatDepthValue(loggedDepth, depthUnit)} of ${formatDepth(plannedDepth, depthUnit)}`;
 }
 
-/** "CP+RC · Rotary coring" */
+/** "CP+RC · Rotary coring". A `type` that only repeats `activityCode` is left out. */
 export function describeLocationKind(
   { type, activityCode }: Location,
   pack: PackDefinition,
 ): string {
-  return joinDetails(type, getActivityName(pack, activityCode));
+  return joinDetails(type !== activityCode && type, getActivityName(pack, activityCode));
 }

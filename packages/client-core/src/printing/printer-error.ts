@@ -1,14 +1,14 @@
 const USER_MESSAGES = {
-  permissionDenied: "Rockhead is not allowed to use Bluetooth. Allow it in your device’s settings.",
+  permissionDenied: "Rockhead isn’t allowed to use Bluetooth. Allow it in your device’s settings.",
   locationRequired:
     "This device needs Location to find printers. Turn it on and allow Rockhead to use it.",
   bluetoothOff: "Bluetooth is off. Turn it on and try again.",
   bluetoothUnavailable: "This device has no Bluetooth that can reach a label printer.",
   notPaired: "No printer is paired. Pair one to print labels.",
-  outOfRange: "The printer is not answering. Check that it is switched on and close by.",
+  outOfRange: "The printer isn’t answering. Check that it’s switched on and close by.",
   paperOut: "The printer is out of labels. Load a new roll and try again.",
   headOpen: "The printer’s cover is open. Close it and try again.",
-  unsupportedPrinter: "Rockhead cannot print to that device. Choose a Zebra label printer.",
+  unsupportedPrinter: "Rockhead can’t print to that device. Choose a Zebra label printer.",
   unknown: "Something went wrong with the printer. Switch it off and on, then try again.",
 } as const;
 

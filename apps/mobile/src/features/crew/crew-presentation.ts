@@ -3,7 +3,7 @@ import { formatCount } from "@rockhead/domain/numbers";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { isAfter } from "date-fns/isAfter";
 
-import { formatDayAndTime } from "../../presentation/dates";
+import { formatDayAndTime, lowercaseRelativeDay } from "../../presentation/dates";
 import { joinDetails } from "../../presentation/details";
 import { ROLE_LABELS } from "../../presentation/roles";
 import { matchesSearch } from "../../presentation/text-checks";
@@ -56,7 +56,8 @@ export function describeDelivery(invitation: Invitation, now: Date): string {
   if (isInvitationExpired(invitation, now)) return "The code has run out. Resend for a new one.";
   if (invitation.sentAt === null) return "The e-mail is waiting to go. The server keeps trying.";
   const remainingTime = formatDistanceStrict(invitation.expiresAt, now);
-  return `E-mailed: ${formatDayAndTime(invitation.sentAt, now)}. The code runs out in ${remainingTime}.`;
+  const sentTime = lowercaseRelativeDay(formatDayAndTime(invitation.sentAt, now));
+  return `E-mailed ${sentTime}. The code runs out in ${remainingTime}.`;
 }
 
 /** The first letters of the first and last words. */

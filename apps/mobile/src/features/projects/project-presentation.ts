@@ -2,12 +2,12 @@ import type { StoredProject } from "@rockhead/client-core/storage";
 import { isSameDay } from "date-fns/isSameDay";
 
 import { formatCount } from "@rockhead/domain/numbers";
-import { formatDay, formatTime } from "../../presentation/dates";
+import { formatDay, formatTime, lowercaseRelativeDay } from "../../presentation/dates";
 
 export function describeLastSync(lastSyncedAt: string | null, now: Date): string {
   if (lastSyncedAt === null) return "Not synced yet";
   if (isSameDay(lastSyncedAt, now)) return `Synced ${formatTime(lastSyncedAt)}`;
-  return `Synced ${formatDay(lastSyncedAt, now).replace("Yesterday", "yesterday")}`;
+  return `Synced ${lowercaseRelativeDay(formatDay(lastSyncedAt, now))}`;
 }
 
 export function describeProgress({

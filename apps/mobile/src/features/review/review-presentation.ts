@@ -52,7 +52,7 @@ export function buildFilterMenus(
     { key: "issueKind", label: "Flags", options: ISSUE_OPTIONS },
     {
       key: "userId",
-      label: "From",
+      label: "Person",
       options: participants.map(({ id, displayName }) => ({ value: id, label: displayName })),
     },
   ];

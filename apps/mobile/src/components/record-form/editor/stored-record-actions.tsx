@@ -4,7 +4,7 @@ import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
 import { router } from "expo-router";
 import History from "lucide-react-native/icons/history";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -33,7 +33,7 @@ export function StoredRecordActions({
         />
         <ListRow
           title={`Delete ${getRecordNoun(table)}`}
-          icon={Trash2}
+          icon={Trash}
           color="critical"
           hasChevron={false}
           onPress={onDelete}

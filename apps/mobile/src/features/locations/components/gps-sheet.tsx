@@ -65,9 +65,9 @@ function AveragingProgress({ average, elapsedMs }: AveragingProgressProps): Reac
           <Text variant="title">{formatAccuracy(average.accuracyM)}</Text>
         </View>
         {isAccuracyPoor(average.accuracyM) ? (
-          <Badge label="Weak signal" tone="warning" icon={TriangleAlert} />
+          <Badge label="Poor fix" tone="warning" icon={TriangleAlert} />
         ) : (
-          <Badge label="Good signal" tone="success" icon={CircleCheck} />
+          <Badge label="Good fix" tone="success" icon={CircleCheck} />
         )}
       </View>
       <ProgressBar

@@ -43,7 +43,7 @@ export function LocationRow({
           {positionText ? <Text variant="label">{positionText}</Text> : null}
         </View>
         <Text variant="secondary">
-          {joinDetails(LOCATION_STATUS_BADGES[location.status].label, activityName)}
+          {joinDetails(activityName, LOCATION_STATUS_BADGES[location.status].label)}
         </Text>
       </View>
     </Pressable>
