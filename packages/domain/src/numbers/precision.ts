@@ -1,6 +1,8 @@
 /** Comparisons and rounding work at this many decimals, which hides binary floating-point error. */
 export const SIGNIFICANT_DECIMALS = 6;
 const SCALE = 10 ** SIGNIFICANT_DECIMALS;
+/** Larger numbers are not exact at `SIGNIFICANT_DECIMALS`. */
+export const MAX_MAGNITUDE = 1_000_000_000;
 
 /** Negative if `left` is smaller, zero if equal, positive if larger. */
 export function compareNumbers(left: number, right: number): number {

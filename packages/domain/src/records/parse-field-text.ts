@@ -1,6 +1,6 @@
 import type { FieldDef, FieldValue } from "@rockhead/api-client";
 
-import { parseDecimal } from "../numbers";
+import { MAX_MAGNITUDE, parseDecimal } from "../numbers";
 import type { DepthUnit } from "../units";
 import { parseDateText } from "./date-values";
 import { toStoredNumber, toStoredReading } from "./field-numbers";
@@ -12,8 +12,6 @@ export interface ParsedField {
   readonly error?: string;
 }
 
-/** Larger numbers are no longer exact at 6 decimals. */
-const MAX_MAGNITUDE = 1_000_000_000;
 /** "1,000" would otherwise be read as the whole number 1. */
 const THOUSANDS_GROUP_PATTERN = /[.,]\d{3}$/;
 /** "1..5" is a slip on the number pad, and not a reading in words. */

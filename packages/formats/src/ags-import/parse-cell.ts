@@ -1,5 +1,5 @@
 import type { FieldValue } from "@rockhead/api-client";
-import { parseDecimal, roundNumber } from "@rockhead/domain/numbers";
+import { MAX_MAGNITUDE, parseDecimal, roundNumber } from "@rockhead/domain/numbers";
 import { parseDateValue, toDateValue } from "@rockhead/domain/records";
 
 import type { FieldBinding } from "../ags-mapping/group-mappings";
@@ -9,7 +9,6 @@ const SCIENTIFIC_PATTERN = /^[+-]?\d+(\.\d*)?e[+-]?\d+$/i;
 const POSSIBLE_THOUSANDS_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
 const DURATION_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/;
-const MAX_MAGNITUDE = 1e9;
 
 /** Reads `text`, which the file gives in `fileUnit`. Returns undefined if the field cannot hold it. */
 export function parseCell(
