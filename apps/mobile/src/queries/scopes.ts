@@ -33,16 +33,6 @@ export function useProjectScope(projectId: string): UseQueryResult<ProjectScope 
   return useLocalQuery(["projectScope", projectId], (store) => readProjectScope(store, projectId));
 }
 
-export function useLocationScope(locationId: string): UseQueryResult<LocationScope | null> {
-  return useLocalQuery(["locationScope", locationId], (store) =>
-    readLocationScope(store, locationId),
-  );
-}
-
-export function useRecordScope(recordId: string): UseQueryResult<RecordScope | null> {
-  return useLocalQuery(["recordScope", recordId], (store) => readRecordScope(store, recordId));
-}
-
 export async function readProjectScope(
   store: LocalStore,
   projectId: string,

@@ -13,7 +13,6 @@ export type {
   StoredLocation,
   StoredPhoto,
   StoredRecord,
-  SyncState,
   UploadState,
 } from "./row-types";
 export { RowTooLargeError, stripDeviceFields } from "./writes/plan-mutation";
