@@ -2,7 +2,9 @@ import type { DateTimePickerProps } from "@rockhead/mobile/src/services/date-tim
 import { Button } from "@rockhead/ui/button";
 import { Sheet, SheetBody } from "@rockhead/ui/sheet";
 import { TextField } from "@rockhead/ui/text-field";
-import { format, isValid, parse } from "date-fns";
+import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
+import { parse } from "date-fns/parse";
 import { type ReactElement, useState } from "react";
 
 const PATTERNS = { date: "dd/MM/yyyy", datetime: "dd/MM/yyyy HH:mm" };

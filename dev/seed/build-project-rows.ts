@@ -1,7 +1,7 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
 import { convertToGeographic } from "@rockhead/domain/coordinates";
 import { createLocation } from "@rockhead/domain/locations";
-import { subWeeks } from "date-fns";
+import { subWeeks } from "date-fns/subWeeks";
 import { v5 as createNameBasedUuid } from "uuid";
 
 import { buildRecords, type SeedContext } from "./build-records";

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { milliseconds } from "date-fns";
+import { milliseconds } from "date-fns/milliseconds";
 
 import {
   createAppDevice,

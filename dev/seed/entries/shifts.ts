@@ -1,6 +1,9 @@
 import type { Role, SignatureValue } from "@rockhead/api-client";
 import { getNumberValue } from "@rockhead/domain/tables";
-import { addMinutes, setHours, startOfDay, subBusinessDays } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { setHours } from "date-fns/setHours";
+import { startOfDay } from "date-fns/startOfDay";
+import { subBusinessDays } from "date-fns/subBusinessDays";
 
 import type { LocationSpec } from "../project-spec";
 import { RIG_BY_ACTIVITY } from "../rigs";

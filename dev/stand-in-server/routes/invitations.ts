@@ -7,7 +7,7 @@ import type {
   Session,
   User,
 } from "@rockhead/api-client";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import type { Context, Hono } from "hono";
 
 import {
