@@ -70,10 +70,19 @@ module.exports = defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    rules: {
       "@typescript-eslint/no-restricted-imports": [
         "error",
         {
           paths: [
+            {
+              name: "date-fns",
+              message: "Import date-fns/<function>; the index bundles every function.",
+            },
             {
               name: "lucide-react-native",
               allowTypeImports: true,
