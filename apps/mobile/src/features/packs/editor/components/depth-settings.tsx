@@ -8,7 +8,7 @@ import { ListRow } from "@rockhead/ui/list-row";
 import { ToggleRow } from "@rockhead/ui/toggle-row";
 import type { ReactElement } from "react";
 
-import { ProblemNotice } from "./problem-notice";
+import { PackProblemNotice } from "./draft/pack-problem-notice";
 
 const OVERLAP_WORDING = {
   title: "No overlaps",
@@ -49,7 +49,7 @@ export function DepthSettings({ table, error, onChange }: DepthSettingsProps): R
           }
         />
       )}
-      <ProblemNotice message={error} />
+      <PackProblemNotice message={error} />
       <ListGroup>
         {isOverlapForbidden({ key: table.key }) ? (
           <ListRow {...OVERLAP_WORDING} value="Always" />

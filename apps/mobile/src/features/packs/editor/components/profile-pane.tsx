@@ -22,7 +22,7 @@ import {
 } from "../editor-context";
 import { AddTableSheet } from "./add-table-sheet";
 import { PROBLEM_BADGE } from "./badges";
-import { FieldList } from "./field-list";
+import { FieldList } from "./field/field-list";
 import { SharingSwitch } from "./sharing-switch";
 
 /** The selected profile's tables as tabs, over the selected table's fields. */

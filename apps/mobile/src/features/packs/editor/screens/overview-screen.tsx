@@ -18,8 +18,8 @@ import { navigateBack } from "../../../../services/navigate-back";
 import { getNextVersion } from "../../pack-draft";
 import { describeDraft, listDistinctProblems } from "../../pack-presentation";
 import { getProblemCountBadge } from "../components/badges";
-import { DraftActions, RevertButton } from "../components/draft-actions";
-import { DraftNotices } from "../components/draft-notices";
+import { DraftActionBar, RevertButton } from "../components/draft/draft-action-bar";
+import { PackDraftNotices } from "../components/draft/pack-draft-notices";
 import { PackOutline } from "../components/pack-outline";
 import { PreviewPane } from "../components/preview-pane";
 import { ProfilePane } from "../components/profile-pane";
@@ -48,14 +48,14 @@ export function OverviewScreen(): ReactElement {
           {(!isPhone || problems.length > 0) && (
             <Badge {...getProblemCountBadge(listDistinctProblems(problems).length)} />
           )}
-          {!isPhone && <DraftActions size="compact" />}
+          {!isPhone && <DraftActionBar size="compact" />}
         </View>
       }
     >
       <View className="flex-1 flex-row">
         <View className={isPhone ? "flex-1" : "w-80"}>
           <ScrollBody className={isPhone ? undefined : "pr-0"}>
-            <DraftNotices />
+            <PackDraftNotices />
             {restoredAt !== null && (
               <Notice
                 icon={History}
@@ -71,7 +71,7 @@ export function OverviewScreen(): ReactElement {
       </View>
       {isPhone && (
         <ActionBar>
-          <DraftActions size="regular" />
+          <DraftActionBar size="regular" />
         </ActionBar>
       )}
     </Screen>

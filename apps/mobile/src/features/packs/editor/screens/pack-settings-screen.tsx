@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { MAX_NAME_LENGTH } from "../../../../presentation/text-checks";
 import { EditorFormPage } from "../components/editor-page";
-import { TextListEditor } from "../components/option-list-editor";
+import { TextListEditor } from "../components/field/option-list-editor";
 import { usePackEditor } from "../editor-context";
 
 export function PackSettingsScreen(): ReactElement {

@@ -11,9 +11,9 @@ import { MissingItemScreen } from "../../../../components/missing-item-screen";
 import { filterProblems, hasProblem } from "../../pack-presentation";
 import { AddTableSheet } from "../components/add-table-sheet";
 import { PROBLEM_BADGE } from "../components/badges";
+import { PackProblemNotice } from "../components/draft/pack-problem-notice";
 import { EditorFormPage } from "../components/editor-page";
 import { OrderedList } from "../components/ordered-list";
-import { ProblemNotice } from "../components/problem-notice";
 import { useOpenEditorRoute, usePackEditor, useRouteProfile } from "../editor-context";
 
 export function ProfileSettingsScreen(): ReactElement {
@@ -54,7 +54,7 @@ function ProfileSettings({ profile }: { readonly profile: ActivityProfile }): Re
             readOnly
           />
           {filterProblems(problems, { kind: "profile", profileCode }).map(({ message }, index) => (
-            <ProblemNotice key={index} message={message} />
+            <PackProblemNotice key={index} message={message} />
           ))}
         </>
       }

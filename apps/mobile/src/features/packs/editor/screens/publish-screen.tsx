@@ -17,8 +17,8 @@ import type { ReactElement } from "react";
 import { navigateBack } from "../../../../services/navigate-back";
 import { VersionSummary } from "../../components/version-summary";
 import { getNextVersion, isDraftStale } from "../../pack-draft";
-import { DraftNotices } from "../components/draft-notices";
-import { ProblemList } from "../components/problem-list";
+import { PackDraftNotices } from "../components/draft/pack-draft-notices";
+import { ProblemList } from "../components/draft/problem-list";
 import { usePackEditor } from "../editor-context";
 import { useDraftRequest } from "../use-draft-request";
 
@@ -37,7 +37,7 @@ export function PublishScreen(): ReactElement {
   return (
     <Screen title={`Publish v${version}`} subtitle={pack.name} onBack={navigateBack}>
       <ScrollBody>
-        <DraftNotices />
+        <PackDraftNotices />
         <Columns
           start={problems.length > 0 ? <ProblemList /> : <Consequences version={version} />}
           end={

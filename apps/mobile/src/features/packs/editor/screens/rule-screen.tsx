@@ -43,10 +43,10 @@ export function RuleScreen(): ReactElement {
   if (!ruleId) return <MissingItemScreen itemName="Rule" />;
 
   const blankRule: Rule = { id: ruleId, table, expression: "", severity: "warning", message: "" };
-  return <RuleEditor rule={rule ?? blankRule} isNew={!rule} />;
+  return <RuleForm rule={rule ?? blankRule} isNew={!rule} />;
 }
 
-function RuleEditor({ rule, isNew }: RuleEditorProps): ReactElement {
+function RuleForm({ rule, isNew }: RuleEditorProps): ReactElement {
   const { pack, selection, editPack } = usePackEditor();
   const profileCodes = listProfileCodesWithTable(pack, rule.table);
   const profileCode =

@@ -9,10 +9,10 @@ import { MissingItemScreen } from "../../../../components/missing-item-screen";
 import { joinDetails } from "../../../../presentation/details";
 import { AgsNameField } from "../components/ags-name-field";
 import { DepthSettings } from "../components/depth-settings";
+import { PackProblemNotice } from "../components/draft/pack-problem-notice";
 import { EditorFormPage } from "../components/editor-page";
-import { FieldList } from "../components/field-list";
+import { FieldList } from "../components/field/field-list";
 import { LinkedRecordList } from "../components/linked-record-list";
-import { ProblemNotice } from "../components/problem-notice";
 import { RemoveButton } from "../components/remove-button";
 import { SharingSwitch } from "../components/sharing-switch";
 import { toTableParams, usePackEditor, useRouteTableScope } from "../editor-context";
@@ -37,7 +37,7 @@ function TableEditor({ scope }: { readonly scope: TableScope }): ReactElement {
       start={
         <>
           <SharingSwitch scope={scope} />
-          <ProblemNotice message={errors.fields} />
+          <PackProblemNotice message={errors.fields} />
           {table.fields.length === 0 && <FieldList scope={scope} />}
           <TextField
             label="Table name"

@@ -12,7 +12,7 @@ import { type ReactElement, useState } from "react";
 
 import { listProfileCodesWithTable } from "../../pack-presentation";
 import { EditorFormPage } from "../components/editor-page";
-import { TextListEditor } from "../components/option-list-editor";
+import { TextListEditor } from "../components/field/option-list-editor";
 import { usePackEditor } from "../editor-context";
 
 export function TermsScreen(): ReactElement {

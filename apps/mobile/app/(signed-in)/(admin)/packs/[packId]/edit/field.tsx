@@ -1,1 +1,1 @@
-export { FieldScreen as default } from "@rockhead/mobile/src/features/packs/editor/screens/field-screen";
+export { FieldEditorScreen as default } from "@rockhead/mobile/src/features/packs/editor/screens/field-editor-screen";

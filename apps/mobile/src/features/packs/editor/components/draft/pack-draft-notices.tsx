@@ -2,11 +2,11 @@ import { Notice } from "@rockhead/ui/notice";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 
-import { useIsOnline } from "../../../../services/use-is-online";
+import { useIsOnline } from "../../../../../services/use-is-online";
 import { StaleDraftNotice } from "./stale-draft-notice";
 
 /** What stands between the draft and the server. */
-export function DraftNotices(): ReactElement {
+export function PackDraftNotices(): ReactElement {
   const isOnline = useIsOnline();
   return (
     <>

@@ -10,9 +10,9 @@ import { TextField } from "@rockhead/ui/text-field";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { DateField } from "../../../../components/date-field";
-import { DEFAULT_KIND_WORDING } from "../../field-presentation";
-import { ProblemNotice } from "./problem-notice";
+import { DateField } from "../../../../../components/date-field";
+import { DEFAULT_KIND_WORDING } from "../../../field-presentation";
+import { PackProblemNotice } from "../draft/pack-problem-notice";
 
 type DefaultKind = FieldDefault["kind"] | "none";
 
@@ -63,7 +63,7 @@ export function DefaultEditor({ field, error, onChange }: DefaultEditorProps): R
           onChange={(value) => onChange({ kind: "constant", value })}
         />
       )}
-      <ProblemNotice message={error} />
+      <PackProblemNotice message={error} />
     </View>
   );
 }

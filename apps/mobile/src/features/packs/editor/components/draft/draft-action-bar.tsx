@@ -4,11 +4,11 @@ import { useToast } from "@rockhead/ui/toast";
 import Upload from "lucide-react-native/icons/upload";
 import type { ReactElement } from "react";
 
-import { getNextVersion, isDraftStale } from "../../pack-draft";
-import { useOpenEditorRoute, usePackEditor } from "../editor-context";
-import { useDraftRequest } from "../use-draft-request";
+import { getNextVersion, isDraftStale } from "../../../pack-draft";
+import { useOpenEditorRoute, usePackEditor } from "../../editor-context";
+import { useDraftRequest } from "../../use-draft-request";
 
-export function DraftActions({ size }: { readonly size: "regular" | "compact" }): ReactElement {
+export function DraftActionBar({ size }: { readonly size: "regular" | "compact" }): ReactElement {
   const { pack, draft, draftStore } = usePackEditor();
   const openRoute = useOpenEditorRoute();
   const showToast = useToast();

@@ -6,8 +6,8 @@ import { TextField } from "@rockhead/ui/text-field";
 import { type ReactElement, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 
-import { useValidatedForm } from "../../../../components/use-validated-form";
-import { normalizeOption, validateOption } from "../../item-forms";
+import { useValidatedForm } from "../../../../../components/use-validated-form";
+import { normalizeOption, validateOption } from "../../../item-forms";
 
 interface OptionFormProps {
   readonly itemName: string;

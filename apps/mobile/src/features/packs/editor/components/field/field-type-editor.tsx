@@ -10,10 +10,10 @@ import { ChoiceField } from "@rockhead/ui/choice-field";
 import { TextField } from "@rockhead/ui/text-field";
 import type { ReactElement } from "react";
 
-import { FIELD_TYPE_OPTIONS } from "../../field-presentation";
-import type { FieldController } from "../use-field-controller";
+import { FIELD_TYPE_OPTIONS } from "../../../field-presentation";
+import type { FieldController } from "../../use-field-controller";
+import { PackProblemNotice } from "../draft/pack-problem-notice";
 import { OptionListEditor } from "./option-list-editor";
-import { ProblemNotice } from "./problem-notice";
 
 const DECIMALS_OPTIONS = [
   { value: "", label: "As typed" },
@@ -49,7 +49,7 @@ export function FieldTypeEditor({ field, controller }: FieldTypeEditorProps): Re
           autoCorrect={false}
         />
       )}
-      <ProblemNotice
+      <PackProblemNotice
         message={errors.type}
         actions={
           restorePublishedType && [{ label: "Change it back", onPress: restorePublishedType }]
@@ -74,7 +74,7 @@ export function FieldTypeEditor({ field, controller }: FieldTypeEditorProps): Re
           }
         />
       )}
-      <ProblemNotice message={errors.decimals ?? errors.picklist} />
+      <PackProblemNotice message={errors.decimals ?? errors.picklist} />
     </>
   );
 }

@@ -7,13 +7,13 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { ErrorNotice } from "../../../../components/error-notice";
-import { PackChangeList } from "../../../../components/pack-change-list";
-import { MAX_NAME_LENGTH } from "../../../../presentation/text-checks";
-import { createPack } from "../../../../queries/pack-requests";
-import { useSession } from "../../../../services/session-context";
-import { isDraftStale, type LocalEdits, rebaseDraft } from "../../pack-draft";
-import { usePackEditor } from "../editor-context";
+import { ErrorNotice } from "../../../../../components/error-notice";
+import { PackChangeList } from "../../../../../components/pack-change-list";
+import { MAX_NAME_LENGTH } from "../../../../../presentation/text-checks";
+import { createPack } from "../../../../../queries/pack-requests";
+import { useSession } from "../../../../../services/session-context";
+import { isDraftStale, type LocalEdits, rebaseDraft } from "../../../pack-draft";
+import { usePackEditor } from "../../editor-context";
 
 interface StaleDraftSheetProps {
   readonly localEdits: LocalEdits;

@@ -11,9 +11,9 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useValidatedForm } from "../../../../components/use-validated-form";
-import { FIELD_TYPE_OPTIONS } from "../../field-presentation";
-import { type NewFieldDraft, validateNewField } from "../../item-forms";
+import { useValidatedForm } from "../../../../../components/use-validated-form";
+import { FIELD_TYPE_OPTIONS } from "../../../field-presentation";
+import { type NewFieldDraft, validateNewField } from "../../../item-forms";
 
 interface NewFieldFormProps {
   readonly scope: TableScope;

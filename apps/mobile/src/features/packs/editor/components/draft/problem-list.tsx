@@ -5,9 +5,9 @@ import { ListRow } from "@rockhead/ui/list-row";
 import OctagonX from "lucide-react-native/icons/octagon-x";
 import type { ReactElement } from "react";
 
-import { navigateBack } from "../../../../services/navigate-back";
-import { listDistinctProblems } from "../../pack-presentation";
-import { useOpenEditorRoute, usePackEditor } from "../editor-context";
+import { navigateBack } from "../../../../../services/navigate-back";
+import { listDistinctProblems } from "../../../pack-presentation";
+import { useOpenEditorRoute, usePackEditor } from "../../editor-context";
 
 /** Each problem opens the editor in which it is corrected. */
 export function ProblemList(): ReactElement {

@@ -11,9 +11,9 @@ import type { ReactElement } from "react";
 import { MissingItemScreen } from "../../../../components/missing-item-screen";
 import { joinDetails } from "../../../../presentation/details";
 import { AgsNameField } from "../components/ags-name-field";
-import { DefaultEditor } from "../components/default-editor";
 import { EditorFormPage } from "../components/editor-page";
-import { FieldTypeEditor } from "../components/field-type-editor";
+import { DefaultEditor } from "../components/field/default-editor";
+import { FieldTypeEditor } from "../components/field/field-type-editor";
 import { OptionalExpression } from "../components/optional-expression";
 import { RemoveButton } from "../components/remove-button";
 import { SharingSwitch } from "../components/sharing-switch";
@@ -31,7 +31,7 @@ interface FieldEditorProps {
   readonly field: FieldDef;
 }
 
-export function FieldScreen(): ReactElement {
+export function FieldEditorScreen(): ReactElement {
   const { fieldKey = "" } = useLocalSearchParams<EditorParams>();
   const scope = useRouteTableScope();
   const field = useRetainedItem(scope && findField(scope.table, fieldKey));

@@ -7,12 +7,12 @@ import { Sheet } from "@rockhead/ui/sheet";
 import Sigma from "lucide-react-native/icons/sigma";
 import { type ReactElement, useState } from "react";
 
-import { describeField } from "../../field-presentation";
-import { hasProblem } from "../../pack-presentation";
-import { toTableParams, useOpenEditorRoute, usePackEditor } from "../editor-context";
-import { PROBLEM_BADGE } from "./badges";
+import { describeField } from "../../../field-presentation";
+import { hasProblem } from "../../../pack-presentation";
+import { toTableParams, useOpenEditorRoute, usePackEditor } from "../../editor-context";
+import { PROBLEM_BADGE } from "../badges";
+import { OrderedList } from "../ordered-list";
 import { NewFieldForm } from "./new-field-form";
-import { OrderedList } from "./ordered-list";
 
 export function FieldList({ scope }: { readonly scope: TableScope }): ReactElement {
   const { problems, editTable } = usePackEditor();

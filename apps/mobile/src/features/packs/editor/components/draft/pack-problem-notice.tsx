@@ -8,6 +8,6 @@ interface ProblemNoticeProps {
 }
 
 /** The error of a control that has no error line of its own. */
-export function ProblemNotice({ message, actions }: ProblemNoticeProps): ReactElement | null {
+export function PackProblemNotice({ message, actions }: ProblemNoticeProps): ReactElement | null {
   return message ? <Notice tone="critical" message={message} actions={actions} /> : null;
 }

@@ -7,8 +7,8 @@ import {
 import { Sheet } from "@rockhead/ui/sheet";
 import { type ReactElement, useState } from "react";
 
+import { OrderedList } from "../ordered-list";
 import { OptionForm } from "./option-form";
-import { OrderedList } from "./ordered-list";
 
 interface ListEditorProps<Item> {
   readonly title: string;
