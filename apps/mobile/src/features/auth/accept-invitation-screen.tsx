@@ -6,7 +6,7 @@ import { type ReactElement, useRef } from "react";
 import type { TextInput } from "react-native";
 
 import { ErrorNotice } from "../../components/error-notice";
-import { useValidatedForm } from "../../components/use-validated-form";
+import { useValidatedForm } from "../../components/forms/use-validated-form";
 import { MAX_NAME_LENGTH } from "../../presentation/text-checks";
 import { MIN_PASSWORD_LENGTH, validateAcceptInvitationDraft } from "./code-form";
 import { CodeField } from "./components/code-field";

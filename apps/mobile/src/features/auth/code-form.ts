@@ -1,4 +1,4 @@
-import type { FormErrors } from "../../components/use-validated-form";
+import type { FormErrors } from "../../components/forms/use-validated-form";
 import { describeErrorCode } from "../../presentation/error-messages";
 
 export const MIN_PASSWORD_LENGTH = 8;

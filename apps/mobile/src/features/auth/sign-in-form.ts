@@ -1,4 +1,4 @@
-import type { FormErrors } from "../../components/use-validated-form";
+import type { FormErrors } from "../../components/forms/use-validated-form";
 import { isEmailAddress } from "../../presentation/text-checks";
 
 export interface EmailDraft {

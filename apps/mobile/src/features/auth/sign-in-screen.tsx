@@ -6,8 +6,8 @@ import Lock from "lucide-react-native/icons/lock";
 import { type ReactElement, useRef } from "react";
 import { type TextInput, View } from "react-native";
 
-import { EmailField } from "../../components/email-field";
 import { ErrorNotice } from "../../components/error-notice";
+import { EmailField } from "../../components/forms/email-field";
 import { AuthPage } from "./components/auth-page";
 import { PasswordField } from "./components/password-field";
 import { describeUnsentWork, LOCK_MESSAGES } from "./sign-in-presentation";

@@ -1,7 +1,7 @@
 import type { LockReason, UnsentWork } from "@rockhead/client-core/session";
 import { useMutation } from "@tanstack/react-query";
 
-import { useValidatedForm, type ValidatedForm } from "../../components/use-validated-form";
+import { useValidatedForm, type ValidatedForm } from "../../components/forms/use-validated-form";
 import { useSessionManager, useSessionState } from "../../services/app-context";
 import { type SignInDraft, validateSignInDraft } from "./sign-in-form";
 

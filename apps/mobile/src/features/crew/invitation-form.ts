@@ -1,6 +1,6 @@
 import type { CreateInvitationRequest, CrewMember } from "@rockhead/api-client";
 
-import type { FormErrors } from "../../components/use-validated-form";
+import type { FormErrors } from "../../components/forms/use-validated-form";
 import { isEmailAddress, isSameText } from "../../presentation/text-checks";
 
 export function validateInvitationDraft(

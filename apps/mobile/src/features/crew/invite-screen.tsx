@@ -3,10 +3,10 @@ import { useToast } from "@rockhead/ui/toast";
 import Send from "lucide-react-native/icons/send";
 import type { ReactElement } from "react";
 
-import { EmailField } from "../../components/email-field";
-import { RemoteFormScreen } from "../../components/remote-form-screen";
+import { EmailField } from "../../components/forms/email-field";
+import { RemoteFormScreen } from "../../components/forms/remote-form-screen";
+import { useValidatedForm } from "../../components/forms/use-validated-form";
 import { ScreenLoader } from "../../components/screen-loader";
-import { useValidatedForm } from "../../components/use-validated-form";
 import { type Organization, useOrganization } from "../../queries/organization";
 import { useRemoteMutation } from "../../queries/use-remote-query";
 import { useServices } from "../../services/app-context";

@@ -2,10 +2,10 @@ import type { CrewMember, Project } from "@rockhead/api-client";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
+import { RemoteFormScreen } from "../../components/forms/remote-form-screen";
+import { useValidatedForm } from "../../components/forms/use-validated-form";
 import { MissingItemScreen } from "../../components/missing-item-screen";
-import { RemoteFormScreen } from "../../components/remote-form-screen";
 import { ScreenLoader } from "../../components/screen-loader";
-import { useValidatedForm } from "../../components/use-validated-form";
 import { joinDetails } from "../../presentation/details";
 import { useOrganization } from "../../queries/organization";
 import { ActivationGroup } from "./components/activation-group";

@@ -1,6 +1,6 @@
 import type { NewDispatch } from "@rockhead/domain/dispatch";
 
-import type { FormErrors } from "../../components/use-validated-form";
+import type { FormErrors } from "../../components/forms/use-validated-form";
 
 export interface DispatchDraft extends Omit<NewDispatch, "dispatchRef" | "dispatchedAt"> {
   readonly sampleIds: readonly string[];

@@ -10,7 +10,7 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
 
-import type { ValidatedForm } from "../../components/use-validated-form";
+import type { ValidatedForm } from "../../components/forms/use-validated-form";
 import { type StoredDraft, useDraftWriter } from "../../queries/use-draft";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useServices } from "../../services/app-context";

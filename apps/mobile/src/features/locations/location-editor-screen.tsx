@@ -10,7 +10,7 @@ import { View } from "react-native";
 
 import { CompletedLocationNotice } from "../../components/completed-location-notice";
 import { ErrorNotice } from "../../components/error-notice";
-import { RestoredDraftNotice } from "../../components/restored-draft-notice";
+import { RestoredDraftNotice } from "../../components/forms/restored-draft-notice";
 import { ScreenLoader } from "../../components/screen-loader";
 import { joinDetails } from "../../presentation/details";
 import { readDraft } from "../../queries/use-draft";

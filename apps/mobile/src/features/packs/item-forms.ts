@@ -2,7 +2,7 @@
 import type { ActivityProfile, FieldDef, PackDefinition, TableDef } from "@rockhead/api-client";
 import type { PicklistOption } from "@rockhead/domain/pack-edits";
 
-import type { FormErrors } from "../../components/use-validated-form";
+import type { FormErrors } from "../../components/forms/use-validated-form";
 import { isSameText } from "../../presentation/text-checks";
 
 type ProfileNames = Pick<ActivityProfile, "name" | "code">;

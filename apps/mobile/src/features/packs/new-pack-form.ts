@@ -1,7 +1,7 @@
 import type { PackSummary } from "@rockhead/api-client";
 import type { Option } from "@rockhead/ui/option-sheet";
 
-import type { FormErrors } from "../../components/use-validated-form";
+import type { FormErrors } from "../../components/forms/use-validated-form";
 import { describePackStatus } from "../../presentation/packs";
 import { isSameText } from "../../presentation/text-checks";
 

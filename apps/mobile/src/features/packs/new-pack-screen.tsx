@@ -3,9 +3,9 @@ import { TextField } from "@rockhead/ui/text-field";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { RadioGroup } from "../../components/forms/radio-group";
+import { RemoteFormScreen } from "../../components/forms/remote-form-screen";
 import { QueryBoundary } from "../../components/query-boundary";
-import { RadioGroup } from "../../components/radio-group";
-import { RemoteFormScreen } from "../../components/remote-form-screen";
 import { ScreenLoader } from "../../components/screen-loader";
 import { MAX_NAME_LENGTH } from "../../presentation/text-checks";
 import { PackContents } from "./components/pack-contents";

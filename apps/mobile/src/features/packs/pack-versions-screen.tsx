@@ -8,9 +8,9 @@ import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { RadioGroup } from "../../components/forms/radio-group";
 import { MissingItemScreen } from "../../components/missing-item-screen";
 import { QueryBoundary } from "../../components/query-boundary";
-import { RadioGroup } from "../../components/radio-group";
 import { ScreenLoader } from "../../components/screen-loader";
 import { formatDayAndTime } from "../../presentation/dates";
 import { joinDetails } from "../../presentation/details";

@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { CameraPermissionGate } from "../../components/camera-permission-gate";
-import { DiscardGuard } from "../../components/discard-guard";
+import { DiscardGuard } from "../../components/forms/discard-guard";
 import { ScreenLoader } from "../../components/screen-loader";
 import { getRowName } from "../../presentation/row-names";
 import { useLocalQuery } from "../../queries/use-local-query";

@@ -3,9 +3,9 @@ import type { Option } from "@rockhead/ui/option-sheet";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { CheckboxGroup } from "../../components/checkbox-group";
+import { CheckboxGroup } from "../../components/forms/checkbox-group";
+import { RemoteFormScreen } from "../../components/forms/remote-form-screen";
 import { MissingItemScreen } from "../../components/missing-item-screen";
-import { RemoteFormScreen } from "../../components/remote-form-screen";
 import { ScreenLoader } from "../../components/screen-loader";
 import { ROLE_LABELS } from "../../presentation/roles";
 import { type Organization, useOrganization } from "../../queries/organization";

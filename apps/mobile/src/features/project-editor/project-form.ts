@@ -1,7 +1,7 @@
 import type { CreateProjectRequest, Project } from "@rockhead/api-client";
 import { isEncodableInCode128 } from "@rockhead/domain/barcodes";
 
-import type { FormErrors } from "../../components/use-validated-form";
+import type { FormErrors } from "../../components/forms/use-validated-form";
 import { describeErrorCode } from "../../presentation/error-messages";
 import { isPackPublished } from "../../presentation/packs";
 import { sortNewestFirst } from "../../presentation/project-order";

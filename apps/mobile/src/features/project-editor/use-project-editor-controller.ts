@@ -2,7 +2,7 @@ import { type ApiClient, type Project, unwrapResponse } from "@rockhead/api-clie
 import { useToast } from "@rockhead/ui/toast";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-import { useValidatedForm, type ValidatedForm } from "../../components/use-validated-form";
+import { useValidatedForm, type ValidatedForm } from "../../components/forms/use-validated-form";
 import type { Organization } from "../../queries/organization";
 import { useServices } from "../../services/app-context";
 import { useSession } from "../../services/session-context";

@@ -13,8 +13,8 @@ import SunMoon from "lucide-react-native/icons/sun-moon";
 import Zap from "lucide-react-native/icons/zap";
 import type { ReactElement } from "react";
 
+import { RadioGroup } from "../../components/forms/radio-group";
 import { LabelSizeRow } from "../../components/label-size-row";
-import { RadioGroup } from "../../components/radio-group";
 import { useSettings, useUpdateSettings } from "../../services/app-context";
 import { AccountGroup } from "./components/account-group";
 

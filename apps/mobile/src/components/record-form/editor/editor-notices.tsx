@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { describeError } from "../../../presentation/error-messages";
 import { CompletedLocationNotice } from "../../completed-location-notice";
-import { RestoredDraftNotice } from "../../restored-draft-notice";
+import { RestoredDraftNotice } from "../../forms/restored-draft-notice";
 import type { EditorFormProps } from "./editor-types";
 import type { EditorController } from "./use-editor-controller";
 

@@ -2,7 +2,7 @@ import type { DateFieldType } from "@rockhead/domain/records";
 import { isCalculatedField } from "@rockhead/domain/tables";
 import type { ReactElement } from "react";
 
-import { DateField } from "../../date-field";
+import { DateField } from "../../forms/date-field";
 import { SignatureField } from "../../signature/signature-field";
 import { DescriptionInput } from "../description/description-input";
 import { useFieldValue, useForm } from "../state/form-context";

@@ -4,7 +4,7 @@ import { type ReactElement, useRef } from "react";
 import type { TextInput } from "react-native";
 
 import { ErrorNotice } from "../../../components/error-notice";
-import { useValidatedForm } from "../../../components/use-validated-form";
+import { useValidatedForm } from "../../../components/forms/use-validated-form";
 import { MIN_PASSWORD_LENGTH, validateCodeDraft } from "../code-form";
 import type { CodeRedemption } from "../use-code-redemption";
 import { CodeField } from "./code-field";

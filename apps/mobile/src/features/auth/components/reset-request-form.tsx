@@ -3,9 +3,9 @@ import { Button } from "@rockhead/ui/button";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { EmailField } from "../../../components/email-field";
 import { ErrorNotice } from "../../../components/error-notice";
-import { useValidatedForm } from "../../../components/use-validated-form";
+import { EmailField } from "../../../components/forms/email-field";
+import { useValidatedForm } from "../../../components/forms/use-validated-form";
 import { useSessionManager } from "../../../services/app-context";
 import { validateEmailDraft } from "../sign-in-form";
 

@@ -1,7 +1,7 @@
 import type { Project } from "@rockhead/api-client";
 import type { ReactElement } from "react";
 
-import { CheckboxGroup } from "../../../components/checkbox-group";
+import { CheckboxGroup } from "../../../components/forms/checkbox-group";
 
 interface ProjectGroupProps {
   readonly projects: readonly Project[];

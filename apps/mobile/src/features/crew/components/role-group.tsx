@@ -2,7 +2,7 @@ import type { Role } from "@rockhead/api-client";
 import type { Option } from "@rockhead/ui/option-sheet";
 import type { ReactElement } from "react";
 
-import { RadioGroup } from "../../../components/radio-group";
+import { RadioGroup } from "../../../components/forms/radio-group";
 import { ROLE_LABELS } from "../../../presentation/roles";
 
 const ROLE_OPTIONS: readonly Option<Role>[] = [

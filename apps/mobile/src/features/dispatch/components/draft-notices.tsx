@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { ErrorNotice } from "../../../components/error-notice";
-import { RestoredDraftNotice } from "../../../components/restored-draft-notice";
+import { RestoredDraftNotice } from "../../../components/forms/restored-draft-notice";
 import { EMPTY_DRAFT } from "../dispatch-form";
 import type { ControllerProps } from "../use-new-dispatch-controller";
 

@@ -5,8 +5,8 @@ import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { ToggleRow } from "@rockhead/ui/toggle-row";
 import type { ReactElement } from "react";
 
-import { CheckboxGroup } from "../../../components/checkbox-group";
-import { RadioGroup } from "../../../components/radio-group";
+import { CheckboxGroup } from "../../../components/forms/checkbox-group";
+import { RadioGroup } from "../../../components/forms/radio-group";
 import { joinDetails } from "../../../presentation/details";
 import { getActivityName, LOCATION_STATUS_BADGES } from "../../../presentation/locations";
 import { describeChosenLocations, FORMAT_OPTIONS } from "../export-presentation";

@@ -6,8 +6,8 @@ import { Text } from "@rockhead/ui/text";
 import type { ReactElement } from "react";
 
 import { FlagGroup } from "../../../components/flag-group";
+import { RadioGroup } from "../../../components/forms/radio-group";
 import { PagedGroup } from "../../../components/paged-group";
-import { RadioGroup } from "../../../components/radio-group";
 import { StatGrid } from "../../../components/stat-grid";
 import { describeError } from "../../../presentation/error-messages";
 import { describeChanges, describeEmptyPlan, listRowTotals } from "../import-presentation";

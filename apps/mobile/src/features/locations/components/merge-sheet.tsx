@@ -9,7 +9,7 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { ErrorNotice } from "../../../components/error-notice";
-import { RadioGroup } from "../../../components/radio-group";
+import { RadioGroup } from "../../../components/forms/radio-group";
 import type { LocationScope } from "../../../queries/scopes";
 import { useServices, useSettings } from "../../../services/app-context";
 import { useSession } from "../../../services/session-context";

@@ -5,8 +5,8 @@ import { Notice } from "@rockhead/ui/notice";
 import type { Option } from "@rockhead/ui/option-sheet";
 import type { ReactElement } from "react";
 
-import { RadioGroup } from "../../../components/radio-group";
-import type { ValidatedForm } from "../../../components/use-validated-form";
+import { RadioGroup } from "../../../components/forms/radio-group";
+import type { ValidatedForm } from "../../../components/forms/use-validated-form";
 import {
   type CoordinateKind,
   hasProjectData,

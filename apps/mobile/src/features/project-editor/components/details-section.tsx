@@ -2,7 +2,7 @@ import { TextField } from "@rockhead/ui/text-field";
 import { type ReactElement, useRef } from "react";
 import type { TextInput } from "react-native";
 
-import type { ValidatedForm } from "../../../components/use-validated-form";
+import type { ValidatedForm } from "../../../components/forms/use-validated-form";
 import { describeErrorCode } from "../../../presentation/error-messages";
 import { MAX_NAME_LENGTH } from "../../../presentation/text-checks";
 import type { ProjectDraft } from "../project-form";

@@ -4,8 +4,8 @@ import { ListRow } from "@rockhead/ui/list-row";
 import Layers from "lucide-react-native/icons/layers";
 import type { ReactElement } from "react";
 
-import { RadioGroup } from "../../../components/radio-group";
-import type { ValidatedForm } from "../../../components/use-validated-form";
+import { RadioGroup } from "../../../components/forms/radio-group";
+import type { ValidatedForm } from "../../../components/forms/use-validated-form";
 import { describePackStatus, isPackPublished } from "../../../presentation/packs";
 import type { ProjectDraft } from "../project-form";
 import { StandardPackOffer } from "./standard-pack-offer";

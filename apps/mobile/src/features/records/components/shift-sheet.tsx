@@ -4,7 +4,7 @@ import { Sheet } from "@rockhead/ui/sheet";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
-import { RestoredDraftNotice } from "../../../components/restored-draft-notice";
+import { RestoredDraftNotice } from "../../../components/forms/restored-draft-notice";
 import { useDraftWriter, useStoredDraft } from "../../../queries/use-draft";
 import { useLocalQuery } from "../../../queries/use-local-query";
 import { useServices } from "../../../services/app-context";

@@ -12,7 +12,7 @@ import { TextField } from "@rockhead/ui/text-field";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 
-import { useValidatedForm } from "../../../../components/use-validated-form";
+import { useValidatedForm } from "../../../../components/forms/use-validated-form";
 import { validateNewProfile } from "../../item-forms";
 import { describeProfile } from "../../pack-presentation";
 

@@ -12,8 +12,8 @@ import { TextField } from "@rockhead/ui/text-field";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
+import { RadioGroup } from "../../../../components/forms/radio-group";
 import { MissingItemScreen } from "../../../../components/missing-item-screen";
-import { RadioGroup } from "../../../../components/radio-group";
 import { listProfileCodesWithTable } from "../../pack-presentation";
 import { EditorFormPage } from "../components/editor-page";
 import { ExpressionField } from "../components/expression-field";

@@ -10,7 +10,7 @@ import { TextField } from "@rockhead/ui/text-field";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { DateField } from "../../../../../components/date-field";
+import { DateField } from "../../../../../components/forms/date-field";
 import { DEFAULT_KIND_WORDING } from "../../../field-presentation";
 import { PackProblemNotice } from "../draft/pack-problem-notice";
 

@@ -11,7 +11,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useValidatedForm } from "../../../../../components/use-validated-form";
+import { useValidatedForm } from "../../../../../components/forms/use-validated-form";
 import { FIELD_TYPE_OPTIONS } from "../../../field-presentation";
 import { type NewFieldDraft, validateNewField } from "../../../item-forms";
 

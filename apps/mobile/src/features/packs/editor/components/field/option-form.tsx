@@ -6,7 +6,7 @@ import { TextField } from "@rockhead/ui/text-field";
 import { type ReactElement, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 
-import { useValidatedForm } from "../../../../../components/use-validated-form";
+import { useValidatedForm } from "../../../../../components/forms/use-validated-form";
 import { normalizeOption, validateOption } from "../../../item-forms";
 
 interface OptionFormProps {

@@ -9,9 +9,9 @@ import type { UseMutationResult } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
 import { Keyboard, View } from "react-native";
 
-import { describeError } from "../presentation/error-messages";
-import { navigateBack } from "../services/navigate-back";
-import { ConnectionRequiredNotice } from "./connection-required-notice";
+import { describeError } from "../../presentation/error-messages";
+import { navigateBack } from "../../services/navigate-back";
+import { ConnectionRequiredNotice } from "../connection-required-notice";
 import { DiscardGuard } from "./discard-guard";
 import type { ValidatedForm } from "./use-validated-form";
 

@@ -7,7 +7,7 @@ import { ToggleRow } from "@rockhead/ui/toggle-row";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { matchesSearch } from "../presentation/text-checks";
+import { matchesSearch } from "../../presentation/text-checks";
 
 const PAGE_SIZE = 10;
 

@@ -3,8 +3,8 @@ import { Notice } from "@rockhead/ui/notice";
 import History from "lucide-react-native/icons/history";
 import { type ReactElement, useState } from "react";
 
-import { formatDayAndTime } from "../presentation/dates";
-import { useServices } from "../services/app-context";
+import { formatDayAndTime } from "../../presentation/dates";
+import { useServices } from "../../services/app-context";
 
 interface RestoredDraftNoticeProps {
   readonly savedAt: string;

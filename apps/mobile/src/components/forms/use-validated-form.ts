@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { shallow } from "zustand/shallow";
 
-import { useServices } from "../services/app-context";
+import { useServices } from "../../services/app-context";
 
 export type FormErrors<Draft> = Partial<Record<keyof Draft, string>>;
 

@@ -12,7 +12,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
 
-import { useServices } from "../services/app-context";
+import { useServices } from "../../services/app-context";
 
 interface DateFieldProps {
   readonly label: string;
