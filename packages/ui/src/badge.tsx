@@ -16,7 +16,7 @@ export function Badge({ label, tone = "neutral", icon }: BadgeProps): ReactEleme
   return (
     <View className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${backgroundClass}`}>
       {icon && <Icon glyph={icon} size={15} color={color} />}
-      <Text variant="caption" color={color}>
+      <Text variant="caption" color={color} className="shrink">
         {label}
       </Text>
     </View>

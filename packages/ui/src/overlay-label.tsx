@@ -14,7 +14,7 @@ export function OverlayLabel({ label, icon }: OverlayLabelProps): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5 rounded-full bg-ink/80 px-3 py-1.5">
       {icon && <Icon glyph={icon} size={16} color="paper" />}
-      <Text variant="label" color="paper">
+      <Text variant="label" color="paper" className="shrink">
         {label}
       </Text>
     </View>

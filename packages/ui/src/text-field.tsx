@@ -20,7 +20,7 @@ const frameStyle = tva({
 
 // Sizes carry no line height, which would push a single line off centre on iOS.
 const inputStyle = tva({
-  base: "min-h-13 min-w-0 flex-1 px-3 font-body text-[17px] text-foreground outline-none",
+  base: "min-h-13 min-w-0 flex-1 px-3 font-body text-[17px] text-foreground outline-0",
   variants: {
     isLarge: { true: "font-body-semibold text-[24px]" },
     isMultiline: { true: "min-h-24 py-2.5" },

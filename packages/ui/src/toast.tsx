@@ -6,7 +6,10 @@ import {
   useEffect,
   useState,
 } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { withUniwind } from "uniwind";
 
 import type { Action } from "./button";
 import { Pressable } from "./pressable";
@@ -14,6 +17,8 @@ import { Text } from "./text";
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 10_000;
+
+const StickyView = withUniwind(KeyboardStickyView);
 
 interface Toast {
   readonly message: string;
@@ -59,10 +64,12 @@ function ToastBar({
   action,
   onDismiss,
 }: Toast & { readonly onDismiss: () => void }): ReactElement {
+  const insets = useSafeAreaInsets();
   // A toast without an action lets touches through to the form beneath it.
   const pointerClass = action ? "" : "pointer-events-none";
   return (
-    <View
+    <StickyView
+      offset={{ opened: insets.bottom }}
       className={`absolute bottom-safe-offset-24 min-h-14 w-11/12 max-w-md flex-row items-center self-center rounded-2xl bg-foreground pl-4 shadow-lg ${pointerClass}`}
     >
       <Text role="status" color="background" className="flex-1 py-2 pr-4">
@@ -81,6 +88,6 @@ function ToastBar({
           </Text>
         </Pressable>
       )}
-    </View>
+    </StickyView>
   );
 }
