@@ -14,13 +14,13 @@ export async function requireFreePort(port: number, host?: string): Promise<void
 
 /** Creates the database if it is missing. The error message omits the password of `databaseUrl`. */
 export async function requireDatabase(databaseUrl: string): Promise<void> {
-  const remedy = "set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE";
-  if (!URL.canParse(databaseUrl)) throw new Error(`DATABASE_URL is not a URL: ${remedy}.`);
+  const hint = "set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE";
+  if (!URL.canParse(databaseUrl)) throw new Error(`DATABASE_URL is not a URL: ${hint}.`);
   await createDatabaseIfMissing(databaseUrl).catch((cause: NodeJS.ErrnoException) => {
     const { host, pathname } = new URL(databaseUrl);
     throw new Error(
       `Cannot use PostgreSQL at ${host}${pathname}: ${cause.message || cause.code}.\n` +
-        `Start PostgreSQL there, or ${remedy}.\n` +
+        `Start PostgreSQL there, or ${hint}.\n` +
         `"npm run dev:in-memory" runs without a database.`,
     );
   });

@@ -1,6 +1,6 @@
 import { calculateDistanceM, normalizeLongitude, type GeographicPosition } from "./positions";
 
-const MAX_GOOD_ACCURACY_M = 10;
+const ACCURACY_WARNING_THRESHOLD_M = 10;
 
 export interface GpsFix extends GeographicPosition {
   /** The horizontal error radius. Receivers mark an invalid fix with zero or less. */
@@ -43,7 +43,7 @@ export function averageFixes(fixes: readonly GpsFix[], startTimeMs: number): Gps
 
 /** A position with poor accuracy gets a warning, but can still be saved. */
 export function isAccuracyPoor(accuracyM: number): boolean {
-  return accuracyM > MAX_GOOD_ACCURACY_M;
+  return accuracyM > ACCURACY_WARNING_THRESHOLD_M;
 }
 
 export function selectValidFixes(fixes: readonly GpsFix[], startTimeMs: number): GpsFix[] {

@@ -1,6 +1,6 @@
 import type { Location } from "@rockhead/api-client";
 
-import { findCommonestPrefix, getNextId } from "../numbers";
+import { findMostFrequentPrefix, getNextId } from "../numbers";
 
 const BOREHOLE_PREFIX = "BH";
 const PREFIX_BY_ACTIVITY_CODE = new Map([
@@ -24,5 +24,5 @@ export function suggestNextLocId(
     .filter((location) => location.activityCode === activityCode)
     .map((location) => location.locId);
   const defaultPrefix = PREFIX_BY_ACTIVITY_CODE.get(activityCode) ?? BOREHOLE_PREFIX;
-  return getNextId(allIds, findCommonestPrefix(activityIds) ?? defaultPrefix);
+  return getNextId(allIds, findMostFrequentPrefix(activityIds) ?? defaultPrefix);
 }

@@ -37,8 +37,8 @@ export function fitViewport(
   size: MapSize,
   contentBox: Box,
 ): Viewport {
-  const eastings = measureRange(positions.map(({ easting }) => easting));
-  const northings = measureRange(positions.map(({ northing }) => northing));
+  const eastings = measureExtent(positions.map(({ easting }) => easting));
+  const northings = measureExtent(positions.map(({ northing }) => northing));
   const metresPerPixel = clampScale(
     Math.max(eastings.span / contentBox.width, northings.span / contentBox.height) ||
       SINGLE_POSITION_METRES_PER_PIXEL,
@@ -71,7 +71,7 @@ export function containsPoint(box: Box, { x, y }: Point): boolean {
   return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
 }
 
-function measureRange(values: readonly number[]): { middle: number; span: number } {
+function measureExtent(values: readonly number[]): { middle: number; span: number } {
   const min = values.reduce((left, right) => Math.min(left, right));
   const max = values.reduce((left, right) => Math.max(left, right));
   return { middle: (min + max) / 2, span: max - min };

@@ -8,7 +8,7 @@ interface NumberedId {
 }
 
 /** The most frequent text before the last number in `ids`: "BH" for BH1, BH2A and TP1. */
-export function findCommonestPrefix(ids: readonly string[]): string | undefined {
+export function findMostFrequentPrefix(ids: readonly string[]): string | undefined {
   const countByPrefix = countBy(parseNumberedIds(ids), ({ prefix }) => prefix);
   return [...countByPrefix].sort((left, right) => right[1] - left[1])[0]?.[0];
 }

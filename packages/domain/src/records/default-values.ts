@@ -1,6 +1,6 @@
 import type { FieldDef, FieldValue, LogRecord, TableDef } from "@rockhead/api-client";
 
-import { compareNumbers, findCommonestPrefix, getNextId } from "../numbers";
+import { compareNumbers, findMostFrequentPrefix, getNextId } from "../numbers";
 import {
   getFieldValue,
   getSingularLabel,
@@ -77,6 +77,6 @@ function getNextRef(field: FieldDef, { table, records }: DefaultsInput): FieldVa
     .filter((record) => record.tableKey === table.key)
     .flatMap((record) => getTextValue(record.values, field.key) ?? []);
   if (field.type === "int") return Number(getNextId(refs, ""));
-  const prefix = findCommonestPrefix(refs) ?? getSingularLabel(table).charAt(0).toUpperCase();
+  const prefix = findMostFrequentPrefix(refs) ?? getSingularLabel(table).charAt(0).toUpperCase();
   return getNextId(refs, prefix);
 }

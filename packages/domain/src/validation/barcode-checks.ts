@@ -1,7 +1,7 @@
 import type { LogRecord } from "@rockhead/api-client";
 
 import { isEncodableInCode128, normalizeBarcode } from "../barcodes";
-import { findCommonestPrefix, getNextId } from "../numbers";
+import { findMostFrequentPrefix, getNextId } from "../numbers";
 import { getSampleBarcode } from "../records";
 import { FIELD_KEYS, getTextValue, TABLE_KEYS } from "../tables";
 import type { Finding, Fix } from "./findings";
@@ -53,7 +53,7 @@ export function checkDuplicateBarcode(context: ValidationContext): Finding[] {
 function suggestUnusedRef({ form, siblings }: ValidationContext): Fix {
   const enteredRef = getTextValue(form.values, REF_KEY) ?? "";
   const siblingRefs = siblings.flatMap((sibling) => getTextValue(sibling.values, REF_KEY) ?? []);
-  const prefix = findCommonestPrefix([enteredRef]) ?? enteredRef;
+  const prefix = findMostFrequentPrefix([enteredRef]) ?? enteredRef;
   const unusedRef = getNextId([enteredRef, ...siblingRefs], prefix);
   return { label: `Use ${unusedRef}`, values: { [REF_KEY]: unusedRef } };
 }

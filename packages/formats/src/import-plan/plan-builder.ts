@@ -1,7 +1,7 @@
 import type { DataFlag } from "../project-data";
 import type { ImportChange, ImportPlan, Outcome, SkippedRow } from "./import-plan";
 
-type Tally = Record<Outcome, number>;
+type OutcomeCounts = Record<Outcome, number>;
 
 /** Counts the rows and values of one group. */
 export interface GroupCounter {
@@ -18,35 +18,35 @@ export interface PlanBuilder {
   buildPlan(): ImportPlan;
 }
 
-interface GroupTally {
+interface GroupCounts {
   readonly label: string | null;
-  readonly rowCounts: Tally;
-  readonly valueCountsByHeading: Map<string, Tally>;
+  readonly rowCounts: OutcomeCounts;
+  readonly valueCountsByHeading: Map<string, OutcomeCounts>;
 }
 
 export function createPlanBuilder(): PlanBuilder {
   const changes: ImportChange[] = [];
   const flags: DataFlag[] = [];
   const skippedRows: SkippedRow[] = [];
-  const talliesByName = new Map<string, GroupTally>();
+  const countsByName = new Map<string, GroupCounts>();
 
   return {
     changes,
     flags,
     getCounter(name, label) {
-      const tally = talliesByName.get(name) ?? {
+      const counts = countsByName.get(name) ?? {
         label,
-        rowCounts: createTally(),
-        valueCountsByHeading: new Map<string, Tally>(),
+        rowCounts: createOutcomeCounts(),
+        valueCountsByHeading: new Map<string, OutcomeCounts>(),
       };
-      talliesByName.set(name, tally);
-      return createCounter(tally, skippedRows);
+      countsByName.set(name, counts);
+      return createCounter(counts, skippedRows);
     },
     buildPlan: () => ({
       changes,
       flags,
       skippedRows: skippedRows.sort((left, right) => left.lineNumber - right.lineNumber),
-      groups: [...talliesByName].map(([name, { label, rowCounts, valueCountsByHeading }]) => ({
+      groups: [...countsByName].map(([name, { label, rowCounts, valueCountsByHeading }]) => ({
         name,
         label,
         rowCounts,
@@ -59,23 +59,23 @@ export function createPlanBuilder(): PlanBuilder {
   };
 }
 
-function createCounter(tally: GroupTally, skippedRows: SkippedRow[]): GroupCounter {
+function createCounter(counts: GroupCounts, skippedRows: SkippedRow[]): GroupCounter {
   return {
     countRows(outcome, rowCount = 1) {
-      tally.rowCounts[outcome] += rowCount;
+      counts.rowCounts[outcome] += rowCount;
     },
     countValue(heading, outcome) {
-      const valueCounts = tally.valueCountsByHeading.get(heading) ?? createTally();
+      const valueCounts = counts.valueCountsByHeading.get(heading) ?? createOutcomeCounts();
       valueCounts[outcome] += 1;
-      tally.valueCountsByHeading.set(heading, valueCounts);
+      counts.valueCountsByHeading.set(heading, valueCounts);
     },
     skipRow({ lineNumber, message }) {
-      tally.rowCounts.skipped += 1;
+      counts.rowCounts.skipped += 1;
       skippedRows.push({ lineNumber, message });
     },
   };
 }
 
-function createTally(): Tally {
+function createOutcomeCounts(): OutcomeCounts {
   return { added: 0, updated: 0, unchanged: 0, skipped: 0 };
 }

@@ -11,7 +11,7 @@ import { matchRows } from "./match-rows";
 import type { GroupCounter } from "./plan-builder";
 import { planLocation } from "./plan-location";
 
-const MAX_TEXT_LENGTH = 200;
+const MAX_LOCATION_TEXT_LENGTH = 200;
 
 /** Plans one location per row. Resolves to all the project's locations as the import leaves them. */
 export async function planLocationRows(
@@ -44,7 +44,7 @@ export async function planLocationRows(
 }
 
 export function isValidLocId(locId: string): boolean {
-  return locId !== "" && locId.length <= MAX_TEXT_LENGTH;
+  return locId !== "" && locId.length <= MAX_LOCATION_TEXT_LENGTH;
 }
 
 function selectUsableRows(rows: readonly LocationRow[], counter: GroupCounter): LocationRow[] {
@@ -63,8 +63,8 @@ function describeDefect(
   earlierRow: LocationRow | undefined,
 ): string | null {
   if (fields.locId === "") return "has no location ID";
-  if (!isValidLocId(fields.locId) || (fields.type ?? "").length > MAX_TEXT_LENGTH) {
-    return `has an ID or type of over ${MAX_TEXT_LENGTH} characters`;
+  if (!isValidLocId(fields.locId) || (fields.type ?? "").length > MAX_LOCATION_TEXT_LENGTH) {
+    return `has an ID or type of over ${MAX_LOCATION_TEXT_LENGTH} characters`;
   }
   return earlierRow ? `repeats ${fields.locId} from line ${earlierRow.lineNumber}` : null;
 }

@@ -14,7 +14,7 @@ export interface Canvas {
   readonly orientation: "N" | "R";
 }
 
-export interface FieldPosition {
+export interface FieldPlacement {
   readonly x: number;
   readonly y: number;
   readonly height: number;
@@ -29,7 +29,7 @@ export function createCanvas({ widthMm, heightMm }: LabelSize): Canvas {
 }
 
 /** `^FO` takes the field's top left corner after rotation. */
-export function buildFieldOrigin(canvas: Canvas, { x, y, height }: FieldPosition): string {
+export function buildFieldOrigin(canvas: Canvas, { x, y, height }: FieldPlacement): string {
   const origin = canvas.orientation === "N" ? [x, y] : [canvas.height - y - height, x];
   return `^FO${origin.map(Math.round).join(",")}`;
 }

@@ -2,7 +2,7 @@ import type { LabelContent } from "@rockhead/domain/labels";
 
 import { buildBarcodeField } from "./barcode-field";
 import { buildLabelFormat, type Canvas } from "./canvas";
-import { buildCentredRow, buildTwoColumnRow, type TextRow } from "./text-fields";
+import { buildCenteredRow, buildTwoColumnRow, type TextRow } from "./text-fields";
 
 /** In dots on the smallest label. Larger labels scale them. */
 const BASE_METRICS = {
@@ -44,7 +44,7 @@ export function buildLabelZpl(canvas: Canvas, content: LabelContent): string {
     ...buildTwoColumnRow(canvas, titleRow, content.title, content.depthRange),
     ...buildTwoColumnRow(canvas, projectRow, content.project, content.date),
     buildBarcodeField(canvas, content.barcode, freeTop, freeBottom - freeTop - rowGap),
-    buildCentredRow(canvas, captionRow, content.barcode),
+    buildCenteredRow(canvas, captionRow, content.barcode),
     ...(footerRow ? buildTwoColumnRow(canvas, footerRow, content.sampler, content.container) : []),
   ]);
 }

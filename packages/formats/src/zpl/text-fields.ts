@@ -30,7 +30,7 @@ export function buildTwoColumnRow(
   ];
 }
 
-export function buildCentredRow(canvas: Canvas, row: TextRow, text: string): string {
+export function buildCenteredRow(canvas: Canvas, row: TextRow, text: string): string {
   const fittedText = fitText(text, row.height, row.width);
   const x = row.x + (row.width - fittedText.width) / 2;
   return buildTextField(canvas, { ...row, x }, fittedText);

@@ -16,7 +16,7 @@ import { joinDetails } from "../../presentation/details";
 import { readDraft } from "../../queries/use-draft";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { navigateBack } from "../../services/navigate-back";
-import { DetailsSection } from "./components/details-section";
+import { LocationDetailsSection } from "./components/location-details-section";
 import { PositionSection } from "./components/position-section";
 import { ReprintDialog } from "./components/reprint-dialog";
 import { StoredLocationActions } from "./components/stored-location-actions";
@@ -93,7 +93,7 @@ function LocationEditor({
         )}
         {location && <CompletedLocationNotice location={location} />}
         <Columns
-          start={<DetailsSection controller={controller} />}
+          start={<LocationDetailsSection controller={controller} />}
           end={
             <>
               <PositionSection controller={controller} />

@@ -10,8 +10,8 @@ import { ScreenLoader } from "../../components/screen-loader";
 import { ROLE_LABELS } from "../../presentation/roles";
 import { type Organization, useOrganization } from "../../queries/organization";
 import { CoordinatesSection } from "./components/coordinates-section";
-import { DetailsSection } from "./components/details-section";
 import { PackSection } from "./components/pack-section";
+import { ProjectDetailsSection } from "./components/project-details-section";
 import { hasProjectData } from "./project-form";
 import { useProjectEditorController } from "./use-project-editor-controller";
 
@@ -59,7 +59,7 @@ function ProjectEditor({ organization, project }: ProjectEditorProps): ReactElem
       onSaved={project ? undefined : () => router.dismissTo("/")}
       start={
         <>
-          <DetailsSection
+          <ProjectDetailsSection
             form={form}
             isCodeLocked={project !== undefined && hasProjectData(project)}
           />

@@ -7,7 +7,7 @@ import type { Tone } from "@rockhead/ui/tone";
 import { formatDayAndTime } from "../../presentation/dates";
 import { joinDetails } from "../../presentation/details";
 
-export type LabelRemedy =
+export type LabelRecoveryAction =
   "changeSize" | "editSample" | "pairPrinter" | "retry" | "openQueue" | "reprint";
 
 export interface LabelStatusInput {
@@ -23,7 +23,7 @@ export interface LabelStatusInput {
 interface LabelStatus {
   readonly tone: Tone;
   readonly message: string;
-  readonly remedy?: LabelRemedy;
+  readonly recoveryAction?: LabelRecoveryAction;
 }
 
 /** The most urgent fact about a sample's label. */
@@ -34,7 +34,7 @@ export function getLabelStatus(input: LabelStatusInput): LabelStatus {
     return {
       tone: "warning",
       message: renderResult.message,
-      remedy: hasLargerSize ? "changeSize" : "editSample",
+      recoveryAction: hasLargerSize ? "changeSize" : "editSample",
     };
   }
   if (jobs.jobCount > 0) return getQueuedStatus(input);
@@ -42,7 +42,7 @@ export function getLabelStatus(input: LabelStatusInput): LabelStatus {
     return {
       tone: "warning",
       message: `The printed label reads ${sample.previousBarcodes.at(-1)}. It still scans, but it’s out of date.`,
-      remedy: "reprint",
+      recoveryAction: "reprint",
     };
   }
   if (sample.labelPrintedAt === null) return { tone: "neutral", message: "Label not printed yet" };
@@ -55,9 +55,14 @@ export function getLabelStatus(input: LabelStatusInput): LabelStatus {
 function getQueuedStatus({ jobs, isPaired, isPrinting }: LabelStatusInput): LabelStatus {
   const queuedText = jobs.jobCount === 1 ? "Label queued" : `${jobs.jobCount} labels queued`;
   if (!isPaired) {
-    return { tone: "info", message: `${queuedText}. No printer is paired.`, remedy: "pairPrinter" };
+    return {
+      tone: "info",
+      message: `${queuedText}. No printer is paired.`,
+      recoveryAction: "pairPrinter",
+    };
   }
   if (isPrinting) return { tone: "info", message: "Printing…" };
-  if (jobs.error !== null) return { tone: "critical", message: jobs.error, remedy: "retry" };
-  return { tone: "info", message: `${queuedText}.`, remedy: "openQueue" };
+  if (jobs.error !== null)
+    return { tone: "critical", message: jobs.error, recoveryAction: "retry" };
+  return { tone: "info", message: `${queuedText}.`, recoveryAction: "openQueue" };
 }

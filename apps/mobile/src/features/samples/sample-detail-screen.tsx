@@ -80,7 +80,9 @@ function SampleView({ scope }: ScopeProps): ReactElement {
             <>
               <View className="gap-2">
                 <LabelPreview content={labelContent} />
-                {duplicateSampleId !== null && <DuplicateNotice sampleId={duplicateSampleId} />}
+                {duplicateSampleId !== null && (
+                  <DuplicateBarcodeNotice sampleId={duplicateSampleId} />
+                )}
                 <LabelNotice
                   sample={record}
                   content={labelContent}
@@ -126,7 +128,7 @@ function SampleView({ scope }: ScopeProps): ReactElement {
   );
 }
 
-function DuplicateNotice({ sampleId }: { readonly sampleId: string }): ReactElement {
+function DuplicateBarcodeNotice({ sampleId }: { readonly sampleId: string }): ReactElement {
   return (
     <Notice
       tone="critical"

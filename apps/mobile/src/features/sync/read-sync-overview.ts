@@ -12,7 +12,7 @@ import { listPackChanges, type PackChange } from "@rockhead/domain/packs";
 import { readRowSubject, type RowSubject } from "../../queries/row-subject";
 
 /** Of each kind. One import can raise hundreds, which would bury the rest of the screen. */
-const MAX_ATTENTION_COUNT = 20;
+const MAX_LISTED_ENTRY_COUNT = 20;
 
 export interface PositionConflict {
   readonly conflict: StoredConflict;
@@ -39,7 +39,7 @@ export interface SyncOverview {
   readonly hiddenProjects: readonly StoredProject[];
   readonly positionConflicts: readonly PositionConflict[];
   readonly rejections: readonly Rejection[];
-  /** The position conflicts and rejections beyond `MAX_ATTENTION_COUNT`. */
+  /** The position conflicts and rejections beyond `MAX_LISTED_ENTRY_COUNT`. */
   readonly omittedCount: number;
   readonly packUpdates: readonly PackUpdate[];
   readonly syncLogs: readonly SyncLog[];
@@ -56,8 +56,8 @@ export async function readSyncOverview(
   const changes = (await store.rejections.listRejections()).filter(({ after }) =>
     projects.some(({ id }) => id === after.projectId),
   );
-  const listedConflicts = conflicts.slice(0, MAX_ATTENTION_COUNT);
-  const listedChanges = changes.slice(0, MAX_ATTENTION_COUNT);
+  const listedConflicts = conflicts.slice(0, MAX_LISTED_ENTRY_COUNT);
+  const listedChanges = changes.slice(0, MAX_LISTED_ENTRY_COUNT);
   const downloadedProjects = projects.filter(({ isDownloaded }) => isDownloaded);
 
   return {

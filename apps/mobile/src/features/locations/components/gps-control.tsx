@@ -27,7 +27,7 @@ export function GpsControl({ controller }: ControllerProps): ReactElement {
       {usesLocalGrid(controller.scope.project) && (
         <Text variant="secondary">On a local grid, GPS fills in only latitude and longitude.</Text>
       )}
-      {gps.problem && <ProblemNotice problem={gps.problem} />}
+      {gps.problem && <GpsProblemNotice problem={gps.problem} />}
       {gps.step === "confirming" && (
         <ConfirmDialog
           title="Replace the surveyed position?"
@@ -49,7 +49,7 @@ export function GpsControl({ controller }: ControllerProps): ReactElement {
   );
 }
 
-function ProblemNotice({ problem }: { readonly problem: GpsProblem }): ReactElement {
+function GpsProblemNotice({ problem }: { readonly problem: GpsProblem }): ReactElement {
   const { openSystemSettings } = useServices();
   const { message, isFixedInSettings } = GPS_PROBLEM_NOTICES[problem];
   const actions = isFixedInSettings

@@ -10,7 +10,7 @@ import { View } from "react-native";
 
 import { QueryBoundary } from "../../../components/query-boundary";
 import { usePhotoUri } from "../../../queries/use-photos";
-import { ZoomableImage } from "./zoomable-image";
+import { PinchZoomPhoto } from "./pinch-zoom-photo";
 
 interface PhotoPaneProps {
   readonly photo: StoredPhoto;
@@ -27,7 +27,7 @@ export function PhotoPane({ photo, previousPhoto, nextPhoto }: PhotoPaneProps): 
       <QueryBoundary query={query}>
         {(uri) =>
           uri ? (
-            <ZoomableImage key={photo.id} uri={uri} label={photo.caption || "Photo"} />
+            <PinchZoomPhoto key={photo.id} uri={uri} label={photo.caption || "Photo"} />
           ) : (
             <EmptyState
               icon={Clock}

@@ -6,7 +6,7 @@ const NOW = new Date(2027, 0, 9, 10, 24);
 const SAMPLE = buildRecord(buildLocation(buildProject().id), { barcode: "P01-BH1-S3" });
 const RENAMED_SAMPLE = { ...SAMPLE, previousBarcodes: ["P01-BH1-S2"] };
 
-function getStatusWith(overrides: Partial<LabelStatusInput>) {
+function buildLabelStatus(overrides: Partial<LabelStatusInput>) {
   return getLabelStatus({
     sample: SAMPLE,
     renderResult: { status: "rendered", zpl: "^XA^XZ" },
@@ -21,55 +21,55 @@ function getStatusWith(overrides: Partial<LabelStatusInput>) {
 test("a printed label shows when it was printed", () => {
   const sample = { ...SAMPLE, labelPrintedAt: NOW.toISOString() };
 
-  expect(getStatusWith({ sample })).toEqual({
+  expect(buildLabelStatus({ sample })).toEqual({
     tone: "success",
     message: "Label printed · Today 10:24",
   });
 });
 
 test("queued labels without a printer offer pairing", () => {
-  expect(getStatusWith({ jobs: { jobCount: 3, error: null }, isPaired: false })).toMatchObject({
+  expect(buildLabelStatus({ jobs: { jobCount: 3, error: null }, isPaired: false })).toMatchObject({
     message: "3 labels queued. No printer is paired.",
-    remedy: "pairPrinter",
+    recoveryAction: "pairPrinter",
   });
 });
 
 test("a failed print shows its error and offers a retry", () => {
-  expect(getStatusWith({ jobs: { jobCount: 1, error: "Out of labels" } })).toEqual({
+  expect(buildLabelStatus({ jobs: { jobCount: 1, error: "Out of labels" } })).toEqual({
     tone: "critical",
     message: "Out of labels",
-    remedy: "retry",
+    recoveryAction: "retry",
   });
 });
 
 test("a retry in progress hides the previous error", () => {
   const jobs = { jobCount: 1, error: "Out of labels" };
 
-  expect(getStatusWith({ jobs, isPrinting: true }).message).toBe("Printing…");
+  expect(buildLabelStatus({ jobs, isPrinting: true }).message).toBe("Printing…");
 });
 
 test("a barcode that changed after printing offers a reprint", () => {
-  expect(getStatusWith({ sample: RENAMED_SAMPLE })).toMatchObject({
+  expect(buildLabelStatus({ sample: RENAMED_SAMPLE })).toMatchObject({
     message: expect.stringContaining("P01-BH1-S2"),
-    remedy: "reprint",
+    recoveryAction: "reprint",
   });
 });
 
 test("a queued reprint is not offered again", () => {
   const jobs = { jobCount: 1, error: null };
 
-  expect(getStatusWith({ sample: RENAMED_SAMPLE, jobs }).remedy).toBe("openQueue");
+  expect(buildLabelStatus({ sample: RENAMED_SAMPLE, jobs }).recoveryAction).toBe("openQueue");
 });
 
 test.each([
   [{ widthMm: 100, heightMm: 50 }, "changeSize"],
   [null, "editSample"],
-])("a label that is too small, with requiredSize %j, offers %s", (requiredSize, remedy) => {
+])("a label that is too small, with requiredSize %j, offers %s", (requiredSize, recoveryAction) => {
   const renderResult = { status: "tooSmall", requiredSize, message: "Too small" } as const;
 
-  expect(getStatusWith({ renderResult })).toEqual({
+  expect(buildLabelStatus({ renderResult })).toEqual({
     tone: "warning",
     message: "Too small",
-    remedy,
+    recoveryAction,
   });
 });

@@ -11,7 +11,7 @@ import { ErrorNotice } from "../../../components/error-notice";
 import { usePrintQueueQuery } from "../../../queries/use-print-queue";
 import { usePrinterPairing, useServices, useSettings } from "../../../services/app-context";
 import { useSessionServices } from "../../../services/session-services";
-import { getLabelStatus, type LabelRemedy } from "../label-status";
+import { getLabelStatus, type LabelRecoveryAction } from "../label-status";
 
 interface LabelNoticeProps {
   readonly sample: LogRecord;
@@ -36,7 +36,7 @@ export function LabelNotice({
   );
   if (!jobs) return <ErrorNotice error={error} />;
 
-  const { tone, message, remedy } = getLabelStatus({
+  const { tone, message, recoveryAction } = getLabelStatus({
     sample,
     renderResult: renderLabel(content, labelSize),
     jobs,
@@ -44,7 +44,7 @@ export function LabelNotice({
     isPrinting,
     now: clock.getCurrentTime(),
   });
-  const actions: Record<LabelRemedy, Action> = {
+  const actions: Record<LabelRecoveryAction, Action> = {
     changeSize: { label: "Change label size", onPress: openPrinterScreen },
     editSample: { label: "Edit the sample", onPress: onEdit },
     pairPrinter: { label: "Pair a printer", onPress: openPrinterScreen },
@@ -52,7 +52,9 @@ export function LabelNotice({
     openQueue: { label: "Open the print queue", onPress: openPrinterScreen },
     reprint: { label: "Print a new label", onPress: onReprint },
   };
-  return <Notice tone={tone} message={message} actions={remedy && [actions[remedy]]} />;
+  return (
+    <Notice tone={tone} message={message} actions={recoveryAction && [actions[recoveryAction]]} />
+  );
 }
 
 function openPrinterScreen(): void {

@@ -7,12 +7,15 @@ import { describeErrorCode } from "../../../presentation/error-messages";
 import { MAX_NAME_LENGTH } from "../../../presentation/text-checks";
 import type { ProjectDraft } from "../project-form";
 
-interface DetailsSectionProps {
+interface ProjectDetailsSectionProps {
   readonly form: ValidatedForm<ProjectDraft>;
   readonly isCodeLocked: boolean;
 }
 
-export function DetailsSection({ form, isCodeLocked }: DetailsSectionProps): ReactElement {
+export function ProjectDetailsSection({
+  form,
+  isCodeLocked,
+}: ProjectDetailsSectionProps): ReactElement {
   const { draft, errors, updateDraft } = form;
   const nameRef = useRef<TextInput>(null);
   const clientRef = useRef<TextInput>(null);

@@ -12,13 +12,13 @@ const TOGGLED_SCALE = 3;
 const TOGGLE_DURATION_MS = 200;
 const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
 
-interface ZoomableImageProps {
+interface PinchZoomPhotoProps {
   readonly uri: string;
   readonly label: string;
 }
 
 /** Fills its parent. Zooms by pinch, double tap, or a button that also works in gloves. */
-export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactElement {
+export function PinchZoomPhoto({ uri, label }: PinchZoomPhotoProps): ReactElement {
   const [frame, setFrame] = useState(UNMEASURED_SIZE);
   const [image, setImage] = useState(UNMEASURED_SIZE);
   const zoom = useSharedValue(NO_ZOOM);

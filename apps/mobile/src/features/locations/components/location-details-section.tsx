@@ -15,7 +15,7 @@ import { LengthField } from "./length-field";
 
 const MAX_LOC_ID_LENGTH = 100;
 
-export function DetailsSection({ controller }: ControllerProps): ReactElement {
+export function LocationDetailsSection({ controller }: ControllerProps): ReactElement {
   const { scope, draft, fields, errors, applyEdits } = controller;
   const { pack, location, duplicate } = scope;
   const isRenamed = draft.before !== null && draft.before.locId !== controller.location.locId;
