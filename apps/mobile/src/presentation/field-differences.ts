@@ -2,7 +2,7 @@ import type { Location, LogRecord, Photo } from "@rockhead/api-client";
 import { VALUES_PATH_PREFIX } from "@rockhead/domain/tables";
 import isEqual from "fast-deep-equal";
 
-import { type FieldWording, listFieldWordings, type WordingContext } from "./field-wording";
+import { type FieldFormatter, listFieldFormatters, type FormatContext } from "./field-formatter";
 
 /** Values by field path, such as `plannedDepth` or `values.description`. Null or absent is blank. */
 export type FieldsByPath = Readonly<Record<string, unknown>>;
@@ -19,17 +19,17 @@ export interface FieldDifference {
 export function listFieldDifferences(
   before: FieldsByPath,
   after: FieldsByPath,
-  context: WordingContext,
+  context: FormatContext,
 ): FieldDifference[] {
   const paths = Object.keys({ ...before, ...after }).filter(
     (path) => !isSameValue(before[path], after[path]),
   );
-  return listFieldWordings(paths, context)
-    .map((wording) => ({
-      path: wording.path,
-      label: wording.label,
-      beforeText: formatField(before, wording),
-      afterText: formatField(after, wording),
+  return listFieldFormatters(paths, context)
+    .map((formatter) => ({
+      path: formatter.path,
+      label: formatter.label,
+      beforeText: formatField(before, formatter),
+      afterText: formatField(after, formatter),
     }))
     .filter(({ beforeText, afterText }) => beforeText !== null || afterText !== null);
 }
@@ -52,7 +52,7 @@ function isSameValue(left: unknown, right: unknown): boolean {
   return isEqual(left ?? null, right ?? null);
 }
 
-function formatField(fields: FieldsByPath, { path, formatValue }: FieldWording): string | null {
+function formatField(fields: FieldsByPath, { path, formatValue }: FieldFormatter): string | null {
   const value = fields[path] ?? null;
   return value === null ? null : formatValue(value) || null;
 }

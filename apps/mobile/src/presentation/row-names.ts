@@ -1,9 +1,8 @@
 import type { Location, LogRecord, Photo, TableDef } from "@rockhead/api-client";
-import { getSingularLabel, TABLE_KEYS } from "@rockhead/domain/tables";
+import { FIELD_KEYS, getSingularLabel, getTextValue, TABLE_KEYS } from "@rockhead/domain/tables";
 import { type DepthUnit, formatDepthRange } from "@rockhead/domain/units";
 
 import { joinDetails } from "./details";
-import { getSampleName } from "./sample-names";
 
 interface RowNameParts {
   readonly location?: Location | null;
@@ -23,6 +22,12 @@ export function getRowName(
     record && formatDepthRange(record.top, record.base, depthUnit),
     photo && "Photo",
   );
+}
+
+/** "Sample S3", or "Sample" without a ref. */
+export function getSampleName({ values }: Pick<LogRecord, "values">): string {
+  const sampleRef = getTextValue(values, FIELD_KEYS.samples.ref);
+  return sampleRef ? `Sample ${sampleRef}` : "Sample";
 }
 
 function getRecordName(record: LogRecord, table: TableDef | undefined): string {

@@ -3,7 +3,7 @@ import { FIELD_KEYS, getTextValue } from "@rockhead/domain/tables";
 import { type DepthUnit, formatDepthRange } from "@rockhead/domain/units";
 
 import { joinDetails } from "../../presentation/details";
-import { getSampleName } from "../../presentation/sample-names";
+import { getSampleName } from "../../presentation/row-names";
 
 const MAX_RECENT_VALUE_COUNT = 3;
 

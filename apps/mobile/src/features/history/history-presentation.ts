@@ -6,7 +6,7 @@ import {
   type FieldsByPath,
   listFieldDifferences,
 } from "../../presentation/field-differences";
-import type { WordingContext } from "../../presentation/field-wording";
+import type { FormatContext } from "../../presentation/field-formatters";
 
 /** The screen's subtitle already names the parent of a new row. */
 const PARENT_PATHS = ["locationId", "parentId"];
@@ -25,7 +25,7 @@ interface EntrySummary {
 export function summarizeEntry(
   entry: HistoryEntry,
   conflicts: readonly Conflict[],
-  context: WordingContext,
+  context: FormatContext,
 ): EntrySummary {
   const changes = entry.changes.filter(
     ({ path }) => !entry.isCreation || !PARENT_PATHS.includes(path),

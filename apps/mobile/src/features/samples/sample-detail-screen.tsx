@@ -23,7 +23,7 @@ import { PhotoStrip } from "../../components/photos/photo-strip";
 import { ScreenLoader } from "../../components/screen-loader";
 import { PENDING_BADGE } from "../../presentation/badges";
 import { joinDetails } from "../../presentation/details";
-import { getSampleName } from "../../presentation/sample-names";
+import { getSampleName } from "../../presentation/row-names";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";

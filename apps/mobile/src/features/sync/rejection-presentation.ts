@@ -6,7 +6,7 @@ import {
   flattenRow,
   listFieldDifferences,
 } from "../../presentation/field-differences";
-import type { WordingContext } from "../../presentation/field-wording";
+import type { FormatContext } from "../../presentation/field-formatters";
 
 const REPLACEMENT_CHARACTER = "\ufffd";
 /** NUL and lone surrogates. With the `u` flag, the range matches no half of a valid pair. */
@@ -26,7 +26,7 @@ interface RejectionSummary {
 
 export function summarizeRejection(
   change: RejectedChange,
-  context: WordingContext,
+  context: FormatContext,
 ): RejectionSummary {
   const { before, after, error } = change;
   const differences = listFieldDifferences(

@@ -2,11 +2,11 @@ import { getStandardTable, STANDARD_PACK } from "@rockhead/dev/fixtures/pack-def
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
 import { flattenRow, listFieldDifferences } from "../field-differences";
-import type { WordingContext } from "../field-wording";
+import type { FormatContext } from "../field-formatters";
 
 const location = buildLocation("project");
 const record = buildRecord(location);
-const context: WordingContext = {
+const context: FormatContext = {
   pack: STANDARD_PACK,
   location,
   record,

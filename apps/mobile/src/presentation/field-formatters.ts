@@ -20,7 +20,7 @@ import { getActivityName, LOCATION_STATUS_BADGES } from "./locations";
 import { formatDegrees, formatGridCoordinate, POSITION_SOURCE_LABELS } from "./positions";
 import { getRowName } from "./row-names";
 
-export interface WordingContext {
+export interface FormatContext {
   readonly pack: PackDefinition;
   readonly location: Location | null;
   readonly record: LogRecord | null;
@@ -28,7 +28,7 @@ export interface WordingContext {
   readonly depthUnit: DepthUnit;
 }
 
-export interface FieldWording {
+export interface FieldFormatter {
   readonly path: string;
   readonly label: string;
   /** `value` must not be null. */
@@ -36,27 +36,27 @@ export interface FieldWording {
 }
 
 /**
- * The wording of `paths`, in form order. Metadata has none, and neither have `top` and `base`,
+ * The formatters of `paths`, in form order. Metadata has none, and neither have `top` and `base`,
  * which mirror two of a record's values.
  */
-export function listFieldWordings(
+export function listFieldFormatters(
   paths: readonly string[],
-  context: WordingContext,
-): FieldWording[] {
-  const wordings = [
-    ...listValueWordings(paths, context),
-    ...listLocationWordings(context),
-    ...listChildWordings(context),
+  context: FormatContext,
+): FieldFormatter[] {
+  const formatters = [
+    ...listValueFormatters(paths, context),
+    ...listLocationFormatters(context),
+    ...listChildFormatters(context),
   ];
   // A record's `activityCode` only selects its form.
   const hiddenPath = context.record && "activityCode";
-  return wordings.filter(({ path }) => paths.includes(path) && path !== hiddenPath);
+  return formatters.filter(({ path }) => paths.includes(path) && path !== hiddenPath);
 }
 
-function listValueWordings(
+function listValueFormatters(
   paths: readonly string[],
-  { table, depthUnit }: WordingContext,
-): FieldWording[] {
+  { table, depthUnit }: FormatContext,
+): FieldFormatter[] {
   const tableFields = table ? getOrderedFields(addDispatchFields(table)) : [];
   const unknownFields = paths
     .filter((path) => path.startsWith(VALUES_PATH_PREFIX))
@@ -70,66 +70,66 @@ function listValueWordings(
       order: 0,
     }));
   return [...tableFields, ...unknownFields].map((field) =>
-    defineWording(VALUES_PATH_PREFIX + field.key, field.label, (value: FieldValue) =>
+    defineFormatter(VALUES_PATH_PREFIX + field.key, field.label, (value: FieldValue) =>
       formatFieldValue(field, value, depthUnit),
     ),
   );
 }
 
-function listLocationWordings({ pack, depthUnit }: WordingContext): FieldWording[] {
+function listLocationFormatters({ pack, depthUnit }: FormatContext): FieldFormatter[] {
   const formatLength = (metres: number): string => formatDepth(metres, depthUnit);
   return [
-    defineWording("locId", "Location ID", String),
-    defineWording("type", "Type", String),
-    defineWording("activityCode", "Activity", (code: string) => getActivityName(pack, code)),
-    defineWording(
+    defineFormatter("locId", "Location ID", String),
+    defineFormatter("type", "Type", String),
+    defineFormatter("activityCode", "Activity", (code: string) => getActivityName(pack, code)),
+    defineFormatter(
       "status",
       "Status",
       (status: LocationStatus) => LOCATION_STATUS_BADGES[status].label,
     ),
-    defineWording("easting", "Easting", formatGridCoordinate),
-    defineWording("northing", "Northing", formatGridCoordinate),
-    defineWording("lat", "Latitude", formatDegrees),
-    defineWording("lon", "Longitude", formatDegrees),
-    defineWording(
+    defineFormatter("easting", "Easting", formatGridCoordinate),
+    defineFormatter("northing", "Northing", formatGridCoordinate),
+    defineFormatter("lat", "Latitude", formatDegrees),
+    defineFormatter("lon", "Longitude", formatDegrees),
+    defineFormatter(
       "positionSource",
       "Position source",
       (source: PositionSource) => POSITION_SOURCE_LABELS[source],
     ),
-    defineWording("gpsAccuracyM", "GPS accuracy", formatAccuracy),
-    defineWording("groundLevel", "Ground level", formatLength),
-    defineWording("plannedDepth", "Planned depth", formatLength),
-    defineWording("finalDepth", "Final depth", formatLength),
+    defineFormatter("gpsAccuracyM", "GPS accuracy", formatAccuracy),
+    defineFormatter("groundLevel", "Ground level", formatLength),
+    defineFormatter("plannedDepth", "Planned depth", formatLength),
+    defineFormatter("finalDepth", "Final depth", formatLength),
   ];
 }
 
-function listChildWordings(context: WordingContext): FieldWording[] {
+function listChildFormatters(context: FormatContext): FieldFormatter[] {
   const formatParent = (parentId: string): string => getParentName(parentId, context);
   return [
-    defineWording("locationId", "Location", formatParent),
-    defineWording("parentId", "Photo of", formatParent),
-    defineWording("caption", "Caption", String),
-    defineWording("barcode", "Barcode", String),
-    defineWording("labelPrintedAt", "Label printed", (time: string) =>
+    defineFormatter("locationId", "Location", formatParent),
+    defineFormatter("parentId", "Photo of", formatParent),
+    defineFormatter("caption", "Caption", String),
+    defineFormatter("barcode", "Barcode", String),
+    defineFormatter("labelPrintedAt", "Label printed", (time: string) =>
       formatDateValue("datetime", time),
     ),
-    defineWording("overriddenWarnings", "Warnings overridden", formatOverrides),
+    defineFormatter("overriddenWarnings", "Warnings overridden", formatOverrides),
   ];
 }
 
 /** The wire type of the row guarantees that the value at `path` is a `Value`. */
-function defineWording<Value>(
+function defineFormatter<Value>(
   path: string,
   label: string,
   formatValue: (value: Value) => string,
-): FieldWording {
+): FieldFormatter {
   return { path, label, formatValue: (value) => formatValue(value as Value) };
 }
 
 /** A parent changes only when two locations are merged. */
 function getParentName(
   parentId: string,
-  { location, record, table, depthUnit }: WordingContext,
+  { location, record, table, depthUnit }: FormatContext,
 ): string {
   if (parentId === record?.id) return getRowName({ record, table }, depthUnit);
   return parentId === location?.id ? location.locId : "Another location";
