@@ -1,8 +1,14 @@
 import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 
-import { enterText, launchApp, openProject, pressButton, pressControl } from "../support/app";
-import { chooseMenuItem } from "../support/app/handover-actions";
+import {
+  chooseMenuItem,
+  enterText,
+  launchApp,
+  openProject,
+  pressButton,
+  pressControl,
+} from "../support/app";
 import {
   expectServerRecords,
   fillFields,

@@ -4,8 +4,15 @@ import { readPageTexts } from "@rockhead/dev/node/pdf";
 import { listGroupRows, readAgs } from "@rockhead/formats/ags";
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
-import { type AppDevice, pressButton, pressControl, startAtProjectHome } from "../support/app";
-import { chooseMenuItem, goOffline, waitForSharedFile } from "../support/app/handover-actions";
+import {
+  chooseMenuItem,
+  pressButton,
+  pressControl,
+  setOnline,
+  startAtProjectHome,
+  type AppDevice,
+} from "../support/app";
+import { waitForSharedFile } from "../support/app/handover-actions";
 import { fillFields, saveRecord } from "../support/app/record-actions";
 
 const CSV_TEXT = "Hole ID,Depth\nBH1,10\nTP2,3\nBH3,deep";
@@ -18,7 +25,7 @@ async function previewImport({ fileExchange }: AppDevice, name: string, text: st
 
 test("a CSV is previewed and then imported offline", async () => {
   const { device } = await startAtProjectHome();
-  await goOffline(device);
+  await setOnline(device, false);
 
   await previewImport(device, "holes.csv", CSV_TEXT);
   expect(await screen.findByLabelText("To add: 2 rows")).toBeOnTheScreen();
@@ -104,7 +111,7 @@ test("an offline ZIP export lists the photos that are not on the device", async 
     },
   });
   await screen.findByText("BH1");
-  await goOffline(device);
+  await setOnline(device, false);
   await chooseMenuItem("Export");
   await pressControl("radio", "Spreadsheets and photos");
   await screen.findByText(/You’re offline. 1 photo is not on this device/);

@@ -5,6 +5,7 @@ import { decodeLabels } from "@rockhead/dev/node/label-decoder";
 import { screen } from "@testing-library/react-native";
 
 import {
+  chooseMenuItem,
   enterText,
   launchApp,
   openProject,
@@ -146,8 +147,7 @@ test("a forgotten printer leaves labels queued until they are removed", async ()
   const { device } = await startWithSamples(SAMPLE);
   await pressButton("Print queue");
   await pairPrinter();
-  await pressButton("More actions");
-  await pressButton("Forget printer");
+  await chooseMenuItem("Forget printer");
   await pressButton("Back");
   await pressButton("Scan");
   await scanBarcode(device, "P01-BH1-S3");

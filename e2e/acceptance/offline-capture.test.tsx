@@ -1,9 +1,10 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   openProject,
   pressButton,
   pressControl,
+  setOnline,
   signInOnNewDevice,
   startAtProjectHome,
 } from "../support/app";
@@ -20,7 +21,7 @@ const DEPTH_RANGES = ["0.00 – 0.30 m", "0.30 – 1.20 m", "1.20 – 3.40 m"];
 
 async function logHoleOffline() {
   const context = await startAtProjectHome();
-  await act(async () => context.device.network.setOnline(false));
+  await setOnline(context.device, false);
   await addLocation();
   for (const stratum of STRATA) await addStratum(stratum);
   return context;
@@ -45,7 +46,7 @@ test("check 3: Sync leaves nothing pending, and a second device shows the record
   const { organization, project, device } = await logHoleOffline();
   await pressButton("Back");
 
-  await act(async () => device.network.setOnline(true));
+  await setOnline(device, true);
   await syncNow("Everything is synced");
 
   await signInOnNewDevice(await organization.addMember("driller", { projectIds: [project.id] }));

@@ -2,21 +2,18 @@ import { readPageTexts } from "@rockhead/dev/node/pdf";
 import { screen } from "@testing-library/react-native";
 
 import {
-  type AppDevice,
+  chooseMenuItem,
   enterText,
   launchApp,
   openProject,
   pressButton,
   pressControl,
+  setOnline,
   signInOnNewDevice,
+  type AppDevice,
 } from "../support/app";
 import { scanBarcode } from "../support/app/camera-actions";
-import {
-  chooseMenuItem,
-  goOffline,
-  signField,
-  waitForSharedFile,
-} from "../support/app/handover-actions";
+import { signField, waitForSharedFile } from "../support/app/handover-actions";
 import { expectServerRecords, startAtLocation } from "../support/app/record-actions";
 
 async function startNewDispatch() {
@@ -51,7 +48,7 @@ test("a daily record is signed on screen and shared offline with its standing ti
     ],
   });
   await screen.findByRole("heading", { name: "BH1" });
-  await goOffline(device);
+  await setOnline(device, false);
   await chooseMenuItem("Daily record");
   expect(await screen.findByLabelText("Standing time: 1 h 15 min")).toBeOnTheScreen();
 

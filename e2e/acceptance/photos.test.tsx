@@ -7,6 +7,7 @@ import {
   openProject,
   pressButton,
   pressControl,
+  setOnline,
   signInOnNewDevice,
 } from "../support/app";
 import { startAtLocation } from "../support/app/record-actions";
@@ -37,7 +38,7 @@ test("check 11: a core run's photo is uploaded and appears under it on another d
     records: [{ tableKey: "coreRuns", values: { top: 2, base: 3.5, recovered: 1.2 } }],
   });
   await openCoreRun();
-  await act(async () => device.network.setOnline(false));
+  await setOnline(device, false);
   await pressButton("Add photo");
   await screen.findByText("GPS ±3.5 m");
   await pressButton("Take photo");
@@ -45,7 +46,7 @@ test("check 11: a core run's photo is uploaded and appears under it on another d
   await pressButton("Back");
   await screen.findByLabelText(`Photo, ${CORE_RUN_CAPTION}, Pending`);
 
-  await act(async () => device.network.setOnline(true));
+  await setOnline(device, true);
   const takenImage = await viewUploadedPhoto(CORE_RUN_CAPTION);
 
   await signInOnNewDevice(organization.admin);

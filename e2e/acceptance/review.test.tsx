@@ -1,14 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton, pressControl } from "../support/app";
+import { chooseMenuItem, pressButton, pressControl } from "../support/app";
 import { startWithSharedHole } from "../support/app/shared-hole-setup";
 import { syncNow } from "../support/app/sync-actions";
 import { editRecordValues } from "../support/device";
 import { syncConcurrentEdits } from "../support/device/concurrent-edits";
 
 async function openReview() {
-  await pressButton("More actions");
-  await pressButton("Review");
+  await chooseMenuItem("Review");
 }
 
 test("Review opens the record of an overridden warning", async () => {

@@ -1,15 +1,15 @@
 import { unwrapResponse } from "@rockhead/api-client";
 import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { WebSocket } from "ws";
 
 import {
-  type AppDevice,
   enterText,
   launchApp,
   openProject,
   pressButton,
   pressControl,
+  setOnline,
 } from "../support/app";
 import { saveRecord } from "../support/app/record-actions";
 import {
@@ -22,10 +22,6 @@ import { editLocation, editRecordValues } from "../support/device";
 import { syncConcurrentEdits } from "../support/device/concurrent-edits";
 
 const HISTORY_PAGE_SIZE = 100;
-
-function setOnline({ network }: AppDevice, isOnline: boolean) {
-  return act(async () => network.setOnline(isOnline));
-}
 
 async function startWithReplacedDescription() {
   const context = await startWithSharedHole();

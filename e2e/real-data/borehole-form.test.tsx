@@ -2,9 +2,9 @@ import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { listGroupRows, readAgs } from "@rockhead/formats/ags";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { openProject, pressButton, signInOnNewDevice } from "../support/app";
+import { openProject, pressButton, setOnline, signInOnNewDevice } from "../support/app";
 import {
   expectServerRecords,
   fillFields,
@@ -31,14 +31,14 @@ testWithInput("a real borehole typed offline is identical on a second device", a
   expect(strata).toHaveLength(8);
   const context = await startAtLocation({ location: { locId: LOC_ID } });
 
-  await act(async () => context.device.network.setOnline(false));
+  await setOnline(context.device, false);
   await openNewRecord("Strata", "stratum");
   for (const { base, description } of strata) {
     await fillFields({ Base: base, Description: description });
     await saveAndOpenNext();
   }
   await expectServerRecords(context, []);
-  await act(async () => context.device.network.setOnline(true));
+  await setOnline(context.device, true);
   await expectServerRecords(
     context,
     strata.map(({ top, base }) => ({ top: Number(top), base: Number(base) })),

@@ -4,15 +4,6 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import type { AppDevice } from "./app-device";
 import { enterText, pressButton } from "./user-actions";
 
-export async function chooseMenuItem(label: string) {
-  await pressButton("More actions");
-  await pressButton(label);
-}
-
-export async function goOffline({ network }: AppDevice) {
-  await act(async () => network.setOnline(false));
-}
-
 export async function signField(label: string, signerName: string) {
   await pressButton(`${label}: Tap to sign`);
   await enterText("Name of the person signing", signerName);

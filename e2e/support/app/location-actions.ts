@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import type { AppDevice } from "./app-device";
 import { fillFields } from "./record-actions";
-import { pressButton } from "./user-actions";
+import { chooseMenuItem, pressButton } from "./user-actions";
 
 const AVERAGING_TITLE = "Hold still over the hole";
 
@@ -15,8 +15,7 @@ export async function addLocation(textByLabel: Readonly<Record<string, string>> 
 
 /** From the activity log. */
 export async function openLocationEditor() {
-  await pressButton("More actions");
-  await pressButton("Edit location");
+  await chooseMenuItem("Edit location");
 }
 
 /** Presses Save location and waits for the editor to close. */

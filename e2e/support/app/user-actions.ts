@@ -12,6 +12,11 @@ export function pressButton(name: Name) {
   return pressControl("button", name);
 }
 
+export async function chooseMenuItem(name: Name) {
+  await pressButton("More actions");
+  await pressButton(name);
+}
+
 /** Replaces the text of the field labelled `label`. */
 export async function enterText(label: Name, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
