@@ -23,7 +23,7 @@ const DOT_RADIUS = 0.3;
 const BEDDING_PATH = "M0 4.5H18M0 13.5H18";
 
 // prettier-ignore
-const MATERIAL_STYLES = {
+export const MATERIAL_STYLES = {
   topsoil: ["Topsoil", "#B9C79A", "M2 7l2 -5M5 7l2 -5M11 16l2 -5M14 16l2 -5"],
   madeGround: ["Made ground", "#D9D4CE", "M0 0L18 18M18 0L0 18"],
   asphalt: ["Asphalt", "#9B9B9B", "M0 0L18 18M9 0L18 9M0 9L9 18M18 0L0 18M9 0L0 9M18 9L9 18"],
@@ -55,10 +55,6 @@ const MATERIAL_STYLES = {
 export function getMaterial(key: MaterialKey): Material {
   const [label, fillColor, hatchPath] = MATERIAL_STYLES[key];
   return { key, label, fillColor, hatchPath };
-}
-
-export function listMaterials(): Material[] {
-  return (Object.keys(MATERIAL_STYLES) as MaterialKey[]).map(getMaterial);
 }
 
 function createEllipse([x, y]: Point, radiusX: number, radiusY: number): string {

@@ -1,10 +1,5 @@
-import {
-  LEGEND_LABELS,
-  listMaterials,
-  resolveBackfillMaterial,
-  resolveMaterial,
-  suggestLegendCode,
-} from "..";
+import { LEGEND_LABELS, resolveBackfillMaterial, resolveMaterial, suggestLegendCode } from "..";
+import { MATERIAL_STYLES } from "../materials";
 
 test.each([
   ["Firm dark brown slightly sandy CLAY.", "203"],
@@ -40,7 +35,7 @@ test("every listed legend code has a material", () => {
 });
 
 test("every material has its own hatch", () => {
-  const hatchPaths = listMaterials().map((material) => material.hatchPath);
+  const hatchPaths = Object.values(MATERIAL_STYLES).map(([, , hatchPath]) => hatchPath);
   expect(new Set(hatchPaths).size).toBe(hatchPaths.length);
 });
 
