@@ -22,7 +22,7 @@ const IMPORT_ZONES = [
     from: FEATURES,
     except: [`./${feature}`],
   })),
-  { target: "./apps/mobile/app", from: `${APP_SOURCE}/adapters` },
+  { target: ["./apps/mobile/app", `${APP_SOURCE}/app-root.tsx`], from: `${APP_SOURCE}/adapters` },
   restrictAppLayer("navigation", ["features", "components", "presentation", "queries", "services"]),
   restrictAppLayer("features", ["components", "presentation", "queries", "services"]),
   restrictAppLayer("components", ["presentation", "queries", "services"]),
@@ -44,7 +44,11 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    settings: { "import/resolver": { typescript: true }, "import/ignore": ["node_modules"] },
+    settings: {
+      // The zones match real paths, and a workspace is a symbolic link in node_modules.
+      "import/resolver": { node: { preserveSymlinks: false }, typescript: true },
+      "import/ignore": ["node_modules"],
+    },
     rules: {
       // TypeScript checks these, and much faster.
       "import/namespace": "off",
