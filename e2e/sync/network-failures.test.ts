@@ -1,4 +1,6 @@
 import { ConnectionError } from "@rockhead/api-client";
+import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
+import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
 import { expectConvergence, fetchHistory, setUpScenarios } from "./sync-scenario";
 import {
@@ -37,6 +39,22 @@ test("a push resent after a lost response does not undo a newer edit", async () 
   await syncInOrder(office, rig);
 
   expect((await rig.store.records.findRecord(stratum.id))?.values.description).toBe("Second");
+});
+
+test("a batch that cannot be acknowledged while the next is in flight is sent again", async () => {
+  const scenario = await createScenario();
+  const { rig, location } = scenario;
+  await saveNewRows(
+    rig.store,
+    Array.from({ length: 1001 }, () => buildRecord(location)),
+  );
+  jest.spyOn(rig.store.outbox, "acknowledgeBatch").mockRejectedValueOnce(new Error("disk is full"));
+
+  expect(await rig.session.sync.runSync()).toEqual({ errors: ["device"] });
+  expect(await rig.store.outbox.getPendingSummary()).toMatchObject({ rowCount: 1001 });
+  await rig.completeSync();
+
+  await expectConvergence(scenario, [rig]);
 });
 
 test("a response that accounts for too few mutations acknowledges none", async () => {

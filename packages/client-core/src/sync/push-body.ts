@@ -1,4 +1,4 @@
-import { Gzip, strToU8 } from "fflate";
+import { Deflate } from "pako";
 
 import { type MutationBatch, ROW_TYPES, TABLE_NAMES } from "../storage";
 
@@ -18,22 +18,12 @@ export function startPushBody({ projectId, mutations }: MutationBatch): FinishPu
       .map(({ payload }) => payload);
     return `"${TABLE_NAMES[rowType]}":[${payloads.join(",")}]`;
   });
-  const chunks: Uint8Array[] = [];
-  const gzip = new Gzip({ level: GZIP_LEVEL }, (chunk) => chunks.push(chunk));
-  gzip.push(strToU8(`{"projectId":${JSON.stringify(projectId)},${arrays.join(",")}`));
+  // On JSON as repetitive as this, pako is faster than fflate and its output is smaller.
+  const compressor = new Deflate({ gzip: true, level: GZIP_LEVEL });
+  compressor.push(`{"projectId":${JSON.stringify(projectId)},${arrays.join(",")}`);
 
   return (sentAt) => {
-    gzip.push(strToU8(`,"sentAt":${JSON.stringify(sentAt)}}`), true);
-    return concatenateChunks(chunks);
+    compressor.push(`,"sentAt":${JSON.stringify(sentAt)}}`, true);
+    return compressor.result;
   };
-}
-
-function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

@@ -10,28 +10,49 @@ interface PreparedBatch extends MutationBatch {
   readonly finishBody: FinishPushBody;
 }
 
-/** Pushes until the project's outbox is empty, and returns the number of mutations sent. */
+interface BatchInFlight {
+  readonly batch: MutationBatch;
+  readonly response: Promise<PushResponse>;
+}
+
+/**
+ * Pushes until the project's outbox is empty, and returns the number of mutations sent. While one
+ * batch is in flight, the previous one is acknowledged and the next one compressed.
+ */
 export async function pushProject(context: SyncContext, projectId: string): Promise<number> {
   const { store, run } = context;
   let sentCount = 0;
-  let batch = await prepareBatch(context, projectId);
+  let current = await sendOldestBatch(context, projectId);
 
-  while (batch) {
-    const { checkpoint, pendingRowCount } = await store.replication.getState(projectId);
+  while (current) {
+    const { pendingRowCount } = await store.replication.getState(projectId);
     context.reportProgress("push", {
       completedCount: sentCount,
       totalCount: sentCount + pendingRowCount,
     });
 
-    const response = sendBatch(context, batch, checkpoint);
-    const nextBatch = suppressUnhandledRejection(prepareBatch(context, projectId, batch));
-    await store.outbox.acknowledgeBatch(run, batch, await response);
+    const batch: MutationBatch = current.batch;
+    const nextBatch = await prepareBatch(context, projectId, batch);
+    const response: PushResponse = await current.response;
+    const next = nextBatch && sendBatch(context, nextBatch, response.checkpoint);
+    if (next) await yieldToNetwork();
+    await store.outbox.acknowledgeBatch(run, batch, response);
 
     sentCount += batch.mutations.length;
     // The second read finds the edits that were saved while the request was in flight.
-    batch = (await nextBatch) ?? (await prepareBatch(context, projectId));
+    current = next ?? (await sendOldestBatch(context, projectId));
   }
   return sentCount;
+}
+
+async function sendOldestBatch(
+  context: SyncContext,
+  projectId: string,
+): Promise<BatchInFlight | null> {
+  const batch = await prepareBatch(context, projectId);
+  if (!batch) return null;
+  const { checkpoint } = await context.store.replication.getState(projectId);
+  return sendBatch(context, batch, checkpoint);
 }
 
 async function prepareBatch(
@@ -46,7 +67,15 @@ async function prepareBatch(
   return { ...batch, finishBody: startPushBody(batch) };
 }
 
-async function sendBatch(
+function sendBatch(
+  context: SyncContext,
+  batch: PreparedBatch,
+  checkpoint: string | null,
+): BatchInFlight {
+  return { batch, response: suppressUnhandledRejection(postBatch(context, batch, checkpoint)) };
+}
+
+async function postBatch(
   { api, clock }: SyncContext,
   batch: PreparedBatch,
   checkpoint: string | null,
