@@ -43,9 +43,10 @@ export function createNodePhotoPlatform(directory: string): NodePhotoPlatform {
     resizeImage: async (sourceUri, maxEdgePx) =>
       writeTemporaryFile((await readFile(sourceUri)).subarray(0, maxEdgePx)),
     computeSha256: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
-    takePicture: () =>
-      writeTemporaryFile(
-        Buffer.concat([JPEG_SIGNATURE, randomBytes(CAMERA_EDGE_PX)], CAMERA_EDGE_PX),
-      ),
+    takePicture: () => writeTemporaryFile(generateImage(CAMERA_EDGE_PX)),
   };
+}
+
+export function generateImage(byteCount: number): Buffer<ArrayBuffer> {
+  return Buffer.concat([JPEG_SIGNATURE, randomBytes(byteCount)], byteCount);
 }
