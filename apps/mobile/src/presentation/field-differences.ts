@@ -2,7 +2,7 @@ import type { Location, LogRecord, Photo } from "@rockhead/api-client";
 import { VALUES_PATH_PREFIX } from "@rockhead/domain/tables";
 import isEqual from "fast-deep-equal";
 
-import { type FieldFormatter, listFieldFormatters, type FormatContext } from "./field-formatter";
+import { type FieldFormatter, listFieldFormatters, type FormatContext } from "./field-formatters";
 
 /** Values by field path, such as `plannedDepth` or `values.description`. Null or absent is blank. */
 export type FieldsByPath = Readonly<Record<string, unknown>>;
