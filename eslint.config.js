@@ -1,4 +1,5 @@
 const { readdirSync } = require("node:fs");
+const path = require("node:path");
 
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
@@ -17,7 +18,7 @@ const IMPORT_ZONES = [
   restrictPackage("domain", ["api-client"]),
   restrictPackage("formats", ["api-client", "domain"]),
   restrictPackage("client-core", ["api-client", "domain"]),
-  ...readdirSync(FEATURES).map((feature) => ({
+  ...readdirSync(path.join(__dirname, FEATURES)).map((feature) => ({
     target: `${FEATURES}/${feature}`,
     from: FEATURES,
     except: [`./${feature}`],
@@ -73,7 +74,7 @@ module.exports = defineConfig([
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
-      "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones: IMPORT_ZONES }],
     },
   },
   {
