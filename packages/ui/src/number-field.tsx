@@ -31,7 +31,7 @@ export function NumberField({
     <TextField
       isLarge
       inputMode="decimal"
-      // The selection is applied late, so during typing it would swallow the first digit.
+      // The selection is applied late, so during typing it would replace the first digit.
       selectTextOnFocus={selectTextOnFocus && value !== "" && !isTyping}
       onChangeText={changeText}
       onBlur={(event) => {

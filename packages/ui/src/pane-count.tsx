@@ -5,7 +5,7 @@ const THREE_PANE_MIN_WIDTH = 1100;
 
 export type PaneCount = 1 | 2 | 3;
 
-/** How many phone-width panes the window has room for. */
+/** How many phone-width panes the window has space for. */
 export function usePaneCount(): PaneCount {
   const { width } = useWindowDimensions();
   if (width >= THREE_PANE_MIN_WIDTH) return 3;

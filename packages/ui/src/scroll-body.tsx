@@ -6,14 +6,14 @@ import {
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 
-/** Room above the keyboard for the action bar and one line of message under the focused field. */
+/** Space above the keyboard for the action bar and one line of message under the focused field. */
 const FOCUSED_FIELD_CLEARANCE = 132;
 
 const contentStyle = tva({ base: "gap-4 px-4 pb-safe-offset-6" });
 
 interface ScrollBodyProps extends PropsWithChildren {
   readonly className?: string;
-  /** More room under the focused field, for controls that go with it. */
+  /** More space under the focused field, for controls that go with it. */
   readonly extraClearance?: number;
   readonly onScroll?: ScrollViewProps["onScroll"];
   readonly ref?: Ref<KeyboardAwareScrollViewRef>;

@@ -7,7 +7,7 @@ import {
 } from "react";
 import { type FocusEvent, type LayoutChangeEvent, ScrollView, View } from "react-native";
 
-/** Room for one line of message under the focused field. */
+/** Space for one line of message under the focused field. */
 const FOCUSED_FIELD_CLEARANCE = 32;
 
 export interface SheetScrollViewHandle {

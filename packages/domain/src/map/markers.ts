@@ -58,7 +58,7 @@ export function findTappedMarker(
     .sort((left, right) => measureDistance(left, point) - measureDistance(right, point))[0];
 }
 
-/** Cells are fixed to the ground and sized in steps, so that clusters hold still during a gesture. */
+/** Cells are fixed to the ground and sized in steps, so that clusters are stable during a gesture. */
 function groupByCell(
   pins: readonly MapPin[],
   { width, height, metresPerPixel }: Viewport,

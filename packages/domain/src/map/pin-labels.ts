@@ -15,7 +15,7 @@ export interface PinLabel extends Box {
 
 /**
  * Labels single pins in the order of `markers`. A label lies within `size` and is clear of markers,
- * other labels and `obstacles`. A pin with no such room gets none.
+ * other labels and `obstacles`. A pin with no such space gets none.
  */
 export function layOutPinLabels(
   markers: readonly MapMarker[],

@@ -14,7 +14,7 @@ export interface ParsedField {
 
 /** "1,000" would otherwise be read as the whole number 1. */
 const THOUSANDS_GROUP_PATTERN = /[.,]\d{3}$/;
-/** "1..5" is a slip on the number pad, and not a reading in words. */
+/** "1..5" is a typing error, and not a reading in words. */
 const REPEATED_POINT_PATTERN = /^[<>=-]*\d*([.,]{2}|\.\d*\.)[\d.,]*$/;
 const BOOLEAN_BY_TEXT = new Map([
   ["yes", true],

@@ -18,7 +18,7 @@ const MARKER_SIZE = 6;
 const LANE_WIDTH = 7;
 const MAX_LANE_COUNT = 3;
 const LABEL_GAP = 5;
-/** The room for leaders, as a fraction of the column's width. */
+/** The space for leaders, as a fraction of the column's width. */
 const LEADER_FRACTION = 0.12;
 const BAR_HEIGHT = 5;
 const FULL_BAR_N_VALUE = 50;

@@ -4,7 +4,7 @@ import type { LogItem, LogItems } from "./log-items";
 
 const EMPTY_LOG_DEPTH = 5;
 const MIN_DEPTH = 1;
-/** The room below the deepest item, as a fraction of its depth and at most in metres. */
+/** The space below the deepest item, as a fraction of its depth and at most in metres. */
 const MARGIN_FRACTION = 0.08;
 const MAX_MARGIN = 1;
 const MIN_PIXELS_PER_METRE = 28;
@@ -13,7 +13,7 @@ const MAX_PIXELS_PER_METRE = 120;
 const MIN_LAYER_HEIGHT = 8;
 /** Bounds the drawing's bitmap whatever depth is typed. */
 const MAX_HEIGHT = 4000;
-/** Labels are crowded where this many consecutive ones need more room than their depths span. */
+/** Labels are crowded where this many consecutive ones need more space than their depths span. */
 const CROWDED_LABEL_COUNT = 5;
 
 /** Fills `viewportHeight`, and exceeds it where layers or labels would otherwise be illegible. */

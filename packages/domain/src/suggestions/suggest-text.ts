@@ -2,7 +2,7 @@ import { capitalizeText } from "../text";
 import type { SuggestionModel } from "./suggestion-model";
 import { joinTokens, splitPartialWord, splitTokens, startsWithPunctuation } from "./tokens";
 
-/** The most suggestions that a phone shows. Long ones leave room for fewer. */
+/** The most suggestions that a phone shows. Long ones leave space for fewer. */
 export const PHONE_SUGGESTION_COUNT = 8;
 
 /** Estimated sizes in pixels of wrapped chips with 15 px text, on a screen 360 px wide. */

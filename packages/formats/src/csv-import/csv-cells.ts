@@ -72,7 +72,7 @@ function parseLength(text: string, column: CsvColumn, decimalMark: DecimalMark |
 
 /**
  * The numbers that `text` may mean, smallest first. The file's `decimalMark` settles "1,250", except
- * that a depth or level in the thousands is more likely a slip than what was meant.
+ * that a depth or level in the thousands is more likely a typing error than intended.
  */
 function listReadings(text: string, column: CsvColumn, decimalMark: DecimalMark | null): number[] {
   const candidates = [parseGroupedNumber(text, "."), parseGroupedNumber(text, ",")];

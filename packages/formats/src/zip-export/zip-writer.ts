@@ -13,7 +13,7 @@ export interface ZipWriter {
   close(): Promise<void>;
 }
 
-/** Both leave room below the format's 4 GiB and 65,535 entries for the files that follow. */
+/** Both leave space below the format's 4 GiB and 65,535 entries for the files that follow. */
 const MAX_BYTE_COUNT = 4_200_000_000;
 const MAX_ENTRY_COUNT = 65_000;
 

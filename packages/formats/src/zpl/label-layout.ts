@@ -15,7 +15,7 @@ const BASE_METRICS = {
   captionFontSize: 20,
 };
 
-/** From the top: title, project, barcode, its text and a footer. The barcode takes the spare height. */
+/** From the top: title, project, barcode, its text and a footer. The barcode takes the free height. */
 export function buildLabelZpl(canvas: Canvas, content: LabelContent): string {
   const scale = Math.min(
     canvas.width / BASE_METRICS.canvasWidth,

@@ -19,7 +19,7 @@ import { FindingList } from "./findings/finding-list";
 import { arrangeFieldRows } from "./form-presentation";
 import { useForm, useFormSlice } from "./state/form-context";
 
-/** Added to the usual room under the focused field, for three rows of suggestions. */
+/** Added to the usual space under the focused field, for three rows of suggestions. */
 const SUGGESTION_CLEARANCE = 130;
 /** How far into a description's row its text starts, below the label and the padding. */
 const DESCRIPTION_TEXT_OFFSET = 56;

@@ -33,7 +33,7 @@ export interface ActivityLogController {
   /** Start shift or End shift. Null if the location's tables do not support them. */
   readonly shiftAction: Action | null;
   readonly selectTab: (tabKey: string) => void;
-  /** Opens the form in a pane, or as a screen if there is room for only one pane. */
+  /** Opens the form in a pane, or as a screen if there is space for only one pane. */
   readonly openForm: (request: Omit<RecordFormRequest, "locationId">) => void;
   readonly openRecord: (record: Pick<LogRecord, "id" | "tableKey">) => void;
   readonly fillGap: (tableKey: string, gap: DepthRange) => void;

@@ -3,7 +3,7 @@ import { floorToRoundNumber, formatNumber } from "@rockhead/domain/numbers";
 
 import { getSidePosition, measureOffset } from "./position-presentation";
 
-/** Room for a marker at the edge of the plan, in pixels. */
+/** Space for a marker at the edge of the plan, in pixels. */
 const PADDING = 24;
 const MIN_SPAN_M = 1;
 

@@ -31,7 +31,7 @@ export interface Sheet {
 export const MAX_LABEL_LINE_COUNT = 30;
 
 const SCALE_RATIOS = { large: 10, medium: 25, standard: 50 };
-/** Leaves room for the note on a stratum that continues from the previous sheet. */
+/** Leaves space for the note on a stratum that continues from the previous sheet. */
 const COLUMN_CAPACITY = SCALE_HEIGHT - 24;
 /** A sheet for 10 m shows 30 ft, so that it ends on a tick. */
 const FEET_PER_SHEET_METRE = 3;

@@ -27,7 +27,7 @@ export const BODY_Y = TITLE_BLOCK_END_Y + HEADING_HEIGHT;
 /** The printed length of the depth scale: 10 m at 1:50. */
 export const SCALE_LENGTH_MM = 200;
 export const SCALE_HEIGHT = SCALE_LENGTH_MM * POINTS_PER_MM;
-/** The columns end one line below the scale, which leaves room for a closing note. */
+/** The columns end one line below the scale, which leaves space for a closing note. */
 export const BODY_END_Y = BODY_Y + SCALE_HEIGHT + 14;
 export const SHEET_TEXT: TextStyle = { ...BODY_TEXT, fontSize: 7.25 };
 

@@ -7,7 +7,7 @@ import { type CoordinateKey, NUMBER_FIELDS } from "../number-fields";
 import { createCoordinateEdits, listEnteredCoordinateKeys } from "../position-form";
 import type { ControllerProps } from "../use-location-editor-controller";
 
-/** Room at 100% text size for "5796489.77", and for "-122.419416" beside the sign button. */
+/** Space at 100% text size for "5796489.77", and for "-122.419416" beside the sign button. */
 const MIN_FIELD_WIDTHS = { unsigned: 150, signed: 210 };
 
 export function CoordinateFields({ controller }: ControllerProps): ReactElement {

@@ -23,7 +23,7 @@ import type { ActivityLogController, ControllerProps } from "../use-activity-log
 import { useUpdateLocation } from "../use-update-location";
 
 interface LogMenuItem extends MenuItem {
-  /** Also shown in the header where there is room. */
+  /** Also shown in the header where there is space. */
   readonly isShortcut?: boolean;
 }
 
