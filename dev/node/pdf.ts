@@ -3,8 +3,16 @@ import { readFileSync } from "node:fs";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import type { PdfFonts } from "@rockhead/formats/pdf";
 
+const REGULAR_FONT_PATH =
+  require.resolve("@expo-google-fonts/source-sans-3/400Regular/SourceSans3_400Regular.ttf");
+const SEMIBOLD_FONT_PATH =
+  require.resolve("@expo-google-fonts/source-sans-3/600SemiBold/SourceSans3_600SemiBold.ttf");
+
 export function readPdfFonts(): PdfFonts {
-  return { regular: readFont("400Regular"), semibold: readFont("600SemiBold") };
+  return {
+    regular: new Uint8Array(readFileSync(REGULAR_FONT_PATH)),
+    semibold: new Uint8Array(readFileSync(SEMIBOLD_FONT_PATH)),
+  };
 }
 
 export async function readPageTexts(bytes: Uint8Array): Promise<string[][]> {
@@ -14,11 +22,4 @@ export async function readPageTexts(bytes: Uint8Array): Promise<string[][]> {
     .map((page) =>
       page.extractContents().flatMap((asset) => (asset.kind === "text" ? asset.getText() : [])),
     );
-}
-
-function readFont(weight: string): Uint8Array {
-  const fileName = `${weight}/SourceSans3_${weight}.ttf`;
-  return new Uint8Array(
-    readFileSync(require.resolve(`@expo-google-fonts/source-sans-3/${fileName}`)),
-  );
 }
