@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from "@rockhead/domain/event-loop";
+
 import { createSerialExecutor, type RunSerially } from "../concurrency";
 import type { SqlConnection, SqlExecutor } from "./sql-connection";
 
@@ -41,7 +43,7 @@ export function createDatabase(connection: SqlConnection): Database {
       for (let index = 0; taskCount > 0 && index < MAX_IDLE_CHECK_COUNT; index += 1) {
         await runSerially(async () => undefined);
         // A caller queues its next statement in a microtask, which runs before this timer.
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await yieldToEventLoop();
       }
     },
     close: () => enqueueTask(() => connection.close()),

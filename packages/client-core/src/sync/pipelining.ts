@@ -1,6 +1,8 @@
+import { yieldToEventLoop } from "@rockhead/domain/event-loop";
+
 /** Lets a request that was just issued leave the device before long synchronous work starts. */
 export function yieldToNetwork(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return yieldToEventLoop();
 }
 
 /** Marks the rejection of `promise` as handled, for a result that may never be awaited. */

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from "@rockhead/domain/event-loop";
+
 /** Receives the completed fraction of an operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -31,9 +33,4 @@ export function scaleProgress(
   end: number,
 ): ProgressListener {
   return (fraction) => onProgress?.(start * (1 - fraction) + end * fraction);
-}
-
-/** Resolves in a later macrotask, so pending touches and renders run first. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
