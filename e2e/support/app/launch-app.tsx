@@ -12,7 +12,7 @@ export async function launchApp(device: Services) {
   await renderAsync(<AppRoot services={device} />);
 }
 
-export async function signIn({ email, password }: Pick<Account, "email" | "password">) {
+async function signIn({ email, password }: Pick<Account, "email" | "password">) {
   await enterText("E-mail", email);
   await enterText("Password", password);
   await pressButton("Sign in");
