@@ -27,6 +27,8 @@ use crate::telemetry::log_request;
 
 /// Longer than the idle timeout of common proxies, so that none reuses a connection as it closes.
 const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(130);
+/// The default of 5 seconds is too short for a request head on a link that other uploads saturate.
+const REQUEST_HEAD_TIMEOUT: Duration = Duration::from_secs(60);
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 25;
 const CORS_MAX_AGE_SECONDS: usize = 3600;
 
@@ -101,6 +103,7 @@ fn build_http_server(
     Ok(server
         .tcp_nodelay(true)
         .keep_alive(KEEP_ALIVE_TIMEOUT)
+        .client_request_timeout(REQUEST_HEAD_TIMEOUT)
         .shutdown_signal(shutdown.cancelled_owned())
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?

@@ -4,6 +4,7 @@ pub mod field_value;
 mod history;
 mod live;
 mod merge;
+mod page_encoding;
 mod pull;
 mod push;
 mod row;

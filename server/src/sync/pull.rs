@@ -1,12 +1,13 @@
 //! `GET /sync/pull`. A page is concatenated from the stored JSON, which is never parsed.
 
-use actix_web::{HttpResponse, get, http::header::ContentType, web};
+use actix_web::{HttpRequest, HttpResponse, get, web};
 use futures_util::TryStreamExt;
 use serde::Deserialize;
 use sqlx::{PgConnection, PgPool};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
+use super::page_encoding::build_page_response;
 use super::rows::RowType;
 use super::transaction::{ProjectHead, begin_read, require_known_checkpoint};
 use super::types::PullResponse;
@@ -52,6 +53,7 @@ pub async fn pull_changes(
     pool: web::Data<PgPool>,
     user: CurrentUser,
     query: web::Query<PullQuery>,
+    request: HttpRequest,
 ) -> ApiResult<HttpResponse> {
     let cursor = query.cursor.unwrap_or(0);
     let (mut transaction, head) = begin_read(&pool, &user, query.project_id).await?;
@@ -61,9 +63,7 @@ pub async fn pull_changes(
     let last_version = head.latest_cursor.min(cursor + VERSIONS_PER_PAGE);
     let page = read_page(&mut transaction, query.project_id, cursor, last_version).await?;
     transaction.commit().await?;
-    Ok(HttpResponse::Ok()
-        .content_type(ContentType::json())
-        .body(serialize_page(page, head)?))
+    build_page_response(&request, serialize_page(page, head)?).await
 }
 
 fn check_cursor(cursor: i64, head: ProjectHead) -> ApiResult<()> {

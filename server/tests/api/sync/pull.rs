@@ -2,6 +2,7 @@ use std::cell::Cell;
 use std::collections::HashSet;
 
 use futures_util::future::join_all;
+use reqwest::{Method, header};
 use serde_json::json;
 
 use super::device::{Device, TestProject, count_items};
@@ -58,6 +59,23 @@ async fn a_page_of_large_rows_ends_early_and_the_next_one_continues() {
     }
 
     assert_eq!(list_page_sizes(&project.engineer).await, [70, 10]);
+}
+
+#[tokio::test]
+async fn a_page_is_gzipped_only_for_a_client_that_accepts_gzip() {
+    let project = TestProject::start().await;
+    let path = format!("/sync/pull?projectId={}", project.driller.project_id);
+    let client = reqwest::Client::builder().no_proxy().no_gzip();
+    let client = client.build().unwrap();
+
+    for (accepted_encoding, is_gzipped) in [("br, gzip", true), ("identity", false)] {
+        let request = project.driller.user.build_request(Method::GET, &path);
+        let request = request.header(header::ACCEPT_ENCODING, accepted_encoding);
+        let response = client.execute(request.build().unwrap()).await.unwrap();
+
+        let body = response.bytes().await.unwrap();
+        assert_eq!(body.starts_with(&[0x1f, 0x8b]), is_gzipped);
+    }
 }
 
 #[tokio::test]
