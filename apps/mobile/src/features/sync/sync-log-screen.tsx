@@ -1,16 +1,15 @@
 import type { SyncLog } from "@rockhead/client-core/storage";
 import { formatInteger } from "@rockhead/domain/numbers";
-import { Card } from "@rockhead/ui/card";
 import { EmptyState } from "@rockhead/ui/empty-state";
 import { ListTitle } from "@rockhead/ui/list-group";
 import { Notice } from "@rockhead/ui/notice";
-import { Text } from "@rockhead/ui/text";
 import { useLocalSearchParams } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
 import { DetailFrame, DetailLoader } from "../../components/list-detail";
+import { StatGrid } from "../../components/stat-grid";
 import { formatDayAndTime } from "../../presentation/dates";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useServices } from "../../services/app-context";
@@ -66,10 +65,12 @@ function SyncLogSummary({
 }): ReactElement {
   return (
     <View className="gap-4">
-      <View className="flex-row gap-2">
-        <CountCard label="Sent" count={pushed} />
-        <CountCard label="Received" count={pulled} />
-      </View>
+      <StatGrid
+        stats={[
+          { label: "Sent", text: formatInteger(pushed) },
+          { label: "Received", text: formatInteger(pulled) },
+        ]}
+      />
       {errors.map((code) => (
         <SyncErrorNotice key={code} code={code} />
       ))}
@@ -78,22 +79,5 @@ function SyncLogSummary({
         <Notice tone="success" message="No values were replaced." />
       )}
     </View>
-  );
-}
-
-function CountCard({
-  label,
-  count,
-}: {
-  readonly label: string;
-  readonly count: number;
-}): ReactElement {
-  return (
-    <Card className="flex-1 gap-0 py-3">
-      <Text variant="label">{label}</Text>
-      <Text variant="heading" className="text-2xl">
-        {formatInteger(count)}
-      </Text>
-    </Card>
   );
 }
