@@ -60,9 +60,9 @@ export function getTableStyle(tableKey: string): { icon: IconGlyph; emptyMessage
   return { icon, emptyMessage };
 }
 
-/** "No core runs yet", "No SPT yet" */
+/** "No core runs logged yet", "No progress logged yet" */
 export function describeEmptyTable(table: TableDef): string {
-  return `No ${getRecordNoun({ ...table, singularLabel: table.label })} yet`;
+  return `No ${getRecordNoun({ ...table, singularLabel: table.label })} logged yet`;
 }
 
 /** "Add sample", or "Add stratum from 6.50 m" if a new record starts at the base of `lastRecord`. */
