@@ -6,6 +6,7 @@ mod conflicts;
 mod context;
 mod mutation;
 mod parent_rules;
+mod project_queue;
 mod read_queries;
 mod stored_row;
 mod write_queries;
@@ -71,6 +72,7 @@ async fn apply_push(
     received_at: DateTime<Utc>,
 ) -> ApiResult<PushResponse> {
     let project_id = request.project_id;
+    let _permit = project_queue::acquire_push_permit(project_id).await;
     let (mut transaction, head) = begin_write(pool, &user, project_id).await?;
     require_known_checkpoint(&mut transaction, project_id, head, device_checkpoint).await?;
 

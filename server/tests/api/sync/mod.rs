@@ -3,6 +3,7 @@ mod deletion;
 pub mod device;
 mod history;
 mod live;
+mod project_queue;
 mod pull;
 mod push;
 mod rejections;
