@@ -51,7 +51,7 @@ function FormSequence({ request, ...options }: RecordEditorProps): ReactElement 
         key={query.data.loadedForm.formId}
         {...options}
         {...query.data}
-        offersNext={!request.recordId}
+        offersNext={!request.recordId && !request.prefill}
         onAdvance={(nextStep) => setStep(({ index }) => ({ ...nextStep, index: index + 1 }))}
       />
     );
@@ -63,7 +63,7 @@ function FormSequence({ request, ...options }: RecordEditorProps): ReactElement 
           <EmptyState
             icon={SearchX}
             title="Can’t open this form"
-            message="The record or its location has been deleted, or the project’s pack no longer has this table."
+            message="The record or its location has been deleted, you’re no longer on the project, or its pack no longer has this table."
             action={{ label: "Go back", onPress: options.onClose }}
           />
         )}

@@ -45,7 +45,7 @@ export const DEFAULT_KIND_WORDING: Record<FieldDefault["kind"], Omit<Option, "va
     label: "Next in sequence",
     description: "One more than the highest at the location, as in S1, S2, S3.",
   },
-  now: { label: "Now", description: "When the form is opened." },
+  now: { label: "Now", description: "When the entry is started." },
   currentUser: { label: "User’s name", description: "Whoever is signed in." },
 };
 

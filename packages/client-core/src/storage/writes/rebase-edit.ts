@@ -15,6 +15,12 @@ interface RowVersions<Row> {
  * device shows until the next sync: the server merges the same edit and records any conflict.
  */
 export function rebaseEdit(versions: RowVersions<SyncedRow>): SyncedRow {
+  const row = rebaseRow(versions);
+  // An edit beats a delete, so the saved row stays visible until the server confirms that.
+  return { ...row, deleted: row.deleted && versions.after.deleted };
+}
+
+function rebaseRow(versions: RowVersions<SyncedRow>): SyncedRow {
   if ("locId" in versions.after) return rebaseLocation(versions as RowVersions<Location>);
   if ("values" in versions.after) return rebaseRecord(versions as RowVersions<LogRecord>);
   return rebaseFields(versions);

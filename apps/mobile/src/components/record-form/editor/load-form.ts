@@ -6,24 +6,12 @@ import { findTable, type RecordValues } from "@rockhead/domain/tables";
 import type { DepthUnit } from "@rockhead/domain/units";
 
 import { type LocationScope, readLocationScope, readRecordScope } from "../../../queries/scopes";
-import { readDraft, type StoredDraft } from "../../../queries/use-draft";
 import type { RecordFormRequest } from "../open-record-form";
-import {
-  createEntries,
-  type FormContent,
-  type FormEntries,
-  type FormSource,
-} from "../state/form-types";
+import { createEntries, type FormContent, type FormSource } from "../state/form-types";
+import { findUnsavedDraft, getDraftKey, type RecordDraft } from "./record-draft";
 
 /** Enough for recent picklist codes and reasons, in a table without a description. */
 const RECENT_RECORD_LIMIT = 50;
-
-export interface RecordDraft {
-  readonly recordId: string;
-  readonly entries: FormEntries;
-  /** The unit of the typed texts. A restored form keeps it, whatever the setting has become. */
-  readonly depthUnit: DepthUnit;
-}
 
 /** A form as it was when it opened. */
 export interface LoadedForm extends FormContent, Pick<LocationScope, "project" | "location"> {
@@ -50,13 +38,12 @@ export async function loadForm(
   request: RecordFormRequest,
   options: LoadOptions,
 ): Promise<LoadedForm | null> {
-  const scope = await readFormScope(store, request);
+  const draft = await findUnsavedDraft(store, request);
+  const scope = await readFormScope(store, request, draft?.value);
   if (!scope) return null;
   const { project, location, pack, table, storedRecord } = scope;
   const hasDescription = table.fields.some(({ type }) => type === "description");
   const recentLimit = hasDescription ? RECENT_DESCRIPTION_LIMIT : RECENT_RECORD_LIMIT;
-  const draftKey = getDraftKey(request);
-  const draft = await readUnsavedDraft(store, draftKey, request);
   const source: FormSource = {
     pack,
     table,
@@ -76,41 +63,37 @@ export async function loadForm(
     entries: { ...entries, values: { ...request.prefill, ...entries.values } },
     formId: options.generateId(),
     recordId: storedRecord?.id ?? draft?.value.recordId ?? options.generateId(),
-    draftKey,
+    draftKey: draft?.key ?? getDraftKey(request),
     draftSavedAt: draft?.savedAt,
   };
 }
 
-/** An existing record opens in the pack version that it was created with. */
+/** An existing record or a draft opens in the pack version that it was created with. */
 async function readFormScope(
   store: LocalStore,
   { locationId, tableKey, recordId }: RecordFormRequest,
+  draft: RecordDraft | undefined,
 ): Promise<FormScope | null> {
   if (recordId) {
     const scope = await readRecordScope(store, recordId);
     return scope && { ...scope, pack: scope.recordPack, storedRecord: scope.record };
   }
-  const scope = await readLocationScope(store, locationId);
+  const currentScope = await readLocationScope(store, locationId);
+  const scope =
+    currentScope && draft ? await readDraftScope(store, currentScope, draft) : currentScope;
   const table = scope && findTable(scope.pack, scope.location.activityCode, tableKey);
   return table ? { ...scope, table } : null;
 }
 
-/** Prefilled depths give a form its own draft. Prefilled times do not, as they differ at each opening. */
-function getDraftKey({ locationId, tableKey, recordId, prefill = {} }: RecordFormRequest): string {
-  if (recordId) return `record/${recordId}`;
-  const prefilledNumbers = Object.values(prefill).filter((value) => typeof value === "number");
-  return ["new-record", locationId, tableKey, ...prefilledNumbers].join("/");
-}
-
-/** Ignores the draft of a new record that was saved just before the app was killed. */
-async function readUnsavedDraft(
+async function readDraftScope(
   store: LocalStore,
-  draftKey: string,
-  request: RecordFormRequest,
-): Promise<StoredDraft<RecordDraft> | null> {
-  const draft = await readDraft<RecordDraft>(store, draftKey);
-  if (!draft || request.recordId) return draft;
-  return (await store.records.findRecord(draft.value.recordId)) ? null : draft;
+  { project, location }: LocationScope,
+  { packVersion, activityCode }: RecordDraft,
+): Promise<LocationScope | null> {
+  const pack = await store.packs.findPack(project.packId, packVersion);
+  return (
+    pack && { pack, project: { ...project, packVersion }, location: { ...location, activityCode } }
+  );
 }
 
 async function readDefaultValues(

@@ -19,27 +19,22 @@ export async function saveForm(
   form: FormStore,
   authorship: Authorship,
 ): Promise<LogRecord | null> {
-  const location =
-    (await store.locations.findLocation(loadedForm.location.id)) ?? loadedForm.location;
-  const storedRecord = await refreshPrintState(store, loadedForm.source.storedRecord);
+  const currentRecord = await store.records.findRecord(loadedForm.recordId);
+  // A merge of two locations can move the record while its form is open.
+  const locationId = currentRecord?.locationId ?? loadedForm.location.id;
+  const location = (await store.locations.findLocation(locationId)) ?? loadedForm.location;
+  const storedRecord = refreshPrintState(loadedForm.source.storedRecord, currentRecord);
   const records = await readRelatedRecords(store, form.state.getState(), location);
   form.updateSource({ location, storedRecord, records });
   if (!form.validateForSave()) return null;
 
   const state = form.state.getState();
   const record = buildFormRecord(loadedForm, state, authorship);
-  const changes: RowChange[] = [
+  await store.saveChanges([
+    ...listLocationChanges(location, !storedRecord),
     { rowType: "record", before: storedRecord ?? null, after: record },
     ...listNeighbourChanges(state),
-  ];
-  if (!storedRecord && location.status === "planned") {
-    changes.push({
-      rowType: "location",
-      before: location,
-      after: { ...location, status: "active" },
-    });
-  }
-  await store.saveChanges(changes);
+  ]);
   return record;
 }
 
@@ -67,12 +62,13 @@ export function buildFormRecord(
 }
 
 /** A label can print while the form is open, and its barcode must then outlive a change of ref. */
-async function refreshPrintState(
-  store: LocalStore,
+function refreshPrintState(
   record: LogRecord | undefined,
-): Promise<LogRecord | undefined> {
-  const currentRecord = record && (await store.records.findRecord(record.id));
-  return currentRecord ? { ...record, labelPrintedAt: currentRecord.labelPrintedAt } : record;
+  currentRecord: LogRecord | null,
+): LogRecord | undefined {
+  return record && currentRecord
+    ? { ...record, labelPrintedAt: currentRecord.labelPrintedAt }
+    : record;
 }
 
 /** The location's records in the table, and other locations' samples with the form's barcode. */
@@ -92,6 +88,15 @@ async function readRelatedRecords(
     ? await store.records.listRecordsByBarcode(location.projectId, barcode)
     : [];
   return [...records, ...samples.filter(({ locationId }) => locationId !== location.id)];
+}
+
+/** A new record activates a planned `location`. Any save restores a deleted one, as the server would. */
+function listLocationChanges(location: Location, isNewRecord: boolean): RowChange[] {
+  const status = isNewRecord && location.status === "planned" ? "active" : location.status;
+  if (status === location.status && !location.deleted) return [];
+  return [
+    { rowType: "location", before: location, after: { ...location, status, deleted: false } },
+  ];
 }
 
 function listNeighbourChanges({ source, entries, evaluation }: EvaluatedForm): RowChange[] {

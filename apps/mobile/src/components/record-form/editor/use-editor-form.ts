@@ -8,13 +8,17 @@ import { useSession } from "../../../services/session-context";
 import type { EvaluatedForm } from "../state/edit-entries";
 import { findInitialInputId } from "../state/focus-order";
 import { FormStore } from "../state/form-store";
+import { getRefreshedTimes } from "../state/time-defaults";
 import type { EditorFormProps } from "./editor-types";
-import type { LoadedForm, RecordDraft } from "./load-form";
+import type { LoadedForm } from "./load-form";
+import type { RecordDraft } from "./record-draft";
 import { buildFormRecord } from "./save-form";
 
 /** Creates the form's store, keeps its other records current, and stores a draft after each edit. */
-export function useEditorForm({ loadedForm, onDraftChange }: EditorFormProps): FormStore {
+export function useEditorForm({ loadedForm, step, onDraftChange }: EditorFormProps): FormStore {
   const { recordId, location, source, draftKey, draftSavedAt } = loadedForm;
+  const { packVersion } = loadedForm.project;
+  const { activityCode } = location;
   const { clock } = useServices();
   const { user } = useSession();
   const { saveDraft, deleteDraft } = useDraftWriter<RecordDraft>(draftKey);
@@ -39,15 +43,30 @@ export function useEditorForm({ loadedForm, onDraftChange }: EditorFormProps): F
     reportDraft(initialState);
     const unsubscribe = form.state.subscribe((state, previous) => {
       if (state.entries === previous.entries) return;
+      const {
+        entries,
+        source: { depthUnit },
+      } = state;
       if (!draftSavedAt && hasSameContent(state, initialState)) void deleteDraft();
-      else void saveDraft({ recordId, entries: state.entries, depthUnit: state.source.depthUnit });
+      else void saveDraft({ recordId, packVersion, activityCode, entries, depthUnit });
       reportDraft(state);
     });
     return () => {
       unsubscribe();
       reportDraft();
     };
-  }, [form, recordId, draftSavedAt, saveDraft, deleteDraft]);
+  }, [form, recordId, packVersion, activityCode, draftSavedAt, saveDraft, deleteDraft]);
+
+  useEffect(() => {
+    // Save & next opens a form long before its sample is taken, so its times date from the first edit.
+    if (!step.receipt || draftSavedAt) return;
+    const unsubscribe = form.state.subscribe((state, { entries }) => {
+      if (state.entries === entries) return;
+      unsubscribe();
+      form.replaceDefaults(getRefreshedTimes(state, entries.values, clock.getCurrentTime()));
+    });
+    return unsubscribe;
+  }, [form, step.receipt, draftSavedAt, clock]);
 
   return form;
 }

@@ -1,7 +1,7 @@
 import type { LogRecord } from "@rockhead/api-client";
 import type { LocalStore } from "@rockhead/client-core/storage";
 import { getLinkedRecordOffers } from "@rockhead/domain/records";
-import { getRecordNoun, TABLE_KEYS } from "@rockhead/domain/tables";
+import { getRecordNoun } from "@rockhead/domain/tables";
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 
@@ -38,8 +38,7 @@ export function useFormSave(form: FormStore, { loadedForm, step }: EditorFormPro
         now: clock.getCurrentTime(),
       });
       if (!record) return null;
-      if (!source.storedRecord && record.tableKey === TABLE_KEYS.samples)
-        await autoPrint(record.id);
+      if (!source.storedRecord && record.barcode !== null) await autoPrint(record.id);
       await deleteDraft();
       // The record is stored, so a failure to read its offers is not a failed save.
       const offers = await readOffers(store, source, record).catch(() => []);

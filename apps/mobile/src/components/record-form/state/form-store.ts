@@ -71,6 +71,11 @@ export class FormStore {
     this.revealFindings();
   }
 
+  /** Unlike `setValues`, reveals no finding, because the user is in the middle of typing. */
+  replaceDefaults(values: RecordValues): void {
+    this.editEntries(replaceValues(this.state.getState().entries, values));
+  }
+
   /** Sets the value and moves the focus on. */
   chooseValue(field: FieldDef, value: FieldValue): void {
     this.setValues({ [field.key]: value });
