@@ -16,6 +16,7 @@ import {
   shareFile,
   sharePdf,
 } from "../../services/share-file";
+import { listExportLocations } from "./export-locations";
 import { getExportTitle } from "./export-presentation";
 
 /** The part of the progress that reading the project's records takes. */
@@ -63,10 +64,7 @@ export async function runExport(
   request: ExportRequest,
 ): Promise<ExportResult> {
   const { services, store, project, onProgress } = context;
-  const locationIds = request.locationIds && new Set(request.locationIds);
-  const locations = (await store.locations.listLocations(project.id)).filter(
-    ({ id }) => locationIds?.has(id) ?? true,
-  );
+  const locations = await listExportLocations(store, project.id, request.locationIds);
   const job: ExportJob = {
     ...context,
     ...request,
