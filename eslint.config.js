@@ -1,9 +1,9 @@
 const { readdirSync } = require("node:fs");
 const path = require("node:path");
 
+const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
-const { defineConfig, globalIgnores } = require("eslint/config");
 
 const APP_SOURCE = "./apps/mobile/src";
 const FEATURES = `${APP_SOURCE}/features`;
@@ -44,6 +44,7 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   prettierConfig,
+  { files: ["*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     settings: {
       // The zones match real paths, and a workspace is a symbolic link in node_modules.

@@ -1,6 +1,6 @@
-import { EXPO_PORT } from "./addresses";
 import type { Mail } from "../node/mailbox";
 import { TEST_LOGINS } from "../seed/test-logins";
+import { EXPO_PORT } from "./addresses";
 
 export function printSummary(apiUrl: string): void {
   console.log(`\nApp  http://localhost:${EXPO_PORT}\nAPI  ${apiUrl}\n\nTest logins`);

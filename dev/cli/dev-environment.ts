@@ -1,14 +1,14 @@
 import { once } from "node:events";
 
-import { EXPO_PORT, readServerAddresses, type ServerAddresses } from "./addresses";
-import { printError, printSummary } from "./console-output";
-import { startExpoProcess } from "./expo-process";
-import { requireFreePort } from "./preflight";
 import type { Backend } from "../node/backend";
 import { stopProcess } from "../node/child-process";
 import { createCleanupStack, type CleanupStack } from "../node/cleanup-stack";
 import { runOnTermination } from "../node/termination";
 import { seedBackend } from "../seed/seed-backend";
+import { EXPO_PORT, readServerAddresses, type ServerAddresses } from "./addresses";
+import { printError, printSummary } from "./console-output";
+import { startExpoProcess } from "./expo-process";
+import { requireFreePort } from "./preflight";
 
 type StartBackend = (addresses: ServerAddresses, cleanupStack: CleanupStack) => Promise<Backend>;
 

@@ -1,9 +1,5 @@
 import path from "node:path";
 
-import type { ServerAddresses } from "./addresses";
-import { printMail } from "./console-output";
-import { runDevEnvironment } from "./dev-environment";
-import { requireDatabase } from "./preflight";
 import type { Backend } from "../node/backend";
 import { stopProcess } from "../node/child-process";
 import type { CleanupStack } from "../node/cleanup-stack";
@@ -13,6 +9,10 @@ import { resolveServerBinary } from "../node/server-binary";
 import { connectToServer, startServerProcess, type ServerConfig } from "../node/server-process";
 import { startSmtpSink } from "../node/smtp-sink";
 import { createTemporaryDirectory } from "../node/temporary-directory";
+import type { ServerAddresses } from "./addresses";
+import { printMail } from "./console-output";
+import { runDevEnvironment } from "./dev-environment";
+import { requireDatabase } from "./preflight";
 
 const PHOTO_DIRECTORY = path.resolve(__dirname, "../.data/photos");
 

@@ -1,10 +1,5 @@
 import { hasErrorCode, unwrapResponse, type Project, type Role } from "@rockhead/api-client";
 
-import { buildProjectRows } from "./build-project-rows";
-import type { ProjectSpec } from "./project-spec";
-import { SEED_PROJECTS } from "./projects";
-import { seedPack } from "./seed-pack";
-import { TEST_LOGIN_BY_ROLE } from "./test-logins";
 import {
   createMember,
   createOrganizationAdmin,
@@ -15,6 +10,11 @@ import {
 import type { Backend } from "../node/backend";
 import { fetchPackVersion } from "../node/packs";
 import { pullRows, pushRows } from "../node/project-rows";
+import { buildProjectRows } from "./build-project-rows";
+import type { ProjectSpec } from "./project-spec";
+import { SEED_PROJECTS } from "./projects";
+import { seedPack } from "./seed-pack";
+import { TEST_LOGIN_BY_ROLE } from "./test-logins";
 
 type Accounts = Readonly<Record<Role, Account>>;
 

@@ -10,8 +10,8 @@ import {
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 import { TABLE_KEYS } from "@rockhead/domain/tables";
 
-import type { ProjectSpec } from "./project-spec";
 import { fetchPackVersion, publishNewPack, publishPackVersion } from "../node/packs";
+import type { ProjectSpec } from "./project-spec";
 
 /** Publishes the UK standard pack up to `version` unless that is done, and resolves to its id. */
 export async function seedPack(

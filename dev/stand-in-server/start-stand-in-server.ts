@@ -4,13 +4,13 @@ import { createServer } from "node:http";
 
 import { getRequestListener } from "@hono/node-server";
 
-import { createApp } from "./app";
-import { serveLiveUpdates } from "./live-updates";
 import type { Backend } from "../node/backend";
 import { createCleanupStack } from "../node/cleanup-stack";
 import { openMailbox, type Mail } from "../node/mailbox";
 import { bindServer, getLocalUrl, LOOPBACK_HOST } from "../node/ports";
 import { createTemporaryDirectory } from "../node/temporary-directory";
+import { createApp } from "./app";
+import { serveLiveUpdates } from "./live-updates";
 import { storeInvitation } from "./routes/invitations";
 import { createState } from "./state";
 

@@ -11,9 +11,9 @@ import { planAgsImport } from "@rockhead/formats/ags-import";
 import type { ImportPlan } from "@rockhead/formats/import-plan";
 import type { ProjectData } from "@rockhead/formats/project-data";
 
-import { listDifferences } from "./ags-comparison";
 import { createSyncedDevice, disposeDevices, type TestDevice } from "../support/device";
 import { createTestOrganization, getSharedServer } from "../support/server";
+import { listDifferences } from "./ags-comparison";
 
 const INPUT_DIRECTORY = process.env.AGS_INPUT_DIRECTORY ?? "";
 const OUTPUT_DIRECTORY = process.env.AGS_OUTPUT_DIRECTORY;

@@ -2,8 +2,8 @@ import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { waitUntil } from "@rockhead/dev/node/wait-until";
 
-import { expectConvergence, setUpScenarios } from "./sync-scenario";
 import { createSyncedDevice, respondWith, type TestDevice } from "../support/device";
+import { expectConvergence, setUpScenarios } from "./sync-scenario";
 
 const createScenario = setUpScenarios();
 

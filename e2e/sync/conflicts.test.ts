@@ -1,8 +1,8 @@
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import { expectConvergence, setUpScenarios } from "./sync-scenario";
 import { editLocation, editRecordValues, syncInOrder, type TestDevice } from "../support/device";
+import { expectConvergence, setUpScenarios } from "./sync-scenario";
 
 const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;

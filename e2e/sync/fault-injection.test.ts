@@ -1,7 +1,6 @@
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildPhoto, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import { expectConvergence, type Scenario, setUpScenarios } from "./sync-scenario";
 import {
   dropRequest,
   dropResponse,
@@ -9,6 +8,7 @@ import {
   syncInOrder,
   type TestDevice,
 } from "../support/device";
+import { expectConvergence, type Scenario, setUpScenarios } from "./sync-scenario";
 
 interface Fault {
   countCalls(device: TestDevice): number;

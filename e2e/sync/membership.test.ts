@@ -1,10 +1,10 @@
-import { expectConvergence, setUpScenarios, updateUser } from "./sync-scenario";
 import {
   createSyncedDevice,
   editRecordValues,
   runDuringRequest,
   syncInOrder,
 } from "../support/device";
+import { expectConvergence, setUpScenarios, updateUser } from "./sync-scenario";
 
 const createScenario = setUpScenarios();
 

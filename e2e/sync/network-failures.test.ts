@@ -2,7 +2,6 @@ import { ConnectionError } from "@rockhead/api-client";
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import { expectConvergence, fetchHistory, setUpScenarios } from "./sync-scenario";
 import {
   dropResponse,
   editRecordValues,
@@ -10,6 +9,7 @@ import {
   syncInOrder,
   TestDevice,
 } from "../support/device";
+import { expectConvergence, fetchHistory, setUpScenarios } from "./sync-scenario";
 
 const PORTAL_PAGE = "<html><body>Accept the terms to continue</body></html>";
 const SYNC_PATHS = ["/auth/refresh", "/projects", "/sync/push", "/sync/pull"];

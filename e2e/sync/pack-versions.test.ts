@@ -2,13 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 
-import { createCrew, createScenario } from "./sync-scenario";
 import {
   createSyncedDevice,
   disposeDevices,
   dropRequest,
   editRecordValues,
 } from "../support/device";
+import { createCrew, createScenario } from "./sync-scenario";
 
 afterEach(disposeDevices);
 

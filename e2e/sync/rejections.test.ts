@@ -1,8 +1,8 @@
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import { expectConvergence, setUpScenarios } from "./sync-scenario";
 import { editRecordValues, syncInOrder } from "../support/device";
+import { expectConvergence, setUpScenarios } from "./sync-scenario";
 
 const TEXT_WITH_NUL = "CL\u0000AY";
 

@@ -3,6 +3,8 @@ import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { waitUntil } from "@rockhead/dev/node/wait-until";
 import { Client } from "pg";
 
+import { disposeDevices, editLocation, editRecordValues, syncInOrder } from "../support/device";
+import { type IsolatedServer, startIsolatedServer } from "../support/server/isolated-server";
 import {
   createCrew,
   createScenario,
@@ -10,8 +12,6 @@ import {
   expectConvergence,
   fetchHistory,
 } from "./sync-scenario";
-import { disposeDevices, editLocation, editRecordValues, syncInOrder } from "../support/device";
-import { type IsolatedServer, startIsolatedServer } from "../support/server/isolated-server";
 
 let server: IsolatedServer;
 let crew: Crew;

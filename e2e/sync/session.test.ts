@@ -2,7 +2,6 @@ import { unwrapResponse } from "@rockhead/api-client";
 import { UnsupportedSchemaError } from "@rockhead/client-core/storage";
 import { waitUntil } from "@rockhead/dev/node/wait-until";
 
-import { createCrew, createScenario, type Scenario, updateUser } from "./sync-scenario";
 import {
   createSyncedDevice,
   disposeDevices,
@@ -12,6 +11,7 @@ import {
   syncInOrder,
   TestDevice,
 } from "../support/device";
+import { createCrew, createScenario, type Scenario, updateUser } from "./sync-scenario";
 
 const DAY_MS = 86_400_000;
 let scenario: Scenario;

@@ -1,7 +1,6 @@
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import { expectConvergence, setUpScenarios } from "./sync-scenario";
 import {
   createSyncedDevice,
   editLocation,
@@ -10,6 +9,7 @@ import {
   syncInOrder,
   type TestDevice,
 } from "../support/device";
+import { expectConvergence, setUpScenarios } from "./sync-scenario";
 
 const createScenario = setUpScenarios();
 

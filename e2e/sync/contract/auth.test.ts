@@ -1,12 +1,12 @@
 import { unwrapResponse, type ApiClient } from "@rockhead/api-client";
 import { createNodeApiClient, signIn, type Account } from "@rockhead/dev/node/accounts";
 
-import { describeContract, getFailure } from "./describe-contract";
 import {
   createTestOrganization,
   createUniqueEmail,
   type TestOrganization,
 } from "../../support/server";
+import { describeContract, getFailure } from "./describe-contract";
 
 describeContract((getServer) => {
   let organization: TestOrganization;

@@ -1,12 +1,12 @@
 import { unwrapResponse, type ApiClient } from "@rockhead/api-client";
 import { createNodeApiClient } from "@rockhead/dev/node/accounts";
 
-import { describeContract, getFailure } from "./describe-contract";
 import {
   createTestOrganization,
   createUniqueEmail,
   type TestOrganization,
 } from "../../support/server";
+import { describeContract, getFailure } from "./describe-contract";
 
 describeContract((getServer) => {
   let organization: TestOrganization;

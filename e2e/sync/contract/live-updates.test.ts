@@ -3,8 +3,8 @@ import { once } from "node:events";
 import { buildLocation } from "@rockhead/dev/fixtures/synced-rows";
 import { WebSocket } from "ws";
 
-import { describeContract } from "./describe-contract";
 import { createTestOrganization } from "../../support/server";
+import { describeContract } from "./describe-contract";
 
 describeContract((getServer) => {
   let socket: WebSocket;

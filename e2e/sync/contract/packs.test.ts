@@ -4,8 +4,8 @@ import { unwrapResponse, type ApiClient } from "@rockhead/api-client";
 import { fetchPackVersion } from "@rockhead/dev/node/packs";
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 
-import { describeContract, getFailure } from "./describe-contract";
 import { createTestOrganization, type TestOrganization } from "../../support/server";
+import { describeContract, getFailure } from "./describe-contract";
 
 const definition = createUkStandardPack(randomUUID);
 

@@ -3,8 +3,8 @@ import { createHash } from "node:crypto";
 import type { Photo } from "@rockhead/api-client";
 import { buildLocation, buildPhoto } from "@rockhead/dev/fixtures/synced-rows";
 
-import { describeContract, getFailure } from "./describe-contract";
 import { createTestOrganization, type TestOrganization } from "../../support/server";
+import { describeContract, getFailure } from "./describe-contract";
 
 const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0x00, 0x02, 0xff, 0xd9]);
 

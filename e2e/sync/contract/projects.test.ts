@@ -1,8 +1,8 @@
 import { unwrapResponse, type Project } from "@rockhead/api-client";
 import { fetchPackVersion } from "@rockhead/dev/node/packs";
 
-import { describeContract } from "./describe-contract";
 import { createTestOrganization, type TestOrganization } from "../../support/server";
+import { describeContract } from "./describe-contract";
 
 describeContract((getServer) => {
   let organization: TestOrganization;

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { describeContract } from "./describe-contract";
 import openApiDocument from "../../../server/openapi.json";
+import { describeContract } from "./describe-contract";
 
 const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
   Object.keys(pathItem).map((method) => ({ method: method.toUpperCase(), path })),

@@ -10,8 +10,8 @@ import {
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { buildPushRequest, pullRows, pushRows } from "@rockhead/dev/node/project-rows";
 
-import { describeContract, getFailure } from "./describe-contract";
 import { createTestOrganization, type TestOrganization } from "../../support/server";
+import { describeContract, getFailure } from "./describe-contract";
 
 describeContract((getServer) => {
   let organization: TestOrganization;

@@ -1,11 +1,11 @@
-import type { SimulationState } from "./simulation-state";
-import { type Action, USER_ACTIONS } from "./user-actions";
 import {
   dropResponse,
   type Interceptor,
   runDuringRequest,
   type TestDevice,
 } from "../../support/device";
+import type { SimulationState } from "./simulation-state";
+import { type Action, USER_ACTIONS } from "./user-actions";
 
 /** More than a sync of the simulation's size makes, so some restarts follow a finished sync. */
 const MAX_SQL_CALLS_BEFORE_KILL = 45;

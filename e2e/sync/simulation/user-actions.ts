@@ -2,8 +2,8 @@ import type { Location, LogRecord } from "@rockhead/api-client";
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import type { SimulationState } from "./simulation-state";
 import { editLocation, type TestDevice } from "../../support/device";
+import type { SimulationState } from "./simulation-state";
 
 export type Action = (state: SimulationState, device: TestDevice) => Promise<unknown>;
 
