@@ -1,3 +1,4 @@
+import { unwrapResponse } from "@rockhead/api-client";
 import { signIn } from "@rockhead/dev/node/accounts";
 import { act, screen } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
@@ -16,6 +17,20 @@ const NEW_PASSWORD = "dense-brown-gravel";
 
 async function openLink(href: Href) {
   await act(async () => router.navigate(href));
+}
+
+/** Leaves the admin at the sheet of an invitation whose first mail has arrived. */
+async function startAtInvitation() {
+  const organization = await createTestOrganization();
+  const email = createUniqueEmail();
+  await unwrapResponse(
+    organization.admin.api.POST("/invitations", { body: { email, role: "driller" } }),
+  );
+  const firstCode = await organization.takeMailedCode(email);
+  await signInOnNewDevice(organization.admin);
+  await openLink("/crew");
+  await pressButton(email);
+  return { organization, email, firstCode };
 }
 
 test("an invited driller opens the mailed link on the admin's device and gets the project", async () => {
@@ -71,6 +86,57 @@ test("a member whom the admin deactivates cannot sign in", async () => {
   await screen.findByText("Reactivate");
 
   await expect(signIn(organization.server, driller)).rejects.toMatchObject({ status: 401 });
+});
+
+test("a member whom the admin reactivates can sign in again", async () => {
+  const organization = await createTestOrganization();
+  const driller = await organization.addMember("driller");
+  const params = { path: { id: driller.user.id } };
+  await unwrapResponse(
+    organization.admin.api.PATCH("/users/{id}", { params, body: { isActive: false } }),
+  );
+  await signInOnNewDevice(organization.admin);
+
+  await openLink(`/crew/${driller.user.id}`);
+  await pressButton("Reactivate");
+  await pressButton("Yes, reactivate");
+  await screen.findByText("Deactivate");
+
+  await expect(signIn(organization.server, driller)).resolves.toMatchObject({
+    email: driller.email,
+  });
+});
+
+test("Save changes a member's role and projects", async () => {
+  const organization = await createTestOrganization();
+  const project = await organization.createProject();
+  const driller = await organization.addMember("driller");
+  await signInOnNewDevice(organization.admin);
+
+  await openLink("/crew");
+  await pressButton(driller.user.displayName);
+  await pressControl("radio", "Engineer");
+  await pressControl("checkbox", project.name);
+  await pressButton("Save");
+
+  expect(await screen.findByText("Engineer · P01")).toBeOnTheScreen();
+});
+
+test("Resend mails a new code", async () => {
+  const { organization, email, firstCode } = await startAtInvitation();
+
+  await pressButton("Resend");
+
+  expect(await organization.takeMailedCode(email)).not.toBe(firstCode);
+});
+
+test("Revoke removes the invitation", async () => {
+  const { organization } = await startAtInvitation();
+
+  await pressButton("Revoke");
+  await screen.findByText("1 person");
+
+  expect(await unwrapResponse(organization.admin.api.GET("/invitations"))).toEqual([]);
 });
 
 test("a driller cannot open an admin route", async () => {

@@ -1,3 +1,4 @@
+import { unwrapResponse } from "@rockhead/api-client";
 import { buildLocation } from "@rockhead/dev/fixtures/synced-rows";
 import { fetchPackVersion } from "@rockhead/dev/node/packs";
 import { listPackChanges } from "@rockhead/domain/packs";
@@ -29,6 +30,16 @@ async function startInPackEditor() {
   const device = await signInOnNewDevice(organization.admin);
   await openStandardPack();
   return { organization, pack, device };
+}
+
+async function startAtStaleDraftChoice() {
+  const { organization, pack } = await startInPackEditor();
+  await addStrataField("Moisture");
+  await organization.publishPackVersion(pack.id, { ...pack, locationTypes: ["BH"] });
+  await pressButton("Save draft");
+  await pressButton("Compare and choose");
+  await screen.findByText("Changes the location types");
+  return { organization, pack };
 }
 
 async function nameProject() {
@@ -135,13 +146,8 @@ test("an unsaved draft survives a restart", async () => {
 });
 
 test("a stale draft is saved only once the admin has chosen to keep it", async () => {
-  const { organization, pack } = await startInPackEditor();
-  await addStrataField("Moisture");
-  await organization.publishPackVersion(pack.id, { ...pack, locationTypes: ["BH"] });
+  const { organization, pack } = await startAtStaleDraftChoice();
 
-  await pressButton("Save draft");
-  await pressButton("Compare and choose");
-  await screen.findByText("Changes the location types");
   await pressButton("Keep mine");
   await pressButton("Save draft");
   await screen.findByText(/Draft saved/);
@@ -150,4 +156,25 @@ test("a stale draft is saved only once the admin has chosen to keep it", async (
   expect(listPackChanges(pack, savedDraft)).toMatchObject([
     { description: "Adds the field Moisture to Strata" },
   ]);
+});
+
+test("Keep theirs leaves the editor on the other admin's version", async () => {
+  await startAtStaleDraftChoice();
+
+  await pressButton("Keep theirs");
+
+  expect(await screen.findByText("No changes since v2")).toBeOnTheScreen();
+});
+
+test("Keep both saves the stale changes as a separate pack", async () => {
+  const { organization, pack } = await startAtStaleDraftChoice();
+  const { api } = organization.admin;
+
+  await pressButton("Keep both");
+  await screen.findByText("No changes since v2");
+
+  const copy = (await unwrapResponse(api.GET("/packs"))).find(({ id }) => id !== pack.id)!;
+  expect(listPackChanges(pack, await fetchPackVersion(api, copy.id, 1))).toContainEqual(
+    expect.objectContaining({ description: "Adds the field Moisture to Strata" }),
+  );
 });
