@@ -1,5 +1,8 @@
 import {
-  unwrapResponse,
+  createPack,
+  fetchPack,
+  publishPackDraft,
+  savePackDraft,
   type ApiClient,
   type ConfigPack,
   type PackDefinition,
@@ -9,7 +12,7 @@ export async function publishNewPack(
   api: ApiClient,
   definition: PackDefinition,
 ): Promise<ConfigPack> {
-  return publishDraft(api, await unwrapResponse(api.POST("/packs", { body: definition })));
+  return publishPackDraft(api, await createPack(api, definition));
 }
 
 export async function publishPackVersion(
@@ -17,18 +20,6 @@ export async function publishPackVersion(
   packId: string,
   definition: PackDefinition,
 ): Promise<ConfigPack> {
-  const params = { path: { id: packId } };
-  const { revision } = await unwrapResponse(api.GET("/packs/{id}", { params }));
-  const body = { ...definition, revision };
-  return publishDraft(api, await unwrapResponse(api.PUT("/packs/{id}", { params, body })));
-}
-
-export function fetchPackVersion(api: ApiClient, id: string, version: number): Promise<ConfigPack> {
-  return unwrapResponse(api.GET("/packs/{id}", { params: { path: { id }, query: { version } } }));
-}
-
-function publishDraft(api: ApiClient, { id, revision }: ConfigPack): Promise<ConfigPack> {
-  return unwrapResponse(
-    api.POST("/packs/{id}/publish", { params: { path: { id } }, body: { revision } }),
-  );
+  const draft = await savePackDraft(api, await fetchPack(api, packId), definition);
+  return publishPackDraft(api, draft);
 }

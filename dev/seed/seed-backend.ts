@@ -1,4 +1,10 @@
-import { hasErrorCode, unwrapResponse, type Project, type Role } from "@rockhead/api-client";
+import {
+  fetchPack,
+  hasErrorCode,
+  unwrapResponse,
+  type Project,
+  type Role,
+} from "@rockhead/api-client";
 
 import {
   createMember,
@@ -8,7 +14,6 @@ import {
   type Login,
 } from "../node/accounts";
 import type { Backend } from "../node/backend";
-import { fetchPackVersion } from "../node/packs";
 import { pullRows, pushRows } from "../node/project-rows";
 import { buildProjectRows } from "./build-project-rows";
 import type { ProjectSpec } from "./project-spec";
@@ -75,7 +80,7 @@ async function seedRows(
   const { locations, records } = buildProjectRows({
     spec,
     projectId: project.id,
-    pack: await fetchPackVersion(admin.api, project.packId, spec.packVersion),
+    pack: await fetchPack(admin.api, project.packId, spec.packVersion),
     userIds: { admin: admin.user.id, engineer: engineer.user.id, driller: driller.user.id },
     now,
   });

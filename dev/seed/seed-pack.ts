@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import {
+  fetchPack,
   unwrapResponse,
   type ApiClient,
   type FieldDef,
@@ -10,7 +11,7 @@ import {
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 import { TABLE_KEYS } from "@rockhead/domain/tables";
 
-import { fetchPackVersion, publishNewPack, publishPackVersion } from "../node/packs";
+import { publishNewPack, publishPackVersion } from "../node/packs";
 import type { ProjectSpec } from "./project-spec";
 
 /** Publishes the UK standard pack up to `version` unless that is done, and resolves to its id. */
@@ -23,7 +24,7 @@ export async function seedPack(
   const summary = summaries.find(({ name }) => name === template.name);
   const { id } = summary ?? (await publishNewPack(api, template));
   if (version > (summary?.versions.length ?? 1)) {
-    const firstVersion = await fetchPackVersion(api, id, 1);
+    const firstVersion = await fetchPack(api, id, 1);
     await publishPackVersion(api, id, buildSecondVersion(firstVersion));
   }
   return id;

@@ -1,6 +1,5 @@
-import { unwrapResponse } from "@rockhead/api-client";
+import { fetchPack, unwrapResponse } from "@rockhead/api-client";
 import { buildLocation } from "@rockhead/dev/fixtures/synced-rows";
-import { fetchPackVersion } from "@rockhead/dev/node/packs";
 import { listPackChanges } from "@rockhead/domain/packs";
 import { screen } from "@testing-library/react-native";
 
@@ -152,7 +151,7 @@ test("a stale draft is saved only once the admin has chosen to keep it", async (
   await pressButton("Save draft");
   await screen.findByText(/Draft saved/);
 
-  const savedDraft = await fetchPackVersion(organization.admin.api, pack.id, 3);
+  const savedDraft = await fetchPack(organization.admin.api, pack.id, 3);
   expect(listPackChanges(pack, savedDraft)).toMatchObject([
     { description: "Adds the field Moisture to Strata" },
   ]);
@@ -174,7 +173,7 @@ test("Keep both saves the stale changes as a separate pack", async () => {
   await screen.findByText("No changes since v2");
 
   const copy = (await unwrapResponse(api.GET("/packs"))).find(({ id }) => id !== pack.id)!;
-  expect(listPackChanges(pack, await fetchPackVersion(api, copy.id, 1))).toContainEqual(
+  expect(listPackChanges(pack, await fetchPack(api, copy.id, 1))).toContainEqual(
     expect.objectContaining({ description: "Adds the field Moisture to Strata" }),
   );
 });

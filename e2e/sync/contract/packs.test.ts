@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { unwrapResponse, type ApiClient } from "@rockhead/api-client";
-import { fetchPackVersion } from "@rockhead/dev/node/packs";
+import { fetchPack, unwrapResponse, type ApiClient } from "@rockhead/api-client";
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 
 import { createTestOrganization, type TestOrganization } from "../../support/server";
@@ -29,8 +28,8 @@ describeContract((getServer) => {
 
     await organization.publishPackVersion(id, { ...definition, rules: [] });
 
-    expect((await fetchPackVersion(api, id, 1)).rules).toEqual(definition.rules);
-    expect((await fetchPackVersion(api, id, 2)).rules).toEqual([]);
+    expect((await fetchPack(api, id, 1)).rules).toEqual(definition.rules);
+    expect((await fetchPack(api, id, 2)).rules).toEqual([]);
   });
 
   test("the list gives versions newest first, with their project counts", async () => {

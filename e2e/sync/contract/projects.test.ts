@@ -1,5 +1,4 @@
-import { unwrapResponse, type Project } from "@rockhead/api-client";
-import { fetchPackVersion } from "@rockhead/dev/node/packs";
+import { fetchPack, unwrapResponse, type Project } from "@rockhead/api-client";
 
 import { createTestOrganization, type TestOrganization } from "../../support/server";
 import { describeContract } from "./describe-contract";
@@ -86,7 +85,7 @@ describeContract((getServer) => {
   });
 
   async function publishSecondVersion(): Promise<void> {
-    const { name, profiles } = await fetchPackVersion(organization.admin.api, project.packId, 1);
+    const { name, profiles } = await fetchPack(organization.admin.api, project.packId, 1);
     await organization.publishPackVersion(project.packId, { name, profiles, rules: [] });
   }
 });

@@ -1,4 +1,4 @@
-import { hasErrorCode, unwrapResponse } from "@rockhead/api-client";
+import { fetchPack, hasErrorCode } from "@rockhead/api-client";
 
 import { assertApiResponse } from "./response-guard";
 import type { SyncContext } from "./sync-context";
@@ -27,9 +27,7 @@ async function downloadPack(
   id: string,
   version: number,
 ): Promise<void> {
-  const pack = await unwrapResponse(
-    api.GET("/packs/{id}", { params: { path: { id }, query: { version } } }),
-  );
+  const pack = await fetchPack(api, id, version);
   assertApiResponse(pack?.id === id, "GET /packs/{id}");
   if (pack.status === "published") await store.packs.savePack(pack);
 }

@@ -1,7 +1,13 @@
-import { type ApiClient, type ConfigPack, hasErrorCode } from "@rockhead/api-client";
+import {
+  fetchPack,
+  hasErrorCode,
+  publishPackDraft,
+  savePackDraft,
+  type ApiClient,
+  type ConfigPack,
+} from "@rockhead/api-client";
 import { createStore, type StoreApi } from "zustand";
 
-import { fetchPack, publishPackDraft, savePackDraft } from "../../queries/pack-requests";
 import {
   acknowledgeSave,
   createPackDraft,

@@ -1,4 +1,9 @@
-import type { PackSummary, PackVersionSummary, Project } from "@rockhead/api-client";
+import {
+  fetchPack,
+  type PackSummary,
+  type PackVersionSummary,
+  type Project,
+} from "@rockhead/api-client";
 import { Columns } from "@rockhead/ui/columns";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
@@ -16,7 +21,6 @@ import { formatDayAndTime } from "../../presentation/dates";
 import { joinDetails } from "../../presentation/details";
 import { describeProjectCount } from "../../presentation/packs";
 import { useOrganization } from "../../queries/organization";
-import { fetchPack } from "../../queries/pack-requests";
 import { useRemoteQuery } from "../../queries/use-remote-query";
 import { useServices } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";

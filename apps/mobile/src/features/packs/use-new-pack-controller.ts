@@ -1,10 +1,15 @@
-import type { ConfigPack, PackDefinition, PackSummary } from "@rockhead/api-client";
+import {
+  createPack,
+  fetchPack,
+  type ConfigPack,
+  type PackDefinition,
+  type PackSummary,
+} from "@rockhead/api-client";
 import { toPackDefinition } from "@rockhead/domain/pack-edits";
 import { createBlankPack, createUkStandardPack } from "@rockhead/domain/pack-templates";
 import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 
 import { useValidatedForm, type ValidatedForm } from "../../components/forms/use-validated-form";
-import { createPack, fetchPack } from "../../queries/pack-requests";
 import { useRemoteQuery } from "../../queries/use-remote-query";
 import { useServices } from "../../services/app-context";
 import { useSession } from "../../services/session-context";

@@ -1,3 +1,4 @@
+import { createPack, fetchPack, publishPackDraft } from "@rockhead/api-client";
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 import { Button } from "@rockhead/ui/button";
 import { ListGroup } from "@rockhead/ui/list-group";
@@ -8,7 +9,6 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { ErrorNotice } from "../../../components/error-notice";
-import { createPack, fetchPack, publishPackDraft } from "../../../queries/pack-requests";
 import { useRemoteMutation } from "../../../queries/use-remote-query";
 import { useServices } from "../../../services/app-context";
 

@@ -1,3 +1,4 @@
+import { createPack } from "@rockhead/api-client";
 import { listPackChanges } from "@rockhead/domain/packs";
 import { Button } from "@rockhead/ui/button";
 import { Notice } from "@rockhead/ui/notice";
@@ -10,7 +11,6 @@ import { View } from "react-native";
 import { ErrorNotice } from "../../../../../components/error-notice";
 import { PackChangeList } from "../../../../../components/pack-change-list";
 import { MAX_NAME_LENGTH } from "../../../../../presentation/text-checks";
-import { createPack } from "../../../../../queries/pack-requests";
 import { useSession } from "../../../../../services/session-context";
 import { isDraftStale, type LocalEdits, rebaseDraft } from "../../../pack-draft";
 import { usePackEditor } from "../../editor-context";

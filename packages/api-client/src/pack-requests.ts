@@ -1,9 +1,5 @@
-import {
-  type ApiClient,
-  type ConfigPack,
-  type PackDefinition,
-  unwrapResponse,
-} from "@rockhead/api-client";
+import { type ApiClient, unwrapResponse } from "./client";
+import type { ConfigPack, PackDefinition } from "./generated/schema";
 
 /** Without `version`, fetches the newest one, which may be a draft. */
 export function fetchPack(api: ApiClient, id: string, version?: number): Promise<ConfigPack> {
