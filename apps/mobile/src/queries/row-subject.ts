@@ -8,7 +8,7 @@ import type {
 import { findTable } from "@rockhead/domain/tables";
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { type ProjectScope, readProjectScope } from "./scopes";
+import { readProjectScope, readRecordPack, type ProjectScope } from "./scopes";
 import { useLocalQuery } from "./use-local-query";
 
 /**
@@ -52,8 +52,8 @@ export async function readRowSubject(
 async function readRecordTable(
   store: LocalStore,
   record: StoredRecord,
-  { pack }: ProjectScope,
+  scope: ProjectScope,
 ): Promise<TableDef | undefined> {
-  const recordPack = await store.packs.findPack(pack.id, record.packVersion);
-  return findTable(recordPack ?? pack, record.activityCode, record.tableKey);
+  const recordPack = await readRecordPack(store, record, scope);
+  return findTable(recordPack, record.activityCode, record.tableKey);
 }

@@ -61,8 +61,16 @@ export async function readRecordScope(
   if (!record || record.deleted) return null;
   const scope = await readLocationScope(store, record.locationId);
   if (!scope) return null;
-  const recordPack =
-    (await store.packs.findPack(scope.project.packId, record.packVersion)) ?? scope.pack;
+  const recordPack = await readRecordPack(store, record, scope);
   const table = findTable(recordPack, record.activityCode, record.tableKey);
   return table ? { ...scope, record, recordPack, table } : null;
+}
+
+/** The version that `record` was created with, or the pinned one if the device lacks it. */
+export async function readRecordPack(
+  store: LocalStore,
+  record: StoredRecord,
+  { pack }: ProjectScope,
+): Promise<ConfigPack> {
+  return (await store.packs.findPack(pack.id, record.packVersion)) ?? pack;
 }
