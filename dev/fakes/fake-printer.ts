@@ -56,11 +56,11 @@ export function createFakePrinter(): FakePrinter {
   }
 
   return {
-    async scan(onUpdate) {
+    async scanForDevices(onUpdate) {
       throwInjectedFailure(SCAN_ERROR_CODES);
       onUpdate([FAKE_PRINTER_DEVICE, FAKE_UNSUPPORTED_DEVICE]);
     },
-    async pair(printerId) {
+    async pairPrinter(printerId) {
       if (printerId !== FAKE_PRINTER_DEVICE.id) throw new PrinterError("unsupportedPrinter");
       connectPrinter();
       isPaired = true;
@@ -68,11 +68,11 @@ export function createFakePrinter(): FakePrinter {
     restorePairing() {
       isPaired = true;
     },
-    async forget() {
+    async forgetPrinter() {
       isPaired = false;
       connection.setState("disconnected");
     },
-    async print(zpl) {
+    async printLabel(zpl) {
       if (!isPaired) throw new PrinterError("notPaired");
       connectPrinter();
       throwInjectedFailure();

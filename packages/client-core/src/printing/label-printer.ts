@@ -18,17 +18,17 @@ export interface LabelPrinter {
    * Calls `onUpdate` with all the devices found so far, likely printers first. Resolves when the scan
    * times out or `signal` aborts.
    */
-  scan(
+  scanForDevices(
     onUpdate: (devices: readonly DiscoveredDevice[]) => void,
     signal?: AbortSignal,
   ): Promise<void>;
   /** Connects and verifies that the device is supported. A failure keeps the previous pairing. */
-  pair(printerId: string): Promise<void>;
+  pairPrinter(printerId: string): Promise<void>;
   /** Selects a printer that an earlier launch paired, without connecting or prompting. */
   restorePairing(printerId: string): void;
-  forget(): Promise<void>;
+  forgetPrinter(): Promise<void>;
   /** Reconnects if necessary. Resolves once the printer has received all of `zpl`. */
-  print(zpl: string): Promise<void>;
+  printLabel(zpl: string): Promise<void>;
   /** Calls `listener` on each change. The initial state is `disconnected`. */
   subscribeToConnection(listener: (state: PrinterConnectionState) => void): Unsubscribe;
 }

@@ -40,14 +40,14 @@ export function createPrinterPairing(
       state.setState({ pairedPrinter });
     },
     async pairPrinter({ id, name }) {
-      await printer.pair(id);
+      await printer.pairPrinter(id);
       await settingsStore.setItem(STORAGE_KEY, JSON.stringify({ id, name }));
       state.setState({ pairedPrinter: { id, name } });
     },
     async forgetPrinter() {
       await settingsStore.removeItem(STORAGE_KEY);
       state.setState({ pairedPrinter: null });
-      await printer.forget();
+      await printer.forgetPrinter();
     },
   };
 }

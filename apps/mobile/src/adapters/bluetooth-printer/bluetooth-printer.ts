@@ -7,7 +7,7 @@ import { createConnectionManager } from "./connection-manager";
 import { scanForDevices } from "./device-scan";
 import { queryFault, writeText } from "./printer-connection";
 
-/** Zebra printers over Bluetooth LE. Nothing prompts until the first `scan`, `pair` or `print`. */
+/** Zebra printers over Bluetooth LE. Nothing prompts until the first `scanForDevices`, `pairPrinter` or `printLabel`. */
 export function createBluetoothPrinter(): LabelPrinter {
   const connectionManager = createConnectionManager();
   // Keeps the chunks of two labels from interleaving.
@@ -23,7 +23,7 @@ export function createBluetoothPrinter(): LabelPrinter {
 
   async function forgetPrinter(): Promise<void> {
     pairedPrinterId = null;
-    await connectionManager.disconnect();
+    await connectionManager.disconnectPrinter();
   }
 
   async function printLabel(zpl: string): Promise<void> {
@@ -37,17 +37,17 @@ export function createBluetoothPrinter(): LabelPrinter {
   }
 
   return {
-    async scan(onUpdate, signal) {
+    async scanForDevices(onUpdate, signal) {
       await requireLocationForScan();
       await runSerially(requireBluetooth);
       await scanForDevices(onUpdate, signal);
     },
-    pair: (printerId) => runSerially(() => pairPrinter(printerId)),
+    pairPrinter: (printerId) => runSerially(() => pairPrinter(printerId)),
     restorePairing(printerId) {
       pairedPrinterId = printerId;
     },
-    forget: () => runSerially(forgetPrinter),
-    print: (zpl) => runSerially(() => printLabel(zpl)),
+    forgetPrinter: () => runSerially(forgetPrinter),
+    printLabel: (zpl) => runSerially(() => printLabel(zpl)),
     subscribeToConnection: connectionManager.subscribe,
   };
 }

@@ -12,7 +12,7 @@ interface ConnectionManager {
     printerId: string,
     operation: (connection: PrinterConnection) => Promise<Result>,
   ): Promise<Result>;
-  disconnect(): Promise<void>;
+  disconnectPrinter(): Promise<void>;
   subscribe(listener: (state: PrinterConnectionState) => void): Unsubscribe;
 }
 
@@ -25,16 +25,16 @@ export function createConnectionManager(): ConnectionManager {
     stateStore.setState("disconnected");
   }
 
-  async function connect(printerId: string): Promise<PrinterConnection> {
+  async function connectPrinter(printerId: string): Promise<PrinterConnection> {
     if (connection?.printerId === printerId) return connection;
-    await disconnect();
+    await disconnectPrinter();
     stateStore.setState("connecting");
     connection = await openConnection(printerId);
     stateStore.setState("connected");
     return connection;
   }
 
-  async function disconnect(printerId = connection?.printerId): Promise<void> {
+  async function disconnectPrinter(printerId = connection?.printerId): Promise<void> {
     clearConnection();
     if (printerId !== undefined) await closeConnection(printerId);
   }
@@ -49,13 +49,13 @@ export function createConnectionManager(): ConnectionManager {
   return {
     async runConnected(printerId, operation) {
       try {
-        return await operation(await connect(printerId));
+        return await operation(await connectPrinter(printerId));
       } catch (cause) {
-        await disconnect(printerId);
+        await disconnectPrinter(printerId);
         throw cause instanceof PrinterError ? cause : new PrinterError("outOfRange", { cause });
       }
     },
-    disconnect,
+    disconnectPrinter,
     subscribe: stateStore.subscribe,
   };
 }

@@ -182,7 +182,9 @@ describe("changed samples", () => {
 
   test("a barcode replaced during the transfer still finds its sample", async () => {
     const sample = await enqueueSample("S1");
-    jest.spyOn(printer, "print").mockImplementation(() => editSample(sample, { barcode: "S9" }));
+    jest
+      .spyOn(printer, "printLabel")
+      .mockImplementation(() => editSample(sample, { barcode: "S9" }));
 
     await pairAndPrint();
 
@@ -204,7 +206,7 @@ describe("changed samples", () => {
 
 describe("failures", () => {
   test("a failed print is retried once, then shows its error and stops the queue", async () => {
-    const print = jest.spyOn(printer, "print");
+    const print = jest.spyOn(printer, "printLabel");
     printer.injectFailure("paperOut");
     await enqueueSample("S1", 2);
 
