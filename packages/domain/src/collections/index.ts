@@ -1,2 +1,1 @@
-export * from "./concatenate-chunks";
 export * from "./group-by";

@@ -12,7 +12,7 @@ export function findNearestTarget(
   let nearestTarget: StripLogTarget | null = null;
   let nearestDistance = MAX_DISTANCE;
   for (const target of targets) {
-    const distance = measureDistance(target.box, point);
+    const distance = measureDistanceToBox(target.box, point);
     if (distance > nearestDistance) continue;
     nearestTarget = target;
     nearestDistance = distance;
@@ -21,7 +21,7 @@ export function findNearestTarget(
 }
 
 /** 0 if the point is inside `box`. */
-function measureDistance(box: Box, [x, y]: Point): number {
+function measureDistanceToBox(box: Box, [x, y]: Point): number {
   return Math.hypot(
     Math.max(box.x - x, 0, x - box.x - box.width),
     Math.max(box.y - y, 0, y - box.y - box.height),

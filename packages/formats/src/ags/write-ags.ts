@@ -1,4 +1,3 @@
-import { concatenateChunks } from "@rockhead/domain/collections";
 import { strToU8 } from "fflate";
 
 import { forEachWithProgress, type ProgressListener } from "../progress";
@@ -53,4 +52,14 @@ function formatLine(descriptor: string, cells: readonly string[]): string {
 
 function escapeCell(cell: string): string {
   return toAgsText(cell).replace(/"/g, '""');
+}
+
+function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
 }

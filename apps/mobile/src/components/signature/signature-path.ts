@@ -14,12 +14,12 @@ export interface PadPoint {
 
 /** The stroke starts with a segment of zero length, so that a tap draws a dot. */
 export function startStroke(path: string, point: PadPoint, padWidth: number): string {
-  const coordinates = formatCoordinates(point, padWidth);
+  const coordinates = formatPathPoint(point, padWidth);
   return appendCommand(path, `M${coordinates}L${coordinates}`);
 }
 
 export function extendStroke(path: string, point: PadPoint, padWidth: number): string {
-  const command = `L${formatCoordinates(point, padWidth)}`;
+  const command = `L${formatPathPoint(point, padWidth)}`;
   return path === "" || path.endsWith(command) ? path : appendCommand(path, command);
 }
 
@@ -27,7 +27,7 @@ function appendCommand(path: string, command: string): string {
   return path.length < MAX_PATH_LENGTH ? path + command : path;
 }
 
-function formatCoordinates({ x, y }: PadPoint, padWidth: number): string {
+function formatPathPoint({ x, y }: PadPoint, padWidth: number): string {
   const scaleCoordinate = (coordinate: number, limit: number): number =>
     clampNumber(Math.round((coordinate * SIGNATURE_WIDTH) / padWidth), 0, limit);
   return `${scaleCoordinate(x, SIGNATURE_WIDTH)} ${scaleCoordinate(y, SIGNATURE_HEIGHT)}`;

@@ -8,18 +8,22 @@ import { createUkStandardPack } from "../../pack-templates";
 
 const LOCATION = buildLocation(randomUUID());
 const SOURCE = { pack: createUkStandardPack(randomUUID), depthUnit: "m" } as const;
-const SHIFT = createShift("08:00", "16:30");
+const SHIFT = buildShift("08:00", "16:30");
 
 function toTimestamp(localTime: string): string {
   return new Date(`2026-03-02T${localTime}`).toISOString();
 }
 
-function createRow(localTime: string, tableKey: string, values: LogRecord["values"]): LogRecord {
+function buildTableRecord(
+  localTime: string,
+  tableKey: string,
+  values: LogRecord["values"],
+): LogRecord {
   return buildRecord(LOCATION, { tableKey, values, createdAt: toTimestamp(localTime) });
 }
 
-function createShift(startTime: string, endTime?: string): LogRecord {
-  return createRow(startTime, "shifts", {
+function buildShift(startTime: string, endTime?: string): LogRecord {
+  return buildTableRecord(startTime, "shifts", {
     startedAt: toTimestamp(startTime),
     rig: "Rig 4",
     ...(endTime ? { endedAt: toTimestamp(endTime) } : {}),
@@ -28,13 +32,13 @@ function createShift(startTime: string, endTime?: string): LogRecord {
 
 test("totals count the undeleted records created during the shift", () => {
   const records = [
-    createRow("07:00", "samples", { top: 2 }),
-    createRow("09:00", "samples", { top: 3 }),
-    { ...createRow("09:10", "samples", { top: 30 }), deleted: true },
-    createRow("10:00", "coreRuns", { top: 4.1, base: 5.6 }),
-    createRow("11:00", "standingTime", { durationMinutes: 45 }),
-    createRow("16:30:20", "standingTime", { durationMinutes: 30 }),
-    createRow("17:00", "samples", { top: 9 }),
+    buildTableRecord("07:00", "samples", { top: 2 }),
+    buildTableRecord("09:00", "samples", { top: 3 }),
+    { ...buildTableRecord("09:10", "samples", { top: 30 }), deleted: true },
+    buildTableRecord("10:00", "coreRuns", { top: 4.1, base: 5.6 }),
+    buildTableRecord("11:00", "standingTime", { durationMinutes: 45 }),
+    buildTableRecord("16:30:20", "standingTime", { durationMinutes: 30 }),
+    buildTableRecord("17:00", "samples", { top: 9 }),
   ];
   expect(summarizeShift(SHIFT, records)).toMatchObject({
     startDepth: 2,
@@ -48,15 +52,19 @@ test("totals count the undeleted records created during the shift", () => {
 
 test("the progress entry that opens a shift gives its start depth", () => {
   const records = [
-    createRow("08:00", "progress", { top: 12 }),
-    createRow("16:30", "progress", { top: 20 }),
+    buildTableRecord("08:00", "progress", { top: 12 }),
+    buildTableRecord("16:30", "progress", { top: 20 }),
   ];
   expect(summarizeShift(SHIFT, records).drilledLength).toBe(8);
 });
 
 test("a shift that was never ended excludes the next shift's records", () => {
-  const openShift = createShift("08:00");
-  const records = [openShift, createShift("13:00"), createRow("14:00", "samples", { top: 1 })];
+  const openShift = buildShift("08:00");
+  const records = [
+    openShift,
+    buildShift("13:00"),
+    buildTableRecord("14:00", "samples", { top: 1 }),
+  ];
   expect(summarizeShift(openShift, records).sampleCount).toBe(0);
 });
 
@@ -69,7 +77,7 @@ test("the daily record states the hours and the shift's own fields", () => {
 
 test("standing time is listed with its start and its reason", () => {
   const values = { durationMinutes: 45, reason: "Access", startedAt: toTimestamp("10:15") };
-  const records = [createRow("11:00", "standingTime", values)];
+  const records = [buildTableRecord("11:00", "standingTime", values)];
   expect(buildDailyRecord(SHIFT, { ...SOURCE, records }).sections).toMatchObject([
     { title: "Standing time", rows: [{ label: "10:15", text: "Duration: 45 min · Access" }] },
   ]);

@@ -16,27 +16,36 @@ const MONDAY = "2027-01-04T08:00:00Z";
 const TUESDAY = "2027-01-05T08:00:00Z";
 const PROGRESS_TABLE = getStandardTable("progress");
 
-function buildRow(tableKey: string, values: LogRecord["values"], createdAt = MONDAY): LogRecord {
+function buildTableRecord(
+  tableKey: string,
+  values: LogRecord["values"],
+  createdAt = MONDAY,
+): LogRecord {
   return buildRecord(LOCATION, { tableKey, values, createdAt });
 }
 
 test("the latest shift is open while it has no end", () => {
-  const shift = buildRow("shifts", { startedAt: TUESDAY });
-  expect(findOpenShift([shift, buildRow("shifts", { startedAt: MONDAY })])).toBe(shift);
+  const shift = buildTableRecord("shifts", { startedAt: TUESDAY });
+  expect(findOpenShift([shift, buildTableRecord("shifts", { startedAt: MONDAY })])).toBe(shift);
 });
 
 test("a shift without an end is not open once a later one has ended", () => {
   const shifts = [
-    buildRow("shifts", { startedAt: MONDAY }),
-    buildRow("shifts", { startedAt: TUESDAY, endedAt: TUESDAY }),
+    buildTableRecord("shifts", { startedAt: MONDAY }),
+    buildTableRecord("shifts", { startedAt: TUESDAY, endedAt: TUESDAY }),
   ];
   expect(findOpenShift(shifts)).toBeUndefined();
 });
 
 test("only the rig and crew of the latest shift are carried", () => {
   const shifts = [
-    buildRow("shifts", { startedAt: TUESDAY, rig: "Dando 3000", crew: "Tom", weather: "Fine" }),
-    buildRow("shifts", { startedAt: MONDAY, rig: "Dando 2000" }),
+    buildTableRecord("shifts", {
+      startedAt: TUESDAY,
+      rig: "Dando 3000",
+      crew: "Tom",
+      weather: "Fine",
+    }),
+    buildTableRecord("shifts", { startedAt: MONDAY, rig: "Dando 2000" }),
   ];
   expect(getCarriedShiftValues(shifts)).toEqual({ rig: "Dando 3000", crew: "Tom" });
 });
@@ -47,10 +56,10 @@ test("progress in a new hole starts at ground level", () => {
 
 test("progress takes the greatest depth and the newest casing and water depths of any table", () => {
   const records = [
-    buildRow("progress", { top: 2, casingDepth: 1.5, waterDepth: "Dry" }),
-    buildRow("strata", { top: 0, base: 6.5 }),
-    buildRow("casing", { top: 6 }, TUESDAY),
-    buildRow("waterReadings", { top: 3.4, waterDepth: 2.7 }, TUESDAY),
+    buildTableRecord("progress", { top: 2, casingDepth: 1.5, waterDepth: "Dry" }),
+    buildTableRecord("strata", { top: 0, base: 6.5 }),
+    buildTableRecord("casing", { top: 6 }, TUESDAY),
+    buildTableRecord("waterReadings", { top: 3.4, waterDepth: 2.7 }, TUESDAY),
   ];
   expect(getLastProgressValues(PROGRESS_TABLE, records)).toEqual({
     top: 6.5,

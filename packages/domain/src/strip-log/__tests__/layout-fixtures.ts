@@ -9,12 +9,12 @@ import { layOutStripLog, type StripLogInput } from "..";
 const LOCATION = buildLocation(randomUUID());
 export const VIEWPORT = { width: 328, viewportHeight: 600 };
 
-export function createRow(tableKey: string, values: LogRecord["values"]): LogRecord {
+export function buildTableRecord(tableKey: string, values: LogRecord["values"]): LogRecord {
   return buildRecord(LOCATION, { tableKey, values });
 }
 
-export function createStratum(top: number, base: number, description = "Firm CLAY."): LogRecord {
-  return createRow("strata", { top, base, description });
+export function buildStratum(top: number, base: number, description = "Firm CLAY."): LogRecord {
+  return buildTableRecord("strata", { top, base, description });
 }
 
 export function layOutRecords(records: LogRecord[], overrides: Partial<StripLogInput> = {}) {

@@ -1,5 +1,5 @@
 import { getDepthY, type StripLogLayout } from "..";
-import { createRow, createStratum, layOutRecords, VIEWPORT } from "./layout-fixtures";
+import { buildTableRecord, buildStratum, layOutRecords, VIEWPORT } from "./layout-fixtures";
 
 function listLabels({ targets }: StripLogLayout): string[] {
   return targets.map((target) => target.label).sort();
@@ -15,21 +15,21 @@ function listIntervals(values: number[]): number[] {
 
 test("every kind of record has a target with its id", () => {
   const records = [
-    createStratum(0, 6),
-    createRow("samples", { top: 1, type: "B", ref: "S1" }),
-    createRow("spt", { top: 2 }),
-    createRow("coreRuns", { top: 4, base: 6 }),
-    createRow("waterStrikes", { top: 3 }),
-    createRow("casing", { top: 4 }),
-    createRow("backfill", { top: 0, base: 6, legendCode: "903" }),
-    createRow("installation", { top: 0, base: 3, type: "SLOTTED" }),
+    buildStratum(0, 6),
+    buildTableRecord("samples", { top: 1, type: "B", ref: "S1" }),
+    buildTableRecord("spt", { top: 2 }),
+    buildTableRecord("coreRuns", { top: 4, base: 6 }),
+    buildTableRecord("waterStrikes", { top: 3 }),
+    buildTableRecord("casing", { top: 4 }),
+    buildTableRecord("backfill", { top: 0, base: 6, legendCode: "903" }),
+    buildTableRecord("installation", { top: 0, base: 3, type: "SLOTTED" }),
   ];
   const recordIds = layOutRecords(records).targets.map((target) => target.recordId);
   expect(new Set(recordIds)).toEqual(new Set(records.map((record) => record.id)));
 });
 
 test("a stratum is hatched between its depths", () => {
-  const { shapes, scale } = layOutRecords([createStratum(1, 3, "Dense SAND.")]);
+  const { shapes, scale } = layOutRecords([buildStratum(1, 3, "Dense SAND.")]);
   expect(shapes.find((shape) => shape.kind === "hatch")).toMatchObject({
     material: { key: "sand" },
     y: getDepthY(scale, 1),
@@ -38,48 +38,50 @@ test("a stratum is hatched between its depths", () => {
 });
 
 test("gaps and overlaps are marked", () => {
-  const layout = layOutRecords([createStratum(0, 1.2), createStratum(1, 2), createStratum(3, 4)]);
+  const layout = layOutRecords([buildStratum(0, 1.2), buildStratum(1, 2), buildStratum(3, 4)]);
   expect(listLabels(layout).slice(-2)).toEqual(["Gap, 2.00 – 3.00 m", "Overlap, 1.00 – 1.20 m"]);
 });
 
 test("a deleted record is not drawn", () => {
-  expect(layOutRecords([{ ...createStratum(0, 1), deleted: true }]).targets).toEqual([]);
+  expect(layOutRecords([{ ...buildStratum(0, 1), deleted: true }]).targets).toEqual([]);
 });
 
 test("a draft is drawn faded instead of the record that it edits", () => {
-  const stratum = createStratum(0, 1);
-  const draft = { ...createStratum(0, 2, "Loose GRAVEL."), id: stratum.id };
+  const stratum = buildStratum(0, 1);
+  const draft = { ...buildStratum(0, 2, "Loose GRAVEL."), id: stratum.id };
   const hatches = layOutRecords([stratum], { draft }).shapes.filter(({ kind }) => kind === "hatch");
   expect(hatches).toMatchObject([{ material: { key: "gravel" }, opacity: 0.65 }]);
 });
 
 test("the driller's log is drawn while there are no strata", () => {
-  const entry = createRow("drillersLog", { top: 0, base: 2, description: "stiff clay" });
+  const entry = buildTableRecord("drillersLog", { top: 0, base: 2, description: "stiff clay" });
   expect(listLabels(layOutRecords([entry]))).toEqual(["Clay, 0.00 – 2.00 m"]);
 });
 
 test("core recovery is calculated from the recovered length", () => {
-  const run = createRow("coreRuns", { top: 2, base: 3.5, recovered: 1.2 });
+  const run = buildTableRecord("coreRuns", { top: 2, base: 3.5, recovered: 1.2 });
   expect(listLabels(layOutRecords([run]))).toEqual(["Core run, 80% recovery, 2.00 – 3.50 m"]);
 });
 
 test("a 1 m pit fills the viewport, with a tick every 0.1 m", () => {
-  const layout = layOutRecords([createStratum(0, 1)]);
+  const layout = layOutRecords([buildStratum(0, 1)]);
   expect(layout.height).toBeCloseTo(VIEWPORT.viewportHeight);
   expect(listTexts(layout)).toEqual(expect.arrayContaining(["0.0", "0.1", "0.7", "1.0"]));
 });
 
 test("a 100 m hole scrolls, with a line of text per metre", () => {
-  expect(layOutRecords([createStratum(0, 100)]).scale.unitsPerMetre).toBeGreaterThanOrEqual(24);
+  expect(layOutRecords([buildStratum(0, 100)]).scale.unitsPerMetre).toBeGreaterThanOrEqual(24);
 });
 
 test("ticks in feet are whole feet", () => {
-  const texts = listTexts(layOutRecords([createStratum(0, 9)], { depthUnit: "ft" }));
+  const texts = listTexts(layOutRecords([buildStratum(0, 9)], { depthUnit: "ft" }));
   expect(texts.slice(0, 4)).toEqual(["ft", "0", "5", "10"]);
 });
 
 test("the labels of samples at one depth do not collide", () => {
-  const samples = ["S1", "S2", "S3", "S4"].map((ref) => createRow("samples", { top: 2, ref }));
+  const samples = ["S1", "S2", "S3", "S4"].map((ref) =>
+    buildTableRecord("samples", { top: 2, ref }),
+  );
   const labelYs = layOutRecords(samples).shapes.flatMap((shape) =>
     shape.kind === "text" && /^S\d/.test(shape.text) ? shape.y : [],
   );
@@ -87,14 +89,14 @@ test("the labels of samples at one depth do not collide", () => {
 });
 
 test("adjacent thin layers have separate targets", () => {
-  const layout = layOutRecords([0, 0.01, 0.02].map((top) => createStratum(top, top + 0.01)));
+  const layout = layOutRecords([0, 0.01, 0.02].map((top) => buildStratum(top, top + 0.01)));
   const intervals = listIntervals(layout.targets.map(({ box }) => box.y));
   expect(intervals.map((interval) => Math.round(interval) >= 24)).toEqual([true, true]);
 });
 
 test("a mistyped depth of 65,000 m gives a drawing of bounded size", () => {
-  const pipe = createRow("installation", { top: 0, base: 65_000, type: "SLOTTED" });
-  const layout = layOutRecords([createStratum(0, 65_000), pipe]);
+  const pipe = buildTableRecord("installation", { top: 0, base: 65_000, type: "SLOTTED" });
+  const layout = layOutRecords([buildStratum(0, 65_000), pipe]);
   expect(layout.height).toBeLessThan(4100);
   expect(layout.shapes.length).toBeLessThan(250);
 });

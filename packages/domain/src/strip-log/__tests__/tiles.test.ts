@@ -1,9 +1,9 @@
 import { splitIntoTiles } from "..";
-import { createRow, createStratum, layOutRecords } from "./layout-fixtures";
+import { buildTableRecord, buildStratum, layOutRecords } from "./layout-fixtures";
 
 const LAYOUT = layOutRecords([
-  createStratum(0, 100),
-  ...[0, 20, 99].map((top) => createRow("samples", { top, ref: `S${top}` })),
+  buildStratum(0, 100),
+  ...[0, 20, 99].map((top) => buildTableRecord("samples", { top, ref: `S${top}` })),
 ]);
 const [HEADING_TILE, ...BODY_TILES] = splitIntoTiles(LAYOUT);
 

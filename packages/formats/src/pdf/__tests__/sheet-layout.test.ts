@@ -15,12 +15,12 @@ const project = buildProject();
 const location = buildLocation(project.id, { groundLevel: 12.4 });
 const pack = createUkStandardPack(randomUUID);
 
-function createRow(tableKey: string, values: LogRecord["values"]): LogRecord {
+function buildTableRecord(tableKey: string, values: LogRecord["values"]): LogRecord {
   return buildRecord(location, { tableKey, values });
 }
 
-function createStratum(top: number, base: number, description = "Firm CLAY."): LogRecord {
-  return createRow("strata", { top, base, description });
+function buildStratum(top: number, base: number, description = "Firm CLAY."): LogRecord {
+  return buildTableRecord("strata", { top, base, description });
 }
 
 function createWords(count: number, prefix = "word"): string[] {
@@ -49,7 +49,7 @@ test.each([
   [3, 25],
   [10, 50],
 ])("a hole %d m deep is one sheet at a true scale of 1:%d", (depth, scaleRatio) => {
-  const shapes = layOutSheets([createStratum(0, depth)]).flat();
+  const shapes = layOutSheets([buildStratum(0, depth)]).flat();
   expect(listTexts(shapes)).toEqual(expect.arrayContaining([`1:${scaleRatio}`, "1 of 1"]));
   expect(shapes.find((shape) => shape.kind === "hatch")?.height).toBeCloseTo(
     ((depth * 1000) / scaleRatio) * POINTS_PER_MM,
@@ -58,10 +58,10 @@ test.each([
 
 test("a sheet shows levels, samples, SPT results and calculated recovery", () => {
   const [shapes] = layOutSheets([
-    createStratum(0, 3.5),
-    createRow("samples", { top: 1, base: 1.5, type: "B", ref: "S2" }),
-    createRow("spt", { top: 1, type: "S", spt: createSptValue([2, 3, 3, 4, 4, 5]) }),
-    createRow("coreRuns", { top: 2, base: 3.5, recovered: 1.2 }),
+    buildStratum(0, 3.5),
+    buildTableRecord("samples", { top: 1, base: 1.5, type: "B", ref: "S2" }),
+    buildTableRecord("spt", { top: 1, type: "S", spt: createSptValue([2, 3, 3, 4, 4, 5]) }),
+    buildTableRecord("coreRuns", { top: 2, base: 3.5, recovered: 1.2 }),
   ]);
   expect(listTexts(shapes)).toEqual(
     expect.arrayContaining(["8.90", "1.00–1.50", "B S2", "SPT(S) N=16", "80"]),
@@ -69,7 +69,7 @@ test("a sheet shows levels, samples, SPT results and calculated recovery", () =>
 });
 
 test("a stratum that crosses the end of a sheet is named on the next one", () => {
-  const sheets = layOutSheets([createStratum(0, 14)]);
+  const sheets = layOutSheets([buildStratum(0, 14)]);
   expect(sheets.map((shapes) => listTexts(shapes, "CLAY"))).toEqual([
     ["Firm CLAY."],
     ["Continued: Firm CLAY."],
@@ -77,14 +77,14 @@ test("a stratum that crosses the end of a sheet is named on the next one", () =>
 });
 
 test("a sheet in feet ends on a whole number of feet", () => {
-  const [shapes] = layOutSheets([createStratum(0, 14)], "ft");
+  const [shapes] = layOutSheets([buildStratum(0, 14)], "ft");
   expect(listTexts(shapes)).toContain("Continued on the next sheet from 30.00 ft");
 });
 
 describe("long descriptions of thin layers", () => {
   const descriptions = createWords(40).map((prefix) => createWords(50, `${prefix}-`).join(" "));
   const sheets = layOutSheets(
-    descriptions.map((text, index) => createStratum(index / 20, (index + 1) / 20, text)),
+    descriptions.map((text, index) => buildStratum(index / 20, (index + 1) / 20, text)),
   );
 
   test("are printed in full and in order", () => {
@@ -104,29 +104,29 @@ describe("long descriptions of thin layers", () => {
 
 test("a description longer than a sheet is printed in full", () => {
   const description = createWords(1500).join(" ");
-  const shapes = layOutSheets([createStratum(0, 1, description)]).flat();
+  const shapes = layOutSheets([buildStratum(0, 1, description)]).flat();
   expect(listTexts(shapes, "word").join(" ")).toBe(description);
 });
 
 test("a word wider than its column is broken, not cut", () => {
-  const lines = listTexts(layOutSheets([createStratum(0, 1, "z".repeat(150))]).flat(), "z");
+  const lines = listTexts(layOutSheets([buildStratum(0, 1, "z".repeat(150))]).flat(), "z");
   expect([lines.length, lines.join("").length]).toEqual([3, 150]);
 });
 
 test("more samples at one depth than a sheet holds are all printed", () => {
   const refs = createWords(150, "ref");
-  const sheets = layOutSheets(refs.map((ref) => createRow("samples", { top: 2, ref })));
+  const sheets = layOutSheets(refs.map((ref) => buildTableRecord("samples", { top: 2, ref })));
   expect(listTexts(sheets.flat(), "ref")).toEqual(refs);
 });
 
 test("remarks that exceed the footer continue on a further page", () => {
   const remarks = createWords(500).join(" ");
-  const sheets = layOutSheets([createRow("method", { top: 0, base: 1, remarks })]);
+  const sheets = layOutSheets([buildTableRecord("method", { top: 0, base: 1, remarks })]);
   expect(listTexts(sheets.flat(), "word").join(" ")).toContain(remarks);
 });
 
 test("a mistyped depth of 65,000 m adds one sheet", () => {
-  expect(layOutSheets([createStratum(0, 6), createStratum(6, 65_000)])).toHaveLength(2);
+  expect(layOutSheets([buildStratum(0, 6), buildStratum(6, 65_000)])).toHaveLength(2);
 });
 
 test("a location without records has one sheet", () => {

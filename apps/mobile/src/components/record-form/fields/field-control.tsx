@@ -7,9 +7,9 @@ import { SignatureField } from "../../signature/signature-field";
 import { DescriptionInput } from "../description/description-input";
 import { useFieldValue, useForm } from "../state/form-context";
 import { CalculatedOutput } from "./calculated-output";
-import { ChoiceChips } from "./choice-chips";
 import type { FieldProps } from "./field-props";
 import { NumericInput } from "./numeric-input";
+import { OptionChips } from "./option-chips";
 import { PicklistInput } from "./picklist-input";
 import { PlainTextInput } from "./plain-text-input";
 import { SptInput } from "./spt-input";
@@ -33,7 +33,7 @@ export function FieldControl({ field }: FieldProps): ReactElement {
     case "picklist":
       return <PicklistInput field={field} />;
     case "bool":
-      return <ChoiceChips field={field} options={BOOLEAN_OPTIONS} />;
+      return <OptionChips field={field} options={BOOLEAN_OPTIONS} />;
     case "date":
     case "datetime":
       return <DateInput field={field} mode={field.type} />;

@@ -10,8 +10,8 @@ import { View } from "react-native";
 import { listRecentCodes } from "../form-presentation";
 import { useForm, useFormSlice } from "../state/form-context";
 import type { FormState } from "../state/form-store";
-import { ChoiceChips } from "./choice-chips";
 import type { FieldProps } from "./field-props";
+import { OptionChips } from "./option-chips";
 
 const MAX_CHIP_COUNT = 8;
 
@@ -31,7 +31,7 @@ export function PicklistInput({ field }: FieldProps): ReactElement {
 
   if (picklist.length <= MAX_CHIP_COUNT) {
     const options = codes.map((value) => ({ value, label: getPicklistLabel(field, value) }));
-    return <ChoiceChips field={field} options={options} />;
+    return <OptionChips field={field} options={options} />;
   }
   return (
     <View className="flex-row items-end gap-2">

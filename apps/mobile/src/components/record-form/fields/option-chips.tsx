@@ -5,12 +5,12 @@ import type { ReactElement } from "react";
 import { useFieldValue, useForm } from "../state/form-context";
 import type { FieldProps } from "./field-props";
 
-interface ChoiceChipsProps extends FieldProps {
+interface OptionChipsProps extends FieldProps {
   readonly options: readonly { readonly value: string | boolean; readonly label: string }[];
 }
 
 /** Pressing the selected chip of an optional field clears it. */
-export function ChoiceChips({ field, options }: ChoiceChipsProps): ReactElement {
+export function OptionChips({ field, options }: OptionChipsProps): ReactElement {
   const form = useForm();
   const selectedValue = useFieldValue(field);
 
