@@ -15,8 +15,8 @@ export interface BoundaryMove {
 }
 
 const BOUNDARIES = [
-  { ownEdge: "top", neighbourEdge: "base", direction: "above" },
-  { ownEdge: "base", neighbourEdge: "top", direction: "below" },
+  { ownEdge: "top", neighborEdge: "base", direction: "above" },
+  { ownEdge: "base", neighborEdge: "top", direction: "below" },
 ] as const;
 
 export function getBoundaryMoves(context: ValidationContext): BoundaryMove[] {
@@ -36,24 +36,24 @@ function breaksPackRule(context: ValidationContext, { id, values }: LogRecord): 
 
 function getBoundaryMove(
   { table, storedRecord, depths, siblings, depthUnit }: ValidationContext,
-  { ownEdge, neighbourEdge, direction }: (typeof BOUNDARIES)[number],
+  { ownEdge, neighborEdge, direction }: (typeof BOUNDARIES)[number],
 ): BoundaryMove | null {
   const oldDepth = storedRecord?.[ownEdge] ?? null;
   const newDepth = depths[ownEdge];
   if (oldDepth === null || newDepth === null || compareNumbers(oldDepth, newDepth) === 0) {
     return null;
   }
-  const fieldKey = table.depthKeys?.[neighbourEdge];
-  const neighbour = siblings
+  const fieldKey = table.depthKeys?.[neighborEdge];
+  const neighbor = siblings
     .filter(isInterval)
-    .find((sibling) => compareNumbers(sibling[neighbourEdge], oldDepth) === 0);
-  if (!neighbour || fieldKey === undefined) return null;
+    .find((sibling) => compareNumbers(sibling[neighborEdge], oldDepth) === 0);
+  if (!neighbor || fieldKey === undefined) return null;
   // The depth is not under `fieldKey` if it is calculated or the neighbour has another form.
-  if (getNumberValue(neighbour.values, fieldKey) === undefined) return null;
+  if (getNumberValue(neighbor.values, fieldKey) === undefined) return null;
 
-  const values = { ...neighbour.values, [fieldKey]: newDepth };
-  const record = { ...neighbour, [neighbourEdge]: newDepth, values };
+  const values = { ...neighbor.values, [fieldKey]: newDepth };
+  const record = { ...neighbor, [neighborEdge]: newDepth, values };
   if (!isInterval(record)) return null;
-  const subject = `the ${neighbourEdge} of the ${getRecordNoun(table)} ${direction}`;
+  const subject = `the ${neighborEdge} of the ${getRecordNoun(table)} ${direction}`;
   return { label: `Move ${subject} to ${formatDepth(newDepth, depthUnit)}`, record };
 }

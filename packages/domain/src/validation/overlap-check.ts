@@ -35,7 +35,7 @@ export function checkOverlap(context: ValidationContext): Finding[] {
 }
 
 function getSiblingsAfterSave(context: ValidationContext): LogRecord[] {
-  const moves = context.movesNeighbours ? getBoundaryMoves(context) : [];
+  const moves = context.movesNeighbors ? getBoundaryMoves(context) : [];
   return context.siblings.map(
     (sibling) => moves.find((move) => move.record.id === sibling.id)?.record ?? sibling,
   );

@@ -28,7 +28,7 @@ export interface ValidationInput {
   readonly projectCode: string;
   readonly depthUnit: DepthUnit;
   /** Whether the moves from `findBoundaryMoves` will be saved with this record. */
-  readonly movesNeighbours?: boolean;
+  readonly movesNeighbors?: boolean;
 }
 
 export interface ValidationContext extends Omit<ValidationInput, "values"> {

@@ -1,6 +1,5 @@
 import path from "node:path";
 
-import type { LogRecord } from "@rockhead/api-client";
 import {
   createFakePrinter,
   FAKE_PRINTER_DEVICE,
@@ -8,7 +7,7 @@ import {
   type FakePrinter,
 } from "@rockhead/dev/fakes/fake-printer";
 import { createMemoryKeyValueStore } from "@rockhead/dev/fakes/memory-key-value-store";
-import { openMemoryStore, saveNewRows } from "@rockhead/dev/fixtures/memory-store";
+import { openMemoryStore, saveNewRows, saveRecordEdit } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildProject, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { createCleanupStack, type CleanupStack } from "@rockhead/dev/node/cleanup-stack";
 import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
@@ -75,10 +74,6 @@ async function enqueueSample(barcode: string | null, containerCount = 1) {
   await saveNewRows(store, [sample]);
   await queue.enqueueLabels(sample.id);
   return sample;
-}
-
-function editSample(before: LogRecord, changes: Partial<LogRecord>) {
-  return store.saveChanges([{ rowType: "record", before, after: { ...before, ...changes } }]);
 }
 
 async function pairAndPrint() {
@@ -170,7 +165,7 @@ describe("queueing", () => {
 
 describe("changed samples", () => {
   test("a label has the barcode and container count at the time of printing", async () => {
-    await editSample(await enqueueSample("S1", 3), {
+    await saveRecordEdit(store, await enqueueSample("S1", 3), {
       barcode: "S9",
       values: { containerCount: 2 },
     });
@@ -184,7 +179,7 @@ describe("changed samples", () => {
     const sample = await enqueueSample("S1");
     jest
       .spyOn(printer, "printLabel")
-      .mockImplementation(() => editSample(sample, { barcode: "S9" }));
+      .mockImplementation(() => saveRecordEdit(store, sample, { barcode: "S9" }));
 
     await pairAndPrint();
 

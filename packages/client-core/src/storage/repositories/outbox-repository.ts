@@ -2,8 +2,8 @@ import type { PushResponse, Rejection, RowType } from "@rockhead/api-client";
 
 import type { SqlExecutor, Transaction } from "../../database";
 import type { StoreContext } from "../store-context";
-import { logTransfer, type SyncRun } from "./sync-log-repository";
 import { MAX_UTF8_BYTES_PER_CODE_UNIT } from "../writes/plan-mutation";
+import { logTransfer, type SyncRun } from "./sync-log-repository";
 
 const MAX_BATCH_MUTATIONS = 1000;
 /** The server's limit is 4 MiB; the remainder is for the envelope and separators. */

@@ -81,7 +81,7 @@ describe("a shared boundary", () => {
   });
 
   test("is no overlap once the move is accepted", () => {
-    const input = buildInput({ top: 0.5, base: 2.5 }, { ...edit, movesNeighbours: true });
+    const input = buildInput({ top: 0.5, base: 2.5 }, { ...edit, movesNeighbors: true });
     expect(validateRecord(input)).toEqual([]);
   });
 

@@ -33,7 +33,7 @@ export async function saveForm(
   await store.saveChanges([
     ...listLocationChanges(location, !storedRecord),
     { rowType: "record", before: storedRecord ?? null, after: record },
-    ...listNeighbourChanges(state),
+    ...listNeighborChanges(state),
   ]);
   return record;
 }
@@ -99,8 +99,8 @@ function listLocationChanges(location: Location, isNewRecord: boolean): RowChang
   ];
 }
 
-function listNeighbourChanges({ source, entries, evaluation }: EvaluatedForm): RowChange[] {
-  if (!entries.movesNeighbours) return [];
+function listNeighborChanges({ source, entries, evaluation }: EvaluatedForm): RowChange[] {
+  if (!entries.movesNeighbors) return [];
   return evaluation.boundaryMoves.map(({ record }) => ({
     rowType: "record",
     before: source.records.find(({ id }) => id === record.id) ?? null,

@@ -9,15 +9,15 @@ export function BoundaryOffer(): ReactElement | null {
   const title = useFormSlice(({ evaluation }) =>
     evaluation.boundaryMoves.map(({ label }) => label).join(". "),
   );
-  const movesNeighbours = useFormSlice(({ entries }) => entries.movesNeighbours);
+  const movesNeighbors = useFormSlice(({ entries }) => entries.movesNeighbors);
   if (title === "") return null;
   return (
     <View className="overflow-hidden rounded-xl border border-border bg-card">
       <ToggleRow
         role="checkbox"
         title={title}
-        isChecked={movesNeighbours}
-        onChange={(isChecked) => form.setMovesNeighbours(isChecked)}
+        isChecked={movesNeighbors}
+        onChange={(isChecked) => form.setMovesNeighbors(isChecked)}
       />
     </View>
   );

@@ -38,7 +38,7 @@ export function evaluateForm(content: FormContent): FormEvaluation {
     ...source,
     rules: source.pack.rules,
     values,
-    movesNeighbours: entries.movesNeighbours,
+    movesNeighbors: entries.movesNeighbors,
   };
 
   const parseFindings = parsedFields.flatMap(({ field, error }) =>

@@ -86,8 +86,8 @@ export class FormStore {
     this.editEntries({ reasons: { ...this.state.getState().entries.reasons, [ruleId]: reason } });
   }
 
-  setMovesNeighbours(movesNeighbours: boolean): void {
-    this.editEntries({ movesNeighbours });
+  setMovesNeighbors(movesNeighbors: boolean): void {
+    this.editEntries({ movesNeighbors });
     this.revealFindings();
   }
 

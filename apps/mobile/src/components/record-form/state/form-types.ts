@@ -3,7 +3,7 @@ import type { RecordValues } from "@rockhead/domain/tables";
 import type { ReasonsByRuleId, ValidationInput } from "@rockhead/domain/validation";
 
 /** What a form is built from and checked against. */
-export interface FormSource extends Omit<ValidationInput, "rules" | "values" | "movesNeighbours"> {
+export interface FormSource extends Omit<ValidationInput, "rules" | "values" | "movesNeighbors"> {
   readonly pack: PackDefinition;
   /** The project's latest records in `table`, newest first: the source of suggestions. */
   readonly recentRecords: readonly LogRecord[];
@@ -16,7 +16,7 @@ export interface FormEntries {
   /** Typed text by input id. It takes precedence over `values`. */
   readonly texts: Readonly<Record<string, string>>;
   readonly reasons: ReasonsByRuleId;
-  readonly movesNeighbours: boolean;
+  readonly movesNeighbors: boolean;
 }
 
 export interface FormContent {
@@ -25,5 +25,5 @@ export interface FormContent {
 }
 
 export function createEntries(values: RecordValues): FormEntries {
-  return { values, texts: {}, reasons: {}, movesNeighbours: false };
+  return { values, texts: {}, reasons: {}, movesNeighbors: false };
 }

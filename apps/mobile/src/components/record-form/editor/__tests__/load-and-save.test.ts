@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import type { ConfigPack, LogRecord } from "@rockhead/api-client";
+import type { ConfigPack } from "@rockhead/api-client";
 import type { LocalStore } from "@rockhead/client-core/storage";
-import { openMemoryStore, saveNewRows } from "@rockhead/dev/fixtures/memory-store";
+import { openMemoryStore, saveNewRows, saveRecordEdit } from "@rockhead/dev/fixtures/memory-store";
 import { STANDARD_PACK } from "@rockhead/dev/fixtures/pack-definitions";
 import { buildLocation, buildProject, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { editTables, removeField } from "@rockhead/domain/pack-edits";
@@ -67,12 +67,6 @@ async function openSampleForm(recordId?: string, prefill?: RecordValues) {
   return { ...loadedForm, saveValues, saveDraft };
 }
 
-function editSample(changes: Partial<LogRecord>) {
-  return store.saveChanges([
-    { rowType: "record", before: sample, after: { ...sample, ...changes } },
-  ]);
-}
-
 test("a new record makes a planned location active", async () => {
   await (await openSampleForm()).saveValues({ top: 2 });
 
@@ -98,7 +92,7 @@ test("a barcode that another location gained while the form was open blocks the 
 
 test("a label printed while the form was open still scans after the ref changes", async () => {
   const { saveValues } = await openSampleForm(sample.id);
-  await editSample({ labelPrintedAt: now.toISOString() });
+  await saveRecordEdit(store, sample, { labelPrintedAt: now.toISOString() });
 
   await saveValues({ ref: "S9" });
 
@@ -111,7 +105,7 @@ test("a label printed while the form was open still scans after the ref changes"
 
 test("a value that changed while the form was open is kept", async () => {
   const { saveValues } = await openSampleForm(sample.id);
-  await editSample({ values: { ...sample.values, type: "D" } });
+  await saveRecordEdit(store, sample, { values: { ...sample.values, type: "D" } });
 
   await saveValues({ container: "Tub" });
 
@@ -174,7 +168,7 @@ test("an edit of a record that a merge moved does not restore the merged locatio
   const { saveValues } = await openSampleForm(sample.id);
   const target = buildLocation(project.id);
   await saveNewRows(store, [target]);
-  await editSample({ locationId: target.id });
+  await saveRecordEdit(store, sample, { locationId: target.id });
   await store.deleteRow("location", location.id);
 
   await saveValues({ container: "Tub" });
