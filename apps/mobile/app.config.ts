@@ -15,6 +15,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Rockhead uses the local network when your company’s server is on it.",
+    },
   },
   android: {
     package: APPLICATION_ID,

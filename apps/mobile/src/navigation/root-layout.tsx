@@ -12,7 +12,7 @@ import { NavigationTheme } from "./navigation-theme";
 
 void SplashScreen.preventAutoHideAsync();
 
-export function RootLayout(): ReactElement | null {
+export function RootLayout(): ReactElement {
   const areFontsReady = useThemeFonts();
   const { status } = useSessionState();
   const isReady = areFontsReady && status !== "restoring";
@@ -21,13 +21,11 @@ export function RootLayout(): ReactElement | null {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  if (!isReady) return null;
+  // The providers mount behind the splash screen, so the first frame has its insets and theme.
   return (
     <GestureHandlerRootView>
       <UiProvider>
-        <NavigationTheme>
-          <RootStack />
-        </NavigationTheme>
+        <NavigationTheme>{isReady && <RootStack />}</NavigationTheme>
       </UiProvider>
     </GestureHandlerRootView>
   );

@@ -1,7 +1,7 @@
 import type { LocalStore, StoredPhoto } from "@rockhead/client-core/storage";
 import { IconButton } from "@rockhead/ui/icon-button";
 import { Screen } from "@rockhead/ui/screen";
-import { useLocalSearchParams } from "expo-router";
+import { Stack, useLocalSearchParams } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
@@ -52,6 +52,8 @@ function PhotoViewer({ photo, subject, photos }: PhotoScope): ReactElement {
       onBack={navigateBack}
       headerActions={<IconButton label="Delete photo" icon={Trash} onPress={deletePhoto} />}
     >
+      {/* On iOS, panning a zoomed photo to the right would otherwise go back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <View className="flex-1 gap-3 px-4 pb-safe-offset-4 landscape:flex-row">
         <PhotoPane photo={photo} previousPhoto={photos[index - 1]} nextPhoto={photos[index + 1]} />
         <View className="max-h-1/2 landscape:max-h-full landscape:w-84">

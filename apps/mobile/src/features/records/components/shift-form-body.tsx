@@ -1,6 +1,7 @@
 import { Button } from "@rockhead/ui/button";
+import { SheetScrollView, type SheetScrollViewHandle } from "@rockhead/ui/sheet-scroll-view";
 import { type ReactElement, type ReactNode, useCallback, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { ErrorNotice } from "../../../components/error-notice";
 import { FindingList } from "../../../components/record-form/findings/finding-list";
@@ -15,17 +16,17 @@ interface ShiftFormBodyProps extends ShiftControllerInput {
 
 export function ShiftFormBody({ header, submitLabel, ...input }: ShiftFormBodyProps): ReactElement {
   const { sectionForms, isSaving, saveError, submitForms } = useShiftController(input);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<SheetScrollViewHandle>(null);
   const contentRef = useRef<View>(null);
 
   const scrollToRow = useCallback((row: View) => {
     if (!contentRef.current) return;
-    row.measureLayout(contentRef.current, (_, y) => scrollViewRef.current?.scrollTo({ y }));
+    row.measureLayout(contentRef.current, (_, y) => scrollViewRef.current?.scrollToOffset(y));
   }, []);
 
   return (
     <>
-      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+      <SheetScrollView ref={scrollViewRef}>
         <View ref={contentRef} collapsable={false} className="gap-3 px-4 pb-4">
           {header}
           {sectionForms.map(({ table, form }) => (
@@ -35,7 +36,7 @@ export function ShiftFormBody({ header, submitLabel, ...input }: ShiftFormBodyPr
             </FormContext>
           ))}
         </View>
-      </ScrollView>
+      </SheetScrollView>
       <View className="gap-2 border-t border-border px-4 py-3">
         <ErrorNotice error={saveError} />
         <Button label={submitLabel} isBusy={isSaving} onPress={submitForms} />
