@@ -7,8 +7,11 @@ import { runExpo } from "./run-expo";
 
 const BUNDLE_DIRECTORY = "apps/mobile/dist/_expo/static/js";
 const DEVELOPMENT_SOURCE = /^[./]*(dev|e2e|benchmarks)\//;
+/** hermes-compiler has no binary for Linux on Arm. */
+const BYTECODE_ARGUMENTS =
+  process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
 
-runExpo(["export", "--platform=ios", "--platform=android", "--source-maps"]);
+runExpo(["export", "--platform=ios", "--platform=android", "--source-maps", ...BYTECODE_ARGUMENTS]);
 
 for (const platform of ["ios", "android"]) {
   const sources = listBundledSources(platform);
