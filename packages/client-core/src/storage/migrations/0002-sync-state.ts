@@ -14,7 +14,8 @@ CREATE TABLE outbox (
   payload TEXT NOT NULL
 );
 CREATE INDEX outbox_by_project ON outbox (project_id, rejection) WHERE acknowledged_at IS NULL;
-CREATE INDEX outbox_by_row ON outbox (row_id) WHERE acknowledged_at IS NULL;
+-- Not partial: row ids are random, so each acknowledged batch would rewrite most of its pages.
+CREATE INDEX outbox_by_row ON outbox (row_id);
 CREATE INDEX outbox_by_location ON outbox (location_id) WHERE acknowledged_at IS NULL;
 CREATE INDEX outbox_by_age ON outbox (acknowledged_at) WHERE acknowledged_at IS NOT NULL;
 CREATE VIEW unacknowledged_mutations AS SELECT * FROM outbox WHERE acknowledged_at IS NULL;
