@@ -1,8 +1,8 @@
 import type { PackDefinition } from "@rockhead/api-client";
 import type { LocationCount, LocationQuery } from "@rockhead/client-core/storage";
+import { formatCount } from "@rockhead/domain/numbers";
 import type { Option } from "@rockhead/ui/option-sheet";
 
-import { formatCount } from "@rockhead/domain/numbers";
 import type { FilterMenu } from "../../components/filter-chips";
 import { getActivityName, LOCATION_STATUS_BADGES } from "../../presentation/locations";
 

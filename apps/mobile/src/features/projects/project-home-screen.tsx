@@ -1,3 +1,4 @@
+import { formatCount } from "@rockhead/domain/numbers";
 import { Button } from "@rockhead/ui/button";
 import { IconButton } from "@rockhead/ui/icon-button";
 import { Screen } from "@rockhead/ui/screen";
@@ -11,11 +12,9 @@ import { View } from "react-native";
 
 import { FilterChips } from "../../components/filter-chips";
 import { ScreenLoader } from "../../components/screen-loader";
-import { formatCount } from "@rockhead/domain/numbers";
 import { joinDetails } from "../../presentation/details";
 import { type ProjectScope, readProjectScope } from "../../queries/scopes";
 import { useLocalQuery } from "../../queries/use-local-query";
-
 import { LocationList } from "./components/location-list";
 import { ProjectDownload } from "./components/project-download";
 import { ProjectMenu } from "./components/project-menu";

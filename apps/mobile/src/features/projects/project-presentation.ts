@@ -1,7 +1,7 @@
 import type { StoredProject } from "@rockhead/client-core/storage";
+import { formatCount } from "@rockhead/domain/numbers";
 import { isSameDay } from "date-fns/isSameDay";
 
-import { formatCount } from "@rockhead/domain/numbers";
 import { formatDay, formatTime, lowercaseRelativeDay } from "../../presentation/dates";
 
 export function describeLastSync(lastSyncedAt: string | null, now: Date): string {

@@ -1,9 +1,9 @@
+import { formatCount } from "@rockhead/domain/numbers";
 import { Notice } from "@rockhead/ui/notice";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { formatCount } from "@rockhead/domain/numbers";
 import { useSessionState } from "../../../services/app-context";
 import { useIsOnline } from "../../../services/use-is-online";
 

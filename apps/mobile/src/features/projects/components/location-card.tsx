@@ -1,5 +1,6 @@
 import type { PackDefinition } from "@rockhead/api-client";
 import type { LocationSummary } from "@rockhead/client-core/storage";
+import { formatCount } from "@rockhead/domain/numbers";
 import { Badge } from "@rockhead/ui/badge";
 import { Card } from "@rockhead/ui/card";
 import { Pressable } from "@rockhead/ui/pressable";
@@ -10,7 +11,6 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { formatCount } from "@rockhead/domain/numbers";
 import { joinDetails } from "../../../presentation/details";
 import {
   describeDepthProgress,

@@ -1,4 +1,5 @@
 import type { StoredProject } from "@rockhead/client-core/storage";
+import { formatCount } from "@rockhead/domain/numbers";
 import { Badge, type BadgeProps } from "@rockhead/ui/badge";
 import { Card } from "@rockhead/ui/card";
 import { usePaneCount } from "@rockhead/ui/pane-count";
@@ -13,7 +14,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { getPendingCountBadge } from "../../../presentation/badges";
-import { formatCount } from "@rockhead/domain/numbers";
 import { joinDetails } from "../../../presentation/details";
 import { useServices } from "../../../services/app-context";
 import { describeLastSync, describeProgress } from "../project-presentation";

@@ -1,3 +1,4 @@
+import { formatCount } from "@rockhead/domain/numbers";
 import { ConfirmDialog } from "@rockhead/ui/confirm-dialog";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
@@ -7,7 +8,6 @@ import LogOut from "lucide-react-native/icons/log-out";
 import UserRound from "lucide-react-native/icons/user-round";
 import { type ReactElement, useState } from "react";
 
-import { formatCount } from "@rockhead/domain/numbers";
 import { joinDetails } from "../../../presentation/details";
 import { ROLE_LABELS } from "../../../presentation/roles";
 import { useCommand } from "../../../queries/use-command";
