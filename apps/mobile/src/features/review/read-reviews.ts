@@ -12,8 +12,8 @@ import { findDuplicateLocIds } from "@rockhead/domain/validation";
 
 import { type ProjectScope, readLocationScope, readProjectScope } from "../../queries/scopes";
 
-/** Bounds one read, so that a large project shows its first locations while the rest are checked. */
-export const MAX_CHECKS_PER_READ = 100;
+/** These bound one read, so that a large project shows its first rows while the rest are checked. */
+export const MAX_CHECKS_PER_READ = { first: 20, later: 200 };
 
 interface ReviewScope extends ProjectScope {
   readonly projectCode: string;
@@ -117,7 +117,8 @@ async function refreshCache(
   const staleLocations = locations.filter(
     (location) => cache.get(location.id)?.inputKey !== getInputKey(location),
   );
-  const batch = staleLocations.slice(0, MAX_CHECKS_PER_READ);
+  const isFirstRead = !locations.some(({ id }) => cache.has(id));
+  const batch = staleLocations.slice(0, MAX_CHECKS_PER_READ[isFirstRead ? "first" : "later"]);
 
   for (const location of batch) {
     const records = await store.records.listLocationRecords(location.id);

@@ -94,7 +94,7 @@ describe("a second read", () => {
 test("a large project is checked over several reads", async () => {
   await saveNewRows(
     store,
-    Array.from({ length: MAX_CHECKS_PER_READ }, (_, index) =>
+    Array.from({ length: MAX_CHECKS_PER_READ.first }, (_, index) =>
       buildLocation(project.id, { locId: `WS${index}` }),
     ),
   );
