@@ -3,14 +3,17 @@ import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
 
 import type { LocalStore } from "..";
+import { listDispatches, listUndispatchedSamples } from "../../dispatch";
 import { acknowledgeOutbox, applyNextPage, openProjectStore, project } from "./store-support";
+
+type Operation = (store: LocalStore) => Promise<unknown>;
 
 const location = buildLocation(project.id);
 
 /** A step that reads a whole table, or every record of a project. */
 const UNBOUNDED_STEP = /^SCAN (locations|records|photos|conflicts|outbox$)|records_by_project/;
 
-test.each<[string, (store: LocalStore) => Promise<unknown>]>([
+test.each<[string, Operation]>([
   ["listing projects", (store) => store.projects.listProjects()],
   [
     "listing location cards",
@@ -31,6 +34,21 @@ test.each<[string, (store: LocalStore) => Promise<unknown>]>([
   ["pulling", (store) => applyNextPage(store, { records: [buildRecord(location)] })],
   ["deleting expired history", (store) => store.replication.deleteExpiredHistory()],
 ])("%s uses indexes", async (_, runOperation) => {
+  const steps = await listPlanSteps(runOperation);
+
+  expect(steps.filter((step) => UNBOUNDED_STEP.test(step))).toEqual([]);
+});
+
+test.each<[string, Operation]>([
+  ["dispatched_samples", (store) => listDispatches(store, project.id)],
+  ["undispatched_samples", (store) => listUndispatchedSamples(store, { projectId: project.id })],
+])("the expressions of the index %s match its query", async (indexName, runOperation) => {
+  const steps = await listPlanSteps(runOperation);
+
+  expect(steps).toContainEqual(expect.stringContaining(`INDEX ${indexName} `));
+});
+
+async function listPlanSteps(runOperation: Operation) {
   const connection = await openNodeSqlConnection(":memory:");
   const store = await openProjectStore({ connection });
   const spies = [jest.spyOn(connection, "queryRows"), jest.spyOn(connection, "runStatement")];
@@ -46,5 +64,5 @@ test.each<[string, (store: LocalStore) => Promise<unknown>]>([
     steps.push(...plan.map(({ detail }) => detail));
   }
   await store.close();
-  expect(steps.filter((step) => UNBOUNDED_STEP.test(step))).toEqual([]);
-});
+  return steps;
+}
