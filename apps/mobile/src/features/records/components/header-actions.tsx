@@ -15,6 +15,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { openCamera } from "../../../components/photos/open-camera";
+import { takesPhotos } from "../../../components/record-form/editor/editor-presentation";
 import { getPendingCountBadge } from "../../../presentation/badges";
 import { LOCATION_STATUS_BADGES } from "../../../presentation/locations";
 import { useDeleteRow } from "../../../queries/use-delete-row";
@@ -30,6 +31,10 @@ interface LogMenuItem extends MenuItem {
 export function HeaderActions({ controller }: ControllerProps): ReactElement {
   const { location, pendingCount } = controller.log;
   const menuItems = useMenuItems(controller);
+  // With two camera buttons in view, a core photo is easily attached to the location instead.
+  const hasFormCamera = controller.log.tables.some(
+    (table) => table.key === controller.editorRequest?.tableKey && takesPhotos(table),
+  );
   return (
     <>
       {controller.paneCount > 1 && (
@@ -38,11 +43,13 @@ export function HeaderActions({ controller }: ControllerProps): ReactElement {
           {pendingCount > 0 && <Badge {...getPendingCountBadge(pendingCount)} />}
         </View>
       )}
-      <IconButton
-        label="Take photo"
-        icon={Camera}
-        onPress={() => openCamera("location", location.id)}
-      />
+      {!hasFormCamera && (
+        <IconButton
+          label="Take photo"
+          icon={Camera}
+          onPress={() => openCamera("location", location.id)}
+        />
+      )}
       {controller.paneCount === 3 &&
         menuItems.map(
           ({ label, icon, onPress, isShortcut }) =>
