@@ -6,22 +6,29 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { QueryBoundary } from "../../../components/query-boundary";
 import { describeDepthProgress, LOCATION_STATUS_BADGES } from "../../../presentation/locations";
 import { useLocalQuery } from "../../../queries/use-local-query";
 import { useSettings } from "../../../services/app-context";
 import { readLocationShortcuts } from "../read-location-shortcuts";
 import { DepthBar } from "./depth-bar";
 
-export function LocationShortcuts({ projectId }: { readonly projectId: string }): ReactElement {
-  const { data: summaries = [] } = useLocalQuery(["locationShortcuts", projectId], (store) =>
+export function LocationShortcuts({
+  projectId,
+}: {
+  readonly projectId: string;
+}): ReactElement | null {
+  const query = useLocalQuery(["locationShortcuts", projectId], (store) =>
     readLocationShortcuts(store, projectId),
   );
+  // A covered screen does not read, so its spinner would never stop.
+  if (query.isPending && !query.isFetching) return null;
   return (
-    <>
-      {summaries.map((summary) => (
-        <ShortcutRow key={summary.location.id} summary={summary} />
-      ))}
-    </>
+    <QueryBoundary query={query}>
+      {(summaries) =>
+        summaries.map((summary) => <ShortcutRow key={summary.location.id} summary={summary} />)
+      }
+    </QueryBoundary>
   );
 }
 
