@@ -56,11 +56,11 @@ export function createFakePrinter(): FakePrinter {
   }
 
   return {
-    async scanForDevices(onUpdate) {
+    async scan(onUpdate) {
       throwInjectedFailure(SCAN_ERROR_CODES);
       onUpdate([FAKE_PRINTER_DEVICE, FAKE_UNSUPPORTED_DEVICE]);
     },
-    async pairPrinter(printerId) {
+    async pair(printerId) {
       if (printerId !== FAKE_PRINTER_DEVICE.id) throw new PrinterError("unsupportedPrinter");
       connectPrinter();
       isPaired = true;
@@ -68,11 +68,11 @@ export function createFakePrinter(): FakePrinter {
     restorePairing() {
       isPaired = true;
     },
-    async forgetPrinter() {
+    async forget() {
       isPaired = false;
       connection.setState("disconnected");
     },
-    async printLabel(zpl) {
+    async print(zpl) {
       if (!isPaired) throw new PrinterError("notPaired");
       connectPrinter();
       throwInjectedFailure();

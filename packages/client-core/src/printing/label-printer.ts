@@ -18,17 +18,17 @@ export interface LabelPrinter {
    * Calls `onUpdate` with all the devices found so far, likely printers first. Resolves when the scan
    * times out or `signal` aborts.
    */
-  scanForDevices(
+  scan(
     onUpdate: (devices: readonly DiscoveredDevice[]) => void,
     signal?: AbortSignal,
   ): Promise<void>;
   /** Connects and verifies that the device is supported. A failure keeps the previous pairing. */
-  pairPrinter(printerId: string): Promise<void>;
+  pair(printerId: string): Promise<void>;
   /** Selects a printer that an earlier launch paired, without connecting or prompting. */
   restorePairing(printerId: string): void;
-  forgetPrinter(): Promise<void>;
+  forget(): Promise<void>;
   /** Reconnects if necessary. Resolves once the printer has received all of `zpl`. */
-  printLabel(zpl: string): Promise<void>;
+  print(zpl: string): Promise<void>;
   /** Calls `listener` on each change. The initial state is `disconnected`. */
   subscribeToConnection(listener: (state: PrinterConnectionState) => void): Unsubscribe;
 }

@@ -40,14 +40,14 @@ export function createPrinterPairing(
       state.setState({ pairedPrinter });
     },
     async pairPrinter({ id, name }) {
-      await printer.pairPrinter(id);
+      await printer.pair(id);
       await settingsStore.setItem(STORAGE_KEY, JSON.stringify({ id, name }));
       state.setState({ pairedPrinter: { id, name } });
     },
     async forgetPrinter() {
       await settingsStore.removeItem(STORAGE_KEY);
       state.setState({ pairedPrinter: null });
-      await printer.forgetPrinter();
+      await printer.forget();
     },
   };
 }

@@ -7,7 +7,7 @@ import { createConnectionManager } from "./connection-manager";
 import { scanForDevices } from "./device-scan";
 import { queryFault, writeText } from "./printer-connection";
 
-/** Zebra printers over Bluetooth LE. Nothing prompts until the first `scanForDevices`, `pairPrinter` or `printLabel`. */
+/** Zebra printers over Bluetooth LE. Nothing prompts until the first `scan`, `pair` or `print`. */
 export function createBluetoothPrinter(): LabelPrinter {
   const connectionManager = createConnectionManager();
   // Keeps the chunks of two labels from interleaving.
@@ -37,17 +37,17 @@ export function createBluetoothPrinter(): LabelPrinter {
   }
 
   return {
-    async scanForDevices(onUpdate, signal) {
+    async scan(onUpdate, signal) {
       await requireLocationForScan();
       await runSerially(requireBluetooth);
       await scanForDevices(onUpdate, signal);
     },
-    pairPrinter: (printerId) => runSerially(() => pairPrinter(printerId)),
+    pair: (printerId) => runSerially(() => pairPrinter(printerId)),
     restorePairing(printerId) {
       pairedPrinterId = printerId;
     },
-    forgetPrinter: () => runSerially(forgetPrinter),
-    printLabel: (zpl) => runSerially(() => printLabel(zpl)),
+    forget: () => runSerially(forgetPrinter),
+    print: (zpl) => runSerially(() => printLabel(zpl)),
     subscribeToConnection: connectionManager.subscribe,
   };
 }

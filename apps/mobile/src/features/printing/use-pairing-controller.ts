@@ -24,7 +24,7 @@ export function usePairingController(onPaired: () => void): PairingController {
 
   const scan = useQuery({
     queryKey: SCAN_QUERY_KEY,
-    queryFn: ({ signal }) => labelPrinter.scanForDevices(setDevices, signal).then(() => null),
+    queryFn: ({ signal }) => labelPrinter.scan(setDevices, signal).then(() => null),
     refetchOnWindowFocus: false,
   });
   const pairing = useMutation({

@@ -178,7 +178,7 @@ describe("changed samples", () => {
   test("a barcode replaced during the transfer still finds its sample", async () => {
     const sample = await enqueueSample("S1");
     jest
-      .spyOn(printer, "printLabel")
+      .spyOn(printer, "print")
       .mockImplementation(() => saveRecordEdit(store, sample, { barcode: "S9" }));
 
     await pairAndPrint();
@@ -201,7 +201,7 @@ describe("changed samples", () => {
 
 describe("failures", () => {
   test("a failed print is retried once, then shows its error and stops the queue", async () => {
-    const print = jest.spyOn(printer, "printLabel");
+    const print = jest.spyOn(printer, "print");
     printer.injectFailure("paperOut");
     await enqueueSample("S1", 2);
 

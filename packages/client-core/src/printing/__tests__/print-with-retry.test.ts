@@ -10,7 +10,7 @@ let printer: FakePrinter;
 
 beforeEach(async () => {
   printer = createFakePrinter();
-  await printer.pairPrinter(FAKE_PRINTER_DEVICE.id);
+  await printer.pair(FAKE_PRINTER_DEVICE.id);
 });
 
 test("a print that fails once prints one label", async () => {

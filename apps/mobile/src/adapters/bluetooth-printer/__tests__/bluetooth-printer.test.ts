@@ -51,14 +51,14 @@ describe("access", () => {
   test("one refused Android permission is a denial", async () => {
     PermissionsAndroid.requestMultiple.mockResolvedValue({ scan: "granted", connect: "denied" });
 
-    expect(await getOutcome(printer.scanForDevices(jest.fn()))).toBe("permissionDenied");
+    expect(await getOutcome(printer.scan(jest.fn()))).toBe("permissionDenied");
   });
 
   test("Android 11 needs location services to scan but not to print", async () => {
     Object.assign(Platform, ANDROID_11);
 
-    expect(await getOutcome(printer.scanForDevices(jest.fn()))).toBe("locationRequired");
-    expect(await getOutcome(printer.printLabel(ZPL))).toBe("succeeded");
+    expect(await getOutcome(printer.scan(jest.fn()))).toBe("locationRequired");
+    expect(await getOutcome(printer.print(ZPL))).toBe("succeeded");
   });
 
   test.each([
@@ -68,7 +68,7 @@ describe("access", () => {
   ])("the state %s is reported as %s", async (state, expectedCode) => {
     ble.state = state;
 
-    expect(await getOutcome(printer.printLabel(ZPL))).toBe(expectedCode);
+    expect(await getOutcome(printer.print(ZPL))).toBe(expectedCode);
   });
 
   test("pairing waits for the answer to the iOS prompt", async () => {
@@ -76,17 +76,17 @@ describe("access", () => {
     ble.state = "unknown";
     setTimeout(() => ble.emitEvent("state", { state: "on" }), 20_000);
 
-    expect(await getOutcome(printer.pairPrinter("zebra"))).toBe("succeeded");
+    expect(await getOutcome(printer.pair("zebra"))).toBe("succeeded");
   });
 
   test("overlapping calls start the manager once", async () => {
-    await getOutcome(Promise.all([printer.scanForDevices(jest.fn()), printer.printLabel(ZPL)]));
+    await getOutcome(Promise.all([printer.scan(jest.fn()), printer.print(ZPL)]));
 
     expect(ble.startCount).toBe(1);
   });
 });
 
-describe("scanForDevices", () => {
+describe("scan", () => {
   test("lists each named device once, with likely printers first", async () => {
     const onUpdate = jest.fn();
     const peripherals = [
@@ -97,7 +97,7 @@ describe("scanForDevices", () => {
     ];
     setTimeout(() => peripherals.forEach((peripheral) => ble.emitEvent("discover", peripheral)), 1);
 
-    await getOutcome(printer.scanForDevices(onUpdate));
+    await getOutcome(printer.scan(onUpdate));
 
     expect(onUpdate).toHaveBeenLastCalledWith([
       { id: "zebra", name: "XXZKJ1", isLikelyPrinter: true },
@@ -107,7 +107,7 @@ describe("scanForDevices", () => {
 
   test("stops when aborted", async () => {
     const controller = new AbortController();
-    const scan = printer.scanForDevices(jest.fn(), controller.signal);
+    const scan = printer.scan(jest.fn(), controller.signal);
     await jest.advanceTimersByTimeAsync(1);
     expect(ble.isScanning).toBe(true);
 
@@ -118,12 +118,12 @@ describe("scanForDevices", () => {
   });
 });
 
-describe("pairPrinter", () => {
+describe("pair", () => {
   test("reports connecting, connected and a lost connection", async () => {
     const states: string[] = [];
     printer.subscribeToConnection((state) => states.push(state));
 
-    await printer.pairPrinter("zebra");
+    await printer.pair("zebra");
     ble.dropConnection();
 
     expect(states).toEqual(["connecting", "connected", "disconnected"]);
@@ -132,40 +132,40 @@ describe("pairPrinter", () => {
   test("disconnects from a device without Zebra's service and sends it nothing", async () => {
     ble.serviceUuids = ["180f"];
 
-    expect(await getOutcome(printer.pairPrinter("speaker"))).toBe("unsupportedPrinter");
+    expect(await getOutcome(printer.pair("speaker"))).toBe("unsupportedPrinter");
     expect(ble).toMatchObject({ connectedId: null, writtenChunks: [] });
   });
 
   test("cancels a connection attempt that times out", async () => {
     ble.isInRange = false;
 
-    expect(await getOutcome(printer.pairPrinter("zebra"))).toBe("outOfRange");
+    expect(await getOutcome(printer.pair("zebra"))).toBe("outOfRange");
     expect(ble.pendingConnectionId).toBeNull();
   });
 
   test("keeps the previous printer after a failure", async () => {
     ble.isInRange = false;
-    await getOutcome(printer.pairPrinter("second-zebra"));
+    await getOutcome(printer.pair("second-zebra"));
     ble.isInRange = true;
 
-    await printer.printLabel(ZPL);
+    await printer.print(ZPL);
 
     expect(ble.connectedId).toBe("zebra");
   });
 
   test("is undone by forget", async () => {
-    await printer.pairPrinter("zebra");
+    await printer.pair("zebra");
 
-    await printer.forgetPrinter();
+    await printer.forget();
 
-    expect(await getOutcome(printer.printLabel(ZPL))).toBe("notPaired");
+    expect(await getOutcome(printer.print(ZPL))).toBe("notPaired");
     expect(ble.connectedId).toBeNull();
   });
 });
 
-describe("printLabel", () => {
+describe("print", () => {
   test("selects ZPL, queries the status, then sends the label as UTF-8", async () => {
-    await printer.printLabel(ZPL);
+    await printer.print(ZPL);
 
     expect(ble.getWrittenText()).toBe(`! U1 setvar "device.languages" "zpl"\r\n~JX~HQES${ZPL}`);
   });
@@ -179,7 +179,7 @@ describe("printLabel", () => {
     Object.assign(Platform, platform);
     ble.mtu = mtu;
 
-    await printer.printLabel(ZPL);
+    await printer.print(ZPL);
 
     expect(Math.max(...ble.writtenChunks.map((chunk) => chunk.length))).toBe(expectedBytes);
   });
@@ -191,20 +191,20 @@ describe("printLabel", () => {
   ])("reports the flags %s as %s and sends no label", async (errorFlags, expectedCode) => {
     ble.errorFlags = errorFlags;
 
-    expect(await getOutcome(printer.printLabel(ZPL))).toBe(expectedCode);
+    expect(await getOutcome(printer.print(ZPL))).toBe(expectedCode);
     expect(ble.getWrittenText()).not.toContain("^XA");
   });
 
   test("proceeds when the status query gets no reply", async () => {
     ble.errorFlags = null;
 
-    await getOutcome(printer.printLabel(ZPL));
+    await getOutcome(printer.print(ZPL));
 
     expect(ble.getWrittenText()).toContain(ZPL);
   });
 
   test("sends concurrent labels in turn over one connection", async () => {
-    await Promise.all([printer.printLabel(ZPL), printer.printLabel(ZPL)]);
+    await Promise.all([printer.print(ZPL), printer.print(ZPL)]);
 
     expect(ble.getWrittenText()).toContain(`${ZPL}~HQES${ZPL}`);
     expect(ble.connectCount).toBe(1);
@@ -212,9 +212,9 @@ describe("printLabel", () => {
 
   test("reconnects after an interrupted transfer and cancels the partial label", async () => {
     ble.failingChunkIndex = 5;
-    expect(await getOutcome(printer.printLabel(ZPL))).toBe("outOfRange");
+    expect(await getOutcome(printer.print(ZPL))).toBe("outOfRange");
 
-    await printer.printLabel(ZPL);
+    await printer.print(ZPL);
 
     expect(ble.getWrittenText()).toContain(`~JX~HQES${ZPL}`);
   });
