@@ -1,6 +1,6 @@
-import type { Page } from "@playwright/test";
-
 import {
+  chooseMenuItem,
+  drawSignature,
   enterText,
   inspectScreen,
   openProject,
@@ -9,6 +9,7 @@ import {
   signIn,
   test,
 } from "../../support/browser";
+import { downloadFile, pickFile } from "../../support/browser/device-actions";
 import { buildSample, openSampleProject, scanBarcode } from "../../support/browser/sample-project";
 
 const CSV_TEXT =
@@ -26,36 +27,6 @@ const AGS_TEXT = `"GROUP","LOCA"
 "GROUP","LLPL"
 "HEADING","LOCA_ID","LLPL_LL"
 "DATA","BH101","48"`;
-
-async function chooseMenuItem(page: Page, label: string) {
-  await pressButton(page, "More actions");
-  await page.getByRole("dialog").getByRole("button", { name: label, exact: true }).click();
-}
-
-async function pickFile(page: Page, buttonName: string, name: string, text: string) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(text) });
-}
-
-async function downloadFile(page: Page, buttonName: string) {
-  const pendingDownload = page.waitForEvent("download");
-  await pressButton(page, buttonName);
-  const download = await pendingDownload;
-  await download.saveAs(test.info().outputPath(download.suggestedFilename()));
-}
-
-async function signField(page: Page, label: string) {
-  await pressButton(page, `${label}: Tap to sign`);
-  const pad = page.getByRole("img", { name: "Signature box" });
-  await pad.hover({ position: { x: 30, y: 80 } });
-  await page.mouse.down();
-  for (const [index, y] of [20, 85, 40, 75, 50].entries()) {
-    await pad.hover({ position: { x: 70 + 45 * index, y } });
-  }
-  await page.mouse.up();
-  await pressButton(page, "Done");
-}
 
 test("Import and Export", async ({ page }) => {
   await openSampleProject(page, []);
@@ -133,7 +104,9 @@ test("Sample dispatch", async ({ page }) => {
   await page.getByRole("checkbox", { name: "Triaxial" }).click();
   await inspectScreen(page, "dispatch-tests");
   await pressButton(page, "Done");
-  await signField(page, "Handed over by");
+  await pressButton(page, "Handed over by: Tap to sign");
+  await drawSignature(page);
+  await pressButton(page, "Done");
   await selectTab(page, /^Chosen/);
   await inspectScreen(page, "dispatch-chosen");
 

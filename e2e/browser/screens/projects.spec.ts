@@ -1,4 +1,5 @@
 import {
+  chooseMenuItem,
   enterText,
   inspectScreen,
   openProject,
@@ -33,7 +34,7 @@ test("Projects, Project home and Settings", async ({ page, context }) => {
   await inspectScreen(page, "settings-sign-out");
 });
 
-test("Empty Projects and Project home", async ({ page }) => {
+test("The empty states of Projects and of a project", async ({ page }) => {
   const organization = await createTestOrganization();
   await signIn(page, organization.admin);
   await inspectScreen(page, "projects-empty");
@@ -42,4 +43,18 @@ test("Empty Projects and Project home", async ({ page }) => {
   await page.reload();
   await openProject(page);
   await inspectScreen(page, "project-home-empty");
+
+  await pressButton(page, "Map list");
+  await page.getByText("Nothing to map yet").waitFor();
+  await inspectScreen(page, "map-empty");
+  await pressButton(page, "Back");
+
+  await chooseMenuItem(page, "Review");
+  await page.getByText("Nothing to review yet").waitFor();
+  await inspectScreen(page, "review-empty");
+  await pressButton(page, "Back");
+
+  await chooseMenuItem(page, "Export");
+  await page.getByText("Nothing to export yet").waitFor();
+  await inspectScreen(page, "export-empty");
 });

@@ -1,11 +1,13 @@
 import { expect, type Page } from "@playwright/test";
 
 import {
+  drawSignature,
   enterText,
   inspectScreen,
   openProject,
   pressButton,
   selectTab,
+  selectTerms,
   signIn,
   test,
 } from "../../support/browser";
@@ -21,10 +23,6 @@ test.beforeEach(async ({ page, context }) => {
 async function openNewRecord(page: Page, tabLabel: string, recordNoun: string) {
   await selectTab(page, new RegExp(`^${tabLabel}`));
   await pressButton(page, new RegExp(`^Add ${recordNoun}`));
-}
-
-async function selectTerms(page: Page, terms: string[]) {
-  for (const name of terms) await page.getByRole("checkbox", { name, exact: true }).click();
 }
 
 test("Stratum form", async ({ page }) => {
@@ -97,19 +95,7 @@ test("SPT, sample and shift forms", async ({ page }) => {
   await selectTab(page, /^Shifts/);
   await pressButton(page, /Dando 3000/);
   await pressButton(page, /^Driller’s signature/);
-  const signatureBox = page.getByRole("img", { name: "Signature box" });
-  await signatureBox.hover({ position: { x: 30, y: 80 } });
-  await page.mouse.down();
-  for (const [x, y] of [
-    [70, 20],
-    [90, 85],
-    [130, 40],
-    [150, 75],
-    [280, 50],
-  ] as const) {
-    await signatureBox.hover({ position: { x, y } });
-  }
-  await page.mouse.up();
+  await drawSignature(page);
   await inspectScreen(page, "record-form-signing");
   await pressButton(page, "Done");
   await page.getByRole("button", { name: "Clear Driller’s signature" }).scrollIntoViewIfNeeded();

@@ -1,40 +1,32 @@
 import { expect, type Page } from "@playwright/test";
 import { buildLocation } from "@rockhead/dev/fixtures/synced-rows";
 
-import { enterText, openProject, pressButton, selectTab, signIn, test } from "../support/browser";
+import {
+  chooseMenuItem,
+  chooseOption,
+  enterText,
+  getField,
+  openProject,
+  openTable,
+  pressButton,
+  selectTab,
+  signIn,
+  test,
+  typeInFocusedField,
+} from "../support/browser";
+import {
+  advanceClock,
+  listPrintedLabels,
+  measurePosition,
+  pairPrinter,
+} from "../support/browser/device-actions";
 import { createTestOrganization } from "../support/server";
 
 const WATER_DEPTHS_BY_MINUTE = { 5: "3.1", 10: "2.9", 15: "2.75", 20: "2.7" };
 
-function advanceClock(page: Page, minutes: number) {
-  return page.evaluate(
-    (milliseconds) => automationFakes.clock.advanceTime(milliseconds),
-    minutes * 60_000,
-  );
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole("textbox", { name, exact: true });
-}
-
-function chooseOption(page: Page, name: string) {
-  return page.getByRole("radio", { name, exact: true }).click();
-}
-
-/** Types without tapping the field, which therefore must have taken the focus. */
-async function typeInFocusedField(page: Page, label: string, text: string) {
-  await expect(getField(page, label)).toBeFocused();
-  await page.keyboard.type(text);
-}
-
 async function saveRecord(page: Page) {
   await pressButton(page, "Save");
   await page.getByRole("button", { name: "All tables" }).waitFor();
-}
-
-async function openTable(page: Page, label: string) {
-  await pressButton(page, "All tables");
-  await chooseOption(page, label);
 }
 
 test("a driller works a cable percussion shift without signal, then syncs", async ({
@@ -50,14 +42,7 @@ test("a driller works a cable percussion shift without signal, then syncs", asyn
   await signIn(page, driller);
   await openProject(page);
   await context.setOffline(true);
-
-  await test.step("pair the printer", async () => {
-    await pressButton(page, /^Print queue/);
-    await pressButton(page, "Scan for printers");
-    await pressButton(page, /Zebra ZQ521/);
-    await page.getByRole("button", { name: /test label/ }).waitFor();
-    await pressButton(page, "Back");
-  });
+  await pairPrinter(page);
 
   await test.step("start the shift", async () => {
     await pressButton(page, /^BH1/);
@@ -140,14 +125,10 @@ test("a driller works a cable percussion shift without signal, then syncs", asyn
   });
 
   await test.step("complete the hole", async () => {
-    await pressButton(page, "More actions");
-    await pressButton(page, "Complete location");
+    await chooseMenuItem(page, "Complete location");
     await pressButton(page, /^No final depth/);
     await pressButton(page, /^No position/);
-    await pressButton(page, "Use GPS");
-    await page.getByText("Hold still over the hole").waitFor();
-    await advanceClock(page, 0.2);
-    await page.getByText("Hold still over the hole").waitFor({ state: "hidden" });
+    await measurePosition(page);
     await pressButton(page, "Save location");
     await expect(page.getByText("Position recorded")).toBeVisible();
     await expect(page.getByText("All labels printed")).toBeVisible();
@@ -165,5 +146,5 @@ test("a driller works a cable percussion shift without signal, then syncs", asyn
   const { locations, records } = await organization.pullRows(project.id);
   expect(locations).toMatchObject([{ status: "complete", finalDepth: 6, positionSource: "gps" }]);
   expect(records).toHaveLength(13);
-  expect(await page.evaluate(() => automationFakes.labelPrinter.getLabels())).toHaveLength(2);
+  expect(await listPrintedLabels(page)).toHaveLength(2);
 });
