@@ -60,7 +60,11 @@ export async function createMember(
   return acceptInvitation(backend, extractOneTimeCode(await backend.takeMail(email)), login);
 }
 
-async function acceptInvitation(backend: Backend, code: string, login: Login): Promise<Account> {
+export async function acceptInvitation(
+  backend: Backend,
+  code: string,
+  login: Login,
+): Promise<Account> {
   const { displayName, password } = login;
   const session = await unwrapResponse(
     createNodeApiClient(backend.url).POST("/invitations/accept", {
