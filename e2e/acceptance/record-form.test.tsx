@@ -115,3 +115,22 @@ test("a keystroke renders only its input and the formula that depends on it", as
   renderSpy.mockRestore();
   expect(renderedLabels).toEqual(["Recovered", "Recovery · calculated"]);
 });
+
+test("a completed location warns, and still takes a record", async () => {
+  const context = await startAtLocation({ location: { status: "complete" } });
+  await openNewRecord("Strata", "stratum");
+
+  await screen.findByText("BH1 is marked complete. Saving changes its finished log.");
+  await fillFields({ Base: "1.2" });
+  await saveRecord();
+
+  await expectServerRecords(context, [FIRST_STRATUM]);
+});
+
+test("a completed location also warns before a split", async () => {
+  await startAtLocation({ location: { status: "complete" }, records: [FIRST_STRATUM] });
+
+  await pressButton("Split stratum");
+
+  expect(await screen.findByText(/^BH1 is marked complete/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { Sheet } from "@rockhead/ui/sheet";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { CompletedLocationNotice } from "../../../components/completed-location-notice";
 import { RestoredDraftNotice } from "../../../components/forms/restored-draft-notice";
 import { useDraftWriter, useStoredDraft } from "../../../queries/use-draft";
 import { useLocalQuery } from "../../../queries/use-local-query";
@@ -60,7 +61,12 @@ function LoadedShiftSheet({
     <Sheet title={openShiftId ? "End shift" : "Start shift"} onClose={closeSheet}>
       <ShiftFormBody
         key={draft?.savedAt}
-        header={draft && <RestoredDraftNotice savedAt={draft.savedAt} onDiscard={discardDraft} />}
+        header={
+          <>
+            <CompletedLocationNotice location={log.location} />
+            {draft && <RestoredDraftNotice savedAt={draft.savedAt} onDiscard={discardDraft} />}
+          </>
+        }
         scope={log}
         sections={sections}
         draftKey={draftKey}

@@ -11,6 +11,7 @@ import Scissors from "lucide-react-native/icons/scissors";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { CompletedLocationNotice } from "../../../components/completed-location-notice";
 import { ErrorNotice } from "../../../components/error-notice";
 import { useSettings } from "../../../services/app-context";
 import type { ControllerProps } from "../use-activity-log-controller";
@@ -39,6 +40,7 @@ function SplitForm({ controller, table }: SplitSheetProps): ReactElement {
   const { split, ...form } = useSplitController(controller, table);
   return (
     <SheetBody>
+      <CompletedLocationNotice location={controller.log.location} />
       <NumberField
         label="Split at"
         unit={controller.source.depthUnit}
