@@ -33,12 +33,12 @@ export function LocationList({
     );
   }
   return (
-    <QueryBoundary query={controller.summariesQuery}>
-      {(summaries) =>
-        summaries.length > 0 ? (
+    <QueryBoundary query={controller.summaries.query}>
+      {({ rows }) =>
+        rows.length > 0 ? (
           <CardGrid
-            items={summaries}
-            onEndReached={controller.loadNextPage}
+            {...controller.summaries.listProps}
+            items={rows}
             getKey={({ location }) => location.id}
             renderCard={(summary) => <LocationCard summary={summary} pack={pack} />}
           />
