@@ -2,7 +2,7 @@ import type { LogRecord, TableDef } from "@rockhead/api-client";
 import { toDepthValues } from "@rockhead/domain/records";
 import { findOpenShift, supportsOpenShifts } from "@rockhead/domain/shifts";
 import type { DepthRange, LogSource } from "@rockhead/domain/strip-log";
-import { TABLE_KEYS } from "@rockhead/domain/tables";
+import { findTable, TABLE_KEYS } from "@rockhead/domain/tables";
 import type { Action } from "@rockhead/ui/button";
 import { type PaneCount, usePaneCount } from "@rockhead/ui/pane-count";
 import { router, useLocalSearchParams } from "expo-router";
@@ -78,7 +78,7 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
       tabKey === LOG_TAB_KEY && paneCount === 1 ? undefined : (findTab(tabKey) ?? log.tables[0]),
     editorRequest,
     sheetName,
-    shiftAction: supportsOpenShifts(log.tables) ? shiftAction : null,
+    shiftAction: hasShiftAction(log) ? shiftAction : null,
     selectTab,
     openForm,
     openRecord({ id, tableKey }) {
@@ -97,4 +97,10 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
     },
     closeSheet: () => setSheetName(null),
   };
+}
+
+/** After a pack update removes the Shifts table, an open shift can end but no other can start. */
+function hasShiftAction({ tables, records, pack, location }: ActivityLog): boolean {
+  const canStartShift = findTable(pack, location.activityCode, TABLE_KEYS.shifts) !== undefined;
+  return supportsOpenShifts(tables) && (canStartShift || Boolean(findOpenShift(records)));
 }
