@@ -65,3 +65,15 @@ test("a driller has no Admin tab", async () => {
 
   expect(screen.queryByRole("tab", { name: "Admin" })).toBeNull();
 });
+
+test("the last sync shows its day when the app returns the next day", async () => {
+  const { device } = await startAtProjectHome();
+  await pressButton("Back");
+  await screen.findByText(/^Synced \d\d:\d\d$/);
+  device.network.setOnline(false);
+
+  device.clock.advanceTime(milliseconds({ days: 1 }));
+  device.foregroundMonitor.setState(true);
+
+  expect(await screen.findByText(/^Synced (yesterday|\d+ \w+)/)).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import History from "lucide-react-native/icons/history";
 import { type ReactElement, useState } from "react";
 
 import { formatDayAndTime } from "../../presentation/dates";
-import { useServices } from "../../services/app-context";
+import { useToday } from "../../services/use-today";
 
 interface RestoredDraftNoticeProps {
   readonly savedAt: string;
@@ -15,13 +15,13 @@ export function RestoredDraftNotice({
   savedAt,
   onDiscard,
 }: RestoredDraftNoticeProps): ReactElement {
-  const { clock } = useServices();
+  const today = useToday();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Notice
         icon={History}
-        message={`Unsaved entry restored · ${formatDayAndTime(savedAt, clock.getCurrentTime())}`}
+        message={`Unsaved entry restored · ${formatDayAndTime(savedAt, today)}`}
         actions={[{ label: "Discard it", onPress: () => setIsConfirming(true) }]}
       />
       {isConfirming && (

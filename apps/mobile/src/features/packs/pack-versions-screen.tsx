@@ -22,8 +22,8 @@ import { joinDetails } from "../../presentation/details";
 import { describeProjectCount } from "../../presentation/packs";
 import { useOrganization } from "../../queries/organization";
 import { useRemoteQuery } from "../../queries/use-remote-query";
-import { useServices } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";
+import { useToday } from "../../services/use-today";
 import { VersionSummary } from "./components/version-summary";
 
 interface PackVersionsProps {
@@ -45,7 +45,7 @@ export function PackVersionsScreen(): ReactElement {
 }
 
 function PackVersions({ pack, projects }: PackVersionsProps): ReactElement {
-  const now = useServices().clock.getCurrentTime();
+  const today = useToday();
   const [version, setVersion] = useState(pack.versions[0]?.version ?? 1);
   const query = useRemoteQuery(["packVersion", pack.id, version], async (api) => ({
     pack: await fetchPack(api, pack.id, version),
@@ -62,7 +62,7 @@ function PackVersions({ pack, projects }: PackVersionsProps): ReactElement {
           start={
             <RadioGroup
               title="Newest first"
-              options={pack.versions.map((summary) => toVersionOption(summary, now))}
+              options={pack.versions.map((summary) => toVersionOption(summary, today))}
               value={String(version)}
               onChange={(value) => setVersion(Number(value))}
             />
@@ -89,13 +89,13 @@ function PackVersions({ pack, projects }: PackVersionsProps): ReactElement {
 
 function toVersionOption(
   { version, publishedAt, projectCount }: PackVersionSummary,
-  now: Date,
+  today: Date,
 ): Option {
   return {
     value: String(version),
     label: `Version ${version}`,
     description: publishedAt
-      ? joinDetails(formatDayAndTime(publishedAt, now), describeProjectCount(projectCount))
+      ? joinDetails(formatDayAndTime(publishedAt, today), describeProjectCount(projectCount))
       : "Draft, not published yet",
   };
 }

@@ -12,7 +12,7 @@ import { DetailFrame, DetailLoader } from "../../components/list-detail";
 import { StatGrid } from "../../components/stat-grid";
 import { formatDayAndTime } from "../../presentation/dates";
 import { useLocalQuery } from "../../queries/use-local-query";
-import { useServices } from "../../services/app-context";
+import { useToday } from "../../services/use-today";
 import { ConflictCard } from "./components/conflict-card";
 import { SyncErrorNotice } from "./components/sync-error-notice";
 
@@ -24,7 +24,7 @@ export function SyncLogScreen(): ReactElement {
 }
 
 export function SyncLogDetail({ syncLogId }: { readonly syncLogId: string }): ReactElement {
-  const { clock } = useServices();
+  const today = useToday();
   const query = useLocalQuery(["syncLog", syncLogId], (store) =>
     store.syncLogs.findSyncLog(syncLogId),
   );
@@ -41,10 +41,7 @@ export function SyncLogDetail({ syncLogId }: { readonly syncLogId: string }): Re
       }
     >
       {(log) => (
-        <DetailFrame
-          title={TITLE}
-          subtitle={formatDayAndTime(log.startedAt, clock.getCurrentTime())}
-        >
+        <DetailFrame title={TITLE} subtitle={formatDayAndTime(log.startedAt, today)}>
           <FlatList
             data={log.conflicts}
             keyExtractor={({ id }) => id}

@@ -5,8 +5,9 @@ import { useState } from "react";
 import { useHasDetailPane, useSelectedId } from "../../components/list-detail";
 import { useCommand } from "../../queries/use-command";
 import { useLocalQuery } from "../../queries/use-local-query";
-import { useServices, useSettings } from "../../services/app-context";
+import { useSettings } from "../../services/app-context";
 import { useSession } from "../../services/session-context";
+import { useToday } from "../../services/use-today";
 import { readSyncOverview, type SyncOverview } from "./read-sync-overview";
 import { buildSyncEntries, type SyncEntries, type SyncEntry } from "./sync-entries";
 
@@ -27,7 +28,7 @@ export interface SyncController {
 
 export function useSyncController(): SyncController {
   const { sync } = useSession();
-  const { clock } = useServices();
+  const today = useToday();
   const { depthUnit } = useSettings();
   const hasDetailPane = useHasDetailPane();
   const [syncLogLimit, setSyncLogLimit] = useState(INITIAL_SYNC_LOG_COUNT);
@@ -39,9 +40,7 @@ export function useSyncController(): SyncController {
   );
 
   const overview = overviewQuery.data;
-  const entries = overview
-    ? buildSyncEntries(overview, depthUnit, clock.getCurrentTime())
-    : NO_ENTRIES;
+  const entries = overview ? buildSyncEntries(overview, depthUnit, today) : NO_ENTRIES;
   const selectableEntries = [...entries.attention, ...entries.history].filter(
     ({ detailKind }) => detailKind,
   );

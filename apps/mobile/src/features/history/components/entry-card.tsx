@@ -10,7 +10,8 @@ import { FieldDifferenceRow } from "../../../components/field-difference-row";
 import { getAuthorName } from "../../../presentation/authors";
 import { formatDayAndTime } from "../../../presentation/dates";
 import type { RowSubject } from "../../../queries/row-subject";
-import { useServices, useSettings } from "../../../services/app-context";
+import { useSettings } from "../../../services/app-context";
+import { useToday } from "../../../services/use-today";
 import { summarizeEntry } from "../history-presentation";
 
 interface EntryCardProps {
@@ -20,7 +21,7 @@ interface EntryCardProps {
 }
 
 export function EntryCard({ entry, subject, conflicts }: EntryCardProps): ReactElement {
-  const { clock } = useServices();
+  const today = useToday();
   const { depthUnit } = useSettings();
   const { actionLabel, differences } = summarizeEntry(entry, conflicts, { ...subject, depthUnit });
 
@@ -29,9 +30,7 @@ export function EntryCard({ entry, subject, conflicts }: EntryCardProps): ReactE
       <View className="flex-row items-start gap-2 md:w-72">
         <View className="flex-1">
           <Text variant="subheading">{getAuthorName(subject.project, entry.userId)}</Text>
-          <Text variant="secondary">
-            {formatDayAndTime(entry.editedAt, clock.getCurrentTime())}
-          </Text>
+          <Text variant="secondary">{formatDayAndTime(entry.editedAt, today)}</Text>
         </View>
         <Badge label={actionLabel} tone={entry.isCreation ? "success" : "neutral"} />
       </View>

@@ -11,12 +11,12 @@ import { type ReactElement, useState } from "react";
 import { formatDayAndTime } from "../../../presentation/dates";
 import { getUploadBadge } from "../../../presentation/photos";
 import { usePhotoUploadStatus } from "../../../queries/use-photo-uploads";
-import { useServices } from "../../../services/app-context";
 import { useSessionServices } from "../../../services/session-services";
+import { useToday } from "../../../services/use-today";
 import { CaptionSheet } from "./caption-sheet";
 
 export function PhotoDetails({ photo }: { readonly photo: StoredPhoto }): ReactElement {
-  const { clock } = useServices();
+  const today = useToday();
   const [isEditing, setIsEditing] = useState(false);
   const { caption, lat, lon } = photo;
 
@@ -32,7 +32,7 @@ export function PhotoDetails({ photo }: { readonly photo: StoredPhoto }): ReactE
           }
         />
         <ListRow
-          title={formatDayAndTime(photo.takenAt, clock.getCurrentTime())}
+          title={formatDayAndTime(photo.takenAt, today)}
           subtitle={lat === null || lon === null ? "No GPS position" : formatLatLon(lat, lon)}
           trailing={<Badge {...getUploadBadge(photo)} />}
         />

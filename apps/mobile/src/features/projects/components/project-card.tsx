@@ -15,7 +15,7 @@ import { View } from "react-native";
 
 import { getPendingCountBadge } from "../../../presentation/badges";
 import { joinDetails } from "../../../presentation/details";
-import { useServices } from "../../../services/app-context";
+import { useToday } from "../../../services/use-today";
 import { describeLastSync, describeProgress } from "../project-presentation";
 import { LocationShortcuts } from "./location-shortcuts";
 
@@ -34,7 +34,7 @@ export function ProjectCard({ project }: ProjectCardProps): ReactElement {
 }
 
 function ProjectSummary({ project }: ProjectCardProps): ReactElement {
-  const { clock } = useServices();
+  const today = useToday();
   return (
     <Pressable onPress={() => router.push(`/projects/${project.id}`)} className="gap-2 p-4">
       <View className="flex-row items-center gap-2">
@@ -51,9 +51,7 @@ function ProjectSummary({ project }: ProjectCardProps): ReactElement {
       />
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="secondary">{describeProgress(project)}</Text>
-        <Text variant="secondary">
-          {describeLastSync(project.lastSyncedAt, clock.getCurrentTime())}
-        </Text>
+        <Text variant="secondary">{describeLastSync(project.lastSyncedAt, today)}</Text>
       </View>
     </Pressable>
   );

@@ -7,7 +7,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { PENDING_BADGE } from "../../../presentation/badges";
-import { useServices, useSettings } from "../../../services/app-context";
+import { useSettings } from "../../../services/app-context";
+import { useToday } from "../../../services/use-today";
 import { listRecordBadges, type RecordFlags } from "../record-badges";
 import { describeRecord, keepLabelsWithNumbers } from "../record-presentation";
 import { RecordSwatch } from "./record-swatch";
@@ -28,8 +29,8 @@ export function RecordRow({
   ...flags
 }: RecordRowProps): ReactElement {
   const { depthUnit } = useSettings();
-  const { clock } = useServices();
-  const { title, summary } = describeRecord(record, table, depthUnit, clock.getCurrentTime());
+  const today = useToday();
+  const { title, summary } = describeRecord(record, table, depthUnit, today);
   const badges = listRecordBadges(record, flags);
   return (
     <Pressable

@@ -11,8 +11,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { formatTime } from "../../../presentation/dates";
-import { useServices } from "../../../services/app-context";
 import { useSession } from "../../../services/session-context";
+import { useToday } from "../../../services/use-today";
 import type { ControllerProps } from "../use-activity-log-controller";
 
 /** The open shift, or for a driller at an unfinished hole, the reminder to start one. */
@@ -20,7 +20,7 @@ export function ShiftStatus({
   controller: { log, shiftAction },
 }: ControllerProps): ReactElement | null {
   const { user } = useSession();
-  const { clock } = useServices();
+  const today = useToday();
   const openShift = findOpenShift(log.records);
   const needsShift = user.role === "driller" && log.location.status !== "complete";
   if (!shiftAction || !(openShift || needsShift)) return null;
@@ -30,7 +30,7 @@ export function ShiftStatus({
     <View className="flex-row items-center gap-2 rounded-xl bg-muted pl-3">
       <Icon glyph={HardHat} size={20} />
       <Text variant="label" color="foreground" className="flex-1">
-        {startedAt ? describeOpenShift(startedAt, clock.getCurrentTime()) : "Not on shift"}
+        {startedAt ? describeOpenShift(startedAt, today) : "Not on shift"}
       </Text>
       <Button
         label={shiftAction.label}

@@ -13,7 +13,7 @@ import { View } from "react-native";
 import { describeEdit } from "../../../presentation/authors";
 import { joinDetails } from "../../../presentation/details";
 import { LOCATION_STATUS_BADGES } from "../../../presentation/locations";
-import { useServices } from "../../../services/app-context";
+import { useToday } from "../../../services/use-today";
 import { listIssueBadges } from "../review-presentation";
 
 const REVIEWED_BADGE: BadgeProps = { label: "Reviewed", tone: "success", icon: Check };
@@ -26,7 +26,7 @@ interface ReviewRowProps {
 }
 
 export function ReviewRow({ review, project, isSelected, onPress }: ReviewRowProps): ReactElement {
-  const { clock } = useServices();
+  const today = useToday();
   const { location, recordCount } = review;
   const [latestContribution] = review.contributions;
   const badges = [
@@ -53,7 +53,7 @@ export function ReviewRow({ review, project, isSelected, onPress }: ReviewRowPro
         </View>
         <Text variant="secondary">
           {latestContribution
-            ? describeEdit(project, latestContribution, clock.getCurrentTime())
+            ? describeEdit(project, latestContribution, today)
             : "Nothing logged yet"}
         </Text>
         {badges.length > 0 && (

@@ -9,7 +9,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { describeEdit } from "../../../presentation/authors";
-import { useServices } from "../../../services/app-context";
+import { useToday } from "../../../services/use-today";
 import type { ScopedReview } from "../read-reviews";
 import { describeContribution } from "../review-presentation";
 
@@ -18,7 +18,7 @@ interface ReviewSummaryProps {
 }
 
 export function ReviewSummary({ scope }: ReviewSummaryProps): ReactElement {
-  const { clock } = useServices();
+  const today = useToday();
   const { location, contributions, issues } = scope.review;
   const packs = [scope.pack, ...scope.packsByVersion.values()];
 
@@ -30,7 +30,7 @@ export function ReviewSummary({ scope }: ReviewSummaryProps): ReactElement {
           <ListRow
             key={contribution.userId}
             icon={User}
-            title={describeEdit(scope.project, contribution, clock.getCurrentTime())}
+            title={describeEdit(scope.project, contribution, today)}
             subtitle={describeContribution(contribution, packs)}
           />
         ))}
@@ -59,15 +59,11 @@ export function ReviewSummary({ scope }: ReviewSummaryProps): ReactElement {
 }
 
 function ReviewMarkNotice({ scope: { project, review } }: ReviewSummaryProps): ReactElement | null {
-  const { clock } = useServices();
+  const today = useToday();
   const { reviewedAt, reviewedBy } = review.location;
   if (reviewedAt === null || reviewedBy === null) return null;
   if (!review.isReviewed) return <Notice message="Changed on this device since it was reviewed." />;
-  const editText = describeEdit(
-    project,
-    { userId: reviewedBy, editedAt: reviewedAt },
-    clock.getCurrentTime(),
-  );
+  const editText = describeEdit(project, { userId: reviewedBy, editedAt: reviewedAt }, today);
   return (
     <Notice tone="success" message={`Reviewed by ${editText}. A later edit clears the mark.`} />
   );

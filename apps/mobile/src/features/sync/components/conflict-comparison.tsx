@@ -11,7 +11,8 @@ import {
   listFieldDifferences,
 } from "../../../presentation/field-differences";
 import type { RowSubject } from "../../../queries/row-subject";
-import { useServices, useSettings } from "../../../services/app-context";
+import { useSettings } from "../../../services/app-context";
+import { useToday } from "../../../services/use-today";
 
 const KEPT_BADGE: BadgeProps = { label: "Kept", tone: "success", icon: Check };
 const RESTORED_BADGE: BadgeProps = { ...KEPT_BADGE, label: "Restored" };
@@ -35,7 +36,7 @@ export function ConflictComparison({
   isRestored,
 }: ConflictProps & { readonly isRestored: boolean }): ReactElement {
   const { depthUnit } = useSettings();
-  const now = useServices().clock.getCurrentTime();
+  const today = useToday();
   const { winner, loser } = conflict;
   const { project } = subject;
   const winnerName = getAuthorName(project, winner.userId);
@@ -53,13 +54,13 @@ export function ConflictComparison({
     <View className="flex-row flex-wrap gap-2">
       <SideValues
         badge={isRestored ? REPLACED_BADGE : KEPT_BADGE}
-        editText={describeEdit(project, winner, now)}
+        editText={describeEdit(project, winner, today)}
         differences={differences}
         textKey="afterText"
       />
       <SideValues
         badge={isRestored ? RESTORED_BADGE : REPLACED_BADGE}
-        editText={describeEdit(project, loser, now)}
+        editText={describeEdit(project, loser, today)}
         differences={differences}
         textKey="beforeText"
       />

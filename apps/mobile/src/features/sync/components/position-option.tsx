@@ -9,7 +9,7 @@ import { View } from "react-native";
 
 import { describeEdit } from "../../../presentation/authors";
 import { formatCoordinates } from "../../../presentation/positions";
-import { useServices } from "../../../services/app-context";
+import { useToday } from "../../../services/use-today";
 import { describeSource, getSidePosition } from "../position-presentation";
 
 interface PositionOptionProps {
@@ -27,7 +27,7 @@ export function PositionOption({
   isSelected,
   onSelect,
 }: PositionOptionProps): ReactElement {
-  const { clock } = useServices();
+  const today = useToday();
   const position = getSidePosition(side);
   return (
     <Pressable
@@ -46,7 +46,7 @@ export function PositionOption({
       <View className="flex-1">
         <Text variant="strong">{describeSource(position)}</Text>
         <Text variant="secondary">{formatCoordinates(position)}</Text>
-        <Text variant="secondary">{describeEdit(project, side, clock.getCurrentTime())}</Text>
+        <Text variant="secondary">{describeEdit(project, side, today)}</Text>
       </View>
       <Icon
         glyph={isSelected ? CircleCheck : Circle}

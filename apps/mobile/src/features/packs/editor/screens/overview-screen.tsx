@@ -13,8 +13,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { formatDayAndTime } from "../../../../presentation/dates";
-import { useServices } from "../../../../services/app-context";
 import { navigateBack } from "../../../../services/navigate-back";
+import { useToday } from "../../../../services/use-today";
 import { getNextVersion } from "../../pack-draft";
 import { describeDraft, listDistinctProblems } from "../../pack-presentation";
 import { getProblemCountBadge } from "../components/badges";
@@ -35,7 +35,7 @@ const FIRST_PROFILE_MESSAGE =
 
 export function OverviewScreen(): ReactElement {
   const { pack, draft, problems, changeCount, restoredAt } = usePackEditor();
-  const { clock } = useServices();
+  const today = useToday();
   const isPhone = usePaneCount() === 1;
 
   return (
@@ -59,7 +59,7 @@ export function OverviewScreen(): ReactElement {
             {restoredAt !== null && (
               <Notice
                 icon={History}
-                message={`Restored your unsaved changes (${formatDayAndTime(restoredAt, clock.getCurrentTime())}).`}
+                message={`Restored your unsaved changes (${formatDayAndTime(restoredAt, today)}).`}
               />
             )}
             {isPhone && pack.profiles.length === 0 && <Notice message={FIRST_PROFILE_MESSAGE} />}
