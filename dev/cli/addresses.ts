@@ -1,6 +1,6 @@
 import { URL } from "node:url";
 
-import { getLocalUrl, LOOPBACK_HOST } from "../node/ports";
+import { getLocalUrl, LOOPBACK_HOST } from "../node/system/ports";
 
 export const EXPO_PORT = 8081;
 const DEFAULT_BIND_ADDRESS = `${LOOPBACK_HOST}:8080`;

@@ -1,4 +1,4 @@
-import type { Mail } from "../node/mailbox";
+import type { Mail } from "../node/server/mailbox";
 import { TEST_LOGINS } from "../seed/test-logins";
 import { EXPO_PORT } from "./addresses";
 

@@ -1,9 +1,9 @@
 import { once } from "node:events";
 
-import type { Backend } from "../node/backend";
-import { stopProcess } from "../node/child-process";
-import { createCleanupStack, type CleanupStack } from "../node/cleanup-stack";
-import { runOnTermination } from "../node/termination";
+import type { Backend } from "../node/server/backend";
+import { stopProcess } from "../node/system/child-process";
+import { createCleanupStack, type CleanupStack } from "../node/system/cleanup-stack";
+import { runOnTermination } from "../node/system/termination";
 import { seedBackend } from "../seed/seed-backend";
 import { EXPO_PORT, readServerAddresses, type ServerAddresses } from "./addresses";
 import { printError, printSummary } from "./console-output";

@@ -1,7 +1,7 @@
 import { URL } from "node:url";
 
-import { probePort } from "../node/ports";
-import { createDatabaseIfMissing } from "../node/postgres";
+import { probePort } from "../node/system/ports";
+import { createDatabaseIfMissing } from "../node/server/postgres";
 
 export async function requireFreePort(port: number, host?: string): Promise<void> {
   await probePort(port, host).catch((cause: NodeJS.ErrnoException) => {

@@ -1,14 +1,18 @@
 import path from "node:path";
 
-import type { Backend } from "../node/backend";
-import { stopProcess } from "../node/child-process";
-import type { CleanupStack } from "../node/cleanup-stack";
-import { openMailbox } from "../node/mailbox";
-import { getDatabaseUrl } from "../node/postgres";
-import { resolveServerBinary } from "../node/server-binary";
-import { connectToServer, startServerProcess, type ServerConfig } from "../node/server-process";
-import { startSmtpSink } from "../node/smtp-sink";
-import { createTemporaryDirectory } from "../node/temporary-directory";
+import type { Backend } from "../node/server/backend";
+import { stopProcess } from "../node/system/child-process";
+import type { CleanupStack } from "../node/system/cleanup-stack";
+import { openMailbox } from "../node/server/mailbox";
+import { getDatabaseUrl } from "../node/server/postgres";
+import { resolveServerBinary } from "../node/server/server-binary";
+import {
+  connectToServer,
+  startServerProcess,
+  type ServerConfig,
+} from "../node/server/server-process";
+import { startSmtpSink } from "../node/server/smtp-sink";
+import { createTemporaryDirectory } from "../node/system/temporary-directory";
 import type { ServerAddresses } from "./addresses";
 import { printMail } from "./console-output";
 import { runDevEnvironment } from "./dev-environment";

@@ -12,9 +12,9 @@ import {
   signIn,
   type Account,
   type Login,
-} from "../node/accounts";
-import type { Backend } from "../node/backend";
-import { pullRows, pushRows } from "../node/project-rows";
+} from "../node/api/accounts";
+import type { Backend } from "../node/server/backend";
+import { pullRows, pushRows } from "../node/api/project-rows";
 import { buildProjectRows } from "./build-project-rows";
 import type { ProjectSpec } from "./project-spec";
 import { SEED_PROJECTS } from "./projects";

@@ -11,7 +11,7 @@ import {
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 import { TABLE_KEYS } from "@rockhead/domain/tables";
 
-import { publishNewPack, publishPackVersion } from "../node/packs";
+import { publishNewPack, publishPackVersion } from "../node/api/packs";
 import type { ProjectSpec } from "./project-spec";
 
 /** Publishes the UK standard pack up to `version` unless that is done, and resolves to its id. */

@@ -1,6 +1,6 @@
 import type { Role } from "@rockhead/api-client";
 
-import type { Login } from "../node/accounts";
+import type { Login } from "../node/api/accounts";
 
 const password = "rockhead-dev";
 

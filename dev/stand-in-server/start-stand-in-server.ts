@@ -4,11 +4,11 @@ import { createServer } from "node:http";
 
 import { getRequestListener } from "@hono/node-server";
 
-import type { Backend } from "../node/backend";
-import { createCleanupStack } from "../node/cleanup-stack";
-import { openMailbox, type Mail } from "../node/mailbox";
-import { bindServer, getLocalUrl, LOOPBACK_HOST } from "../node/ports";
-import { createTemporaryDirectory } from "../node/temporary-directory";
+import type { Backend } from "../node/server/backend";
+import { createCleanupStack } from "../node/system/cleanup-stack";
+import { openMailbox, type Mail } from "../node/server/mailbox";
+import { bindServer, getLocalUrl, LOOPBACK_HOST } from "../node/system/ports";
+import { createTemporaryDirectory } from "../node/system/temporary-directory";
 import { createApp } from "./app";
 import { serveLiveUpdates } from "./live-updates";
 import { storeInvitation } from "./routes/invitations";

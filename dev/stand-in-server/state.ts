@@ -9,7 +9,7 @@ import type {
   User,
 } from "@rockhead/api-client";
 
-import type { Mail } from "../node/mailbox";
+import type { Mail } from "../node/server/mailbox";
 
 export interface StoredAccount {
   readonly user: User;

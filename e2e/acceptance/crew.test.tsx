@@ -1,5 +1,5 @@
 import { unwrapResponse } from "@rockhead/api-client";
-import { signIn } from "@rockhead/dev/node/accounts";
+import { signIn } from "@rockhead/dev/node/api/accounts";
 import { act, screen } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
 

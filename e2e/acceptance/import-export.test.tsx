@@ -1,6 +1,6 @@
 import { unwrapResult } from "@rockhead/dev/fixtures/project-data";
 import { buildLocation, buildPhoto, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { readPageTexts } from "@rockhead/dev/node/pdf";
+import { readPageTexts } from "@rockhead/dev/node/documents/pdf";
 import { listGroupRows, readAgs } from "@rockhead/formats/ags";
 import { fireEventAsync, screen } from "@testing-library/react-native";
 

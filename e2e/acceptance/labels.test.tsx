@@ -1,7 +1,7 @@
 import type { LogRecord } from "@rockhead/api-client";
 import { FAKE_PRINTER_DEVICE } from "@rockhead/dev/fakes/fake-printer";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { decodeLabels } from "@rockhead/dev/node/label-decoder";
+import { decodeLabels } from "@rockhead/dev/node/documents/label-decoder";
 import { screen } from "@testing-library/react-native";
 
 import {

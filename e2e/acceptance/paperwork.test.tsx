@@ -1,4 +1,4 @@
-import { readPageTexts } from "@rockhead/dev/node/pdf";
+import { readPageTexts } from "@rockhead/dev/node/documents/pdf";
 import { screen } from "@testing-library/react-native";
 
 import {

@@ -1,6 +1,6 @@
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { waitUntil } from "@rockhead/dev/node/wait-until";
+import { waitUntil } from "@rockhead/dev/node/system/wait-until";
 
 import { createSyncedDevice, respondWith, type TestDevice } from "../support/device";
 import { expectConvergence, setUpScenarios } from "./sync-scenario";

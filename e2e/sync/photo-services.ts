@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import path from "node:path";
 
 import { createPhotoLibrary, startPhotoUploader } from "@rockhead/client-core/photos";
-import { createNodePhotoPlatform } from "@rockhead/dev/node/photo-platform";
+import { createNodePhotoPlatform } from "@rockhead/dev/node/device/photo-platform";
 
 import type { Scenario } from "./sync-scenario";
 

@@ -2,7 +2,7 @@ import { readdir, readFile, rename, rm } from "node:fs/promises";
 import path from "node:path";
 
 import type { SyncProgress } from "@rockhead/client-core/sync";
-import { waitUntil } from "@rockhead/dev/node/wait-until";
+import { waitUntil } from "@rockhead/dev/node/system/wait-until";
 
 import {
   disposeDevices,

@@ -1,6 +1,6 @@
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { waitUntil } from "@rockhead/dev/node/wait-until";
+import { waitUntil } from "@rockhead/dev/node/system/wait-until";
 import { Client } from "pg";
 
 import { disposeDevices, editLocation, editRecordValues, syncInOrder } from "../support/device";

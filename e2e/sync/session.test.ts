@@ -1,6 +1,6 @@
 import { unwrapResponse } from "@rockhead/api-client";
 import { UnsupportedSchemaError } from "@rockhead/client-core/storage";
-import { waitUntil } from "@rockhead/dev/node/wait-until";
+import { waitUntil } from "@rockhead/dev/node/system/wait-until";
 
 import {
   createSyncedDevice,

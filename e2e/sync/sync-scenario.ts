@@ -10,8 +10,8 @@ import {
 } from "@rockhead/api-client";
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import type { Account } from "@rockhead/dev/node/accounts";
-import type { Backend } from "@rockhead/dev/node/backend";
+import type { Account } from "@rockhead/dev/node/api/accounts";
+import type { Backend } from "@rockhead/dev/node/server/backend";
 
 import {
   createSyncedDevice,

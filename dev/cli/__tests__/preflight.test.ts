@@ -1,6 +1,6 @@
 import { createServer } from "node:net";
 
-import { bindServer } from "../../node/ports";
+import { bindServer } from "../../node/system/ports";
 import { requireDatabase, requireFreePort } from "../preflight";
 
 const disconnectingServer = createServer((socket) => socket.destroy());

@@ -11,9 +11,9 @@ import { createFakePositionProvider } from "@rockhead/dev/fakes/fake-position-pr
 import { createFakePrinter } from "@rockhead/dev/fakes/fake-printer";
 import { createMemoryKeyValueStore } from "@rockhead/dev/fakes/memory-key-value-store";
 import { TextDateTimePicker } from "@rockhead/dev/fakes/text-date-time-picker";
-import { createNodePhotoPlatform } from "@rockhead/dev/node/photo-platform";
-import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
-import { createTemporaryDirectory } from "@rockhead/dev/node/temporary-directory";
+import { createNodePhotoPlatform } from "@rockhead/dev/node/device/photo-platform";
+import { openNodeSqlConnection } from "@rockhead/dev/node/device/sql-connection";
+import { createTemporaryDirectory } from "@rockhead/dev/node/system/temporary-directory";
 import type { Services } from "@rockhead/mobile/src/services/services";
 
 import { createTestNetwork } from "../device/test-network";

@@ -1,4 +1,4 @@
-import type { Account } from "@rockhead/dev/node/accounts";
+import type { Account } from "@rockhead/dev/node/api/accounts";
 import { AppRoot } from "@rockhead/mobile/src/app-root";
 import type { Services } from "@rockhead/mobile/src/services/services";
 import { cleanupAsync, renderAsync, screen } from "@testing-library/react-native";

@@ -1,5 +1,5 @@
 import type { CreateProjectRequest, Project, Role } from "@rockhead/api-client";
-import type { ProjectRows } from "@rockhead/dev/node/project-rows";
+import type { ProjectRows } from "@rockhead/dev/node/api/project-rows";
 
 import { createTestOrganization } from "../server";
 import { signInOnNewDevice } from "./launch-app";

@@ -1,4 +1,4 @@
-import { createCleanupStack } from "@rockhead/dev/node/cleanup-stack";
+import { createCleanupStack } from "@rockhead/dev/node/system/cleanup-stack";
 
 export const testCleanups = createCleanupStack();
 

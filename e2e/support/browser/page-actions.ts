@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import type { Role } from "@rockhead/api-client";
-import type { Login } from "@rockhead/dev/node/accounts";
+import type { Login } from "@rockhead/dev/node/api/accounts";
 import { TEST_LOGIN_BY_ROLE } from "@rockhead/dev/seed/test-logins";
 
 /** A role signs in to the seeded organisation, which every test shares: change it only offline. */

@@ -1,4 +1,4 @@
-import type { Account } from "@rockhead/dev/node/accounts";
+import type { Account } from "@rockhead/dev/node/api/accounts";
 
 import { getSharedServer } from "../server";
 import { syncInOrder } from "./device-edits";

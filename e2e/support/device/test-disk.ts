@@ -1,7 +1,7 @@
 import path from "node:path";
 
 import type { OpenSqlConnection } from "@rockhead/client-core/database";
-import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
+import { openNodeSqlConnection } from "@rockhead/dev/node/device/sql-connection";
 
 /** SQLite files in one directory, whose calls can be made to fail. */
 export interface TestDisk {

@@ -1,4 +1,4 @@
-import { runOnTermination } from "@rockhead/dev/node/termination";
+import { runOnTermination } from "@rockhead/dev/node/system/termination";
 
 import { startSharedServer, stopSharedServer } from "./shared-server-lifecycle";
 

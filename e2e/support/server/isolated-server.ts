@@ -1,23 +1,23 @@
 import path from "node:path";
 
-import type { Backend } from "@rockhead/dev/node/backend";
-import { runProgram, stopProcess } from "@rockhead/dev/node/child-process";
-import { createCleanupStack, type CleanupStack } from "@rockhead/dev/node/cleanup-stack";
-import { openMailbox } from "@rockhead/dev/node/mailbox";
-import { findFreePort, getLocalUrl, LOOPBACK_HOST } from "@rockhead/dev/node/ports";
+import type { Backend } from "@rockhead/dev/node/server/backend";
+import { runProgram, stopProcess } from "@rockhead/dev/node/system/child-process";
+import { createCleanupStack, type CleanupStack } from "@rockhead/dev/node/system/cleanup-stack";
+import { openMailbox } from "@rockhead/dev/node/server/mailbox";
+import { findFreePort, getLocalUrl, LOOPBACK_HOST } from "@rockhead/dev/node/system/ports";
 import {
   createDatabaseIfMissing,
   createScratchDatabase,
   dropDatabase,
-} from "@rockhead/dev/node/postgres";
-import { resolveServerBinary } from "@rockhead/dev/node/server-binary";
+} from "@rockhead/dev/node/server/postgres";
+import { resolveServerBinary } from "@rockhead/dev/node/server/server-binary";
 import {
   connectToServer,
   startServerProcess,
   type ServerConfig,
-} from "@rockhead/dev/node/server-process";
-import { startSmtpSink } from "@rockhead/dev/node/smtp-sink";
-import { createTemporaryDirectory } from "@rockhead/dev/node/temporary-directory";
+} from "@rockhead/dev/node/server/server-process";
+import { startSmtpSink } from "@rockhead/dev/node/server/smtp-sink";
+import { createTemporaryDirectory } from "@rockhead/dev/node/system/temporary-directory";
 
 export interface ServerOptions extends Partial<Pick<ServerConfig, "binaryPath" | "environment">> {
   /** A free port by default. */

@@ -1,5 +1,5 @@
-import type { Backend } from "@rockhead/dev/node/backend";
-import { connectToServer, type ServerConfig } from "@rockhead/dev/node/server-process";
+import type { Backend } from "@rockhead/dev/node/server/backend";
+import { connectToServer, type ServerConfig } from "@rockhead/dev/node/server/server-process";
 
 /** Makes `config` the result of `getSharedServer` here and in processes started afterwards. */
 export function registerSharedServer(config: ServerConfig): void {

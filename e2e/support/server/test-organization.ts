@@ -14,11 +14,11 @@ import {
   createOrganizationAdmin,
   type Account,
   type Login,
-} from "@rockhead/dev/node/accounts";
-import type { Backend } from "@rockhead/dev/node/backend";
-import { extractOneTimeCode } from "@rockhead/dev/node/mailbox";
-import { publishNewPack, publishPackVersion } from "@rockhead/dev/node/packs";
-import { pullRows, pushRows, type ProjectRows } from "@rockhead/dev/node/project-rows";
+} from "@rockhead/dev/node/api/accounts";
+import type { Backend } from "@rockhead/dev/node/server/backend";
+import { extractOneTimeCode } from "@rockhead/dev/node/server/mailbox";
+import { publishNewPack, publishPackVersion } from "@rockhead/dev/node/api/packs";
+import { pullRows, pushRows, type ProjectRows } from "@rockhead/dev/node/api/project-rows";
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 
 import { getSharedServer } from "./shared-server";

@@ -1,5 +1,5 @@
 import { unwrapResponse, type ApiClient } from "@rockhead/api-client";
-import { createNodeApiClient } from "@rockhead/dev/node/accounts";
+import { createNodeApiClient } from "@rockhead/dev/node/api/accounts";
 
 import {
   createTestOrganization,

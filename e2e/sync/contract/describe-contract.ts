@@ -1,4 +1,4 @@
-import type { Backend } from "@rockhead/dev/node/backend";
+import type { Backend } from "@rockhead/dev/node/server/backend";
 import {
   startStandInServer,
   type StandInServer,

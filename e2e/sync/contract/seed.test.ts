@@ -1,6 +1,6 @@
 import { unwrapResponse, type ApiClient, type Project } from "@rockhead/api-client";
-import { signIn } from "@rockhead/dev/node/accounts";
-import { pullRows } from "@rockhead/dev/node/project-rows";
+import { signIn } from "@rockhead/dev/node/api/accounts";
+import { pullRows } from "@rockhead/dev/node/api/project-rows";
 import { seedBackend } from "@rockhead/dev/seed/seed-backend";
 import { TEST_LOGINS } from "@rockhead/dev/seed/test-logins";
 

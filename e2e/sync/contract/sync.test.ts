@@ -8,7 +8,7 @@ import {
   type LogRecord,
 } from "@rockhead/api-client";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { buildPushRequest, pullRows, pushRows } from "@rockhead/dev/node/project-rows";
+import { buildPushRequest, pullRows, pushRows } from "@rockhead/dev/node/api/project-rows";
 
 import { createTestOrganization, type TestOrganization } from "../../support/server";
 import { describeContract, getFailure } from "./describe-contract";

@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 
-import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
+import { openNodeSqlConnection } from "@rockhead/dev/node/device/sql-connection";
 
 import { createDatabase, type Database } from "../database";
 

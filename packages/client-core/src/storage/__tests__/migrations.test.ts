@@ -1,5 +1,5 @@
 import { openMemoryStore } from "@rockhead/dev/fixtures/memory-store";
-import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
+import { openNodeSqlConnection } from "@rockhead/dev/node/device/sql-connection";
 
 import { UnsupportedSchemaError } from "..";
 import { SYNCED_ROWS_MIGRATION } from "../migrations/0001-synced-rows";

@@ -1,6 +1,6 @@
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { openNodeSqlConnection } from "@rockhead/dev/node/sql-connection";
+import { openNodeSqlConnection } from "@rockhead/dev/node/device/sql-connection";
 
 import type { LocalStore } from "..";
 import { listDispatches, listUndispatchedSamples } from "../../dispatch";

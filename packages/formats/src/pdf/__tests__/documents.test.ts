@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { buildLocation, buildProject, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { readPageTexts, readPdfFonts } from "@rockhead/dev/node/pdf";
+import { readPageTexts, readPdfFonts } from "@rockhead/dev/node/documents/pdf";
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 import { buildDailyRecord } from "@rockhead/domain/shifts";
 

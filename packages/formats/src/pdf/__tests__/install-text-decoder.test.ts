@@ -1,6 +1,6 @@
 import { buildProjectData } from "@rockhead/dev/fixtures/project-data";
 import { buildLocation } from "@rockhead/dev/fixtures/synced-rows";
-import { readPageTexts, readPdfFonts } from "@rockhead/dev/node/pdf";
+import { readPageTexts, readPdfFonts } from "@rockhead/dev/node/documents/pdf";
 
 class Utf8OnlyTextDecoder extends TextDecoder {
   constructor(label = "utf-8", options?: TextDecoderOptions) {

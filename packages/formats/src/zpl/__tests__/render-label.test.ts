@@ -1,4 +1,4 @@
-import { decodeLabels } from "@rockhead/dev/node/label-decoder";
+import { decodeLabels } from "@rockhead/dev/node/documents/label-decoder";
 import { DEFAULT_LABEL_SIZE, LABEL_SIZES, type LabelContent } from "@rockhead/domain/labels";
 
 import { renderLabel, renderTestLabel } from "..";

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import path from "node:path";
 import { text } from "node:stream/consumers";
 
-const SERVER_DIRECTORY = path.resolve(__dirname, "../../server");
+const SERVER_DIRECTORY = path.resolve(__dirname, "../../../server");
 
 /** Resolves to the path in `ROCKHEAD_SERVER_BINARY`, or else to that of a build made with cargo. */
 export async function resolveServerBinary(profile: "dev" | "release" = "dev"): Promise<string> {

@@ -4,10 +4,10 @@ import { mkdir } from "node:fs/promises";
 import { pathToFileURL } from "node:url";
 
 import type { Backend } from "./backend";
-import { hasExited, runProgram, stopProcess } from "./child-process";
+import { hasExited, runProgram, stopProcess } from "../system/child-process";
 import { openMailbox } from "./mailbox";
-import { getLocalUrl } from "./ports";
-import { waitUntil } from "./wait-until";
+import { getLocalUrl } from "../system/ports";
+import { waitUntil } from "../system/wait-until";
 
 /** Plain data, so that it can be passed to another process as JSON. */
 export interface ServerConfig {

@@ -2,7 +2,7 @@ import { simpleParser } from "mailparser";
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from "smtp-server";
 
 import type { Mail } from "./mailbox";
-import { bindServer, LOOPBACK_HOST } from "./ports";
+import { bindServer, LOOPBACK_HOST } from "../system/ports";
 
 interface SmtpSink {
   readonly url: string;

@@ -1,7 +1,7 @@
 import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { waitUntil } from "./wait-until";
+import { waitUntil } from "../system/wait-until";
 
 export interface Mail {
   readonly to: string;

@@ -6,8 +6,8 @@ import {
   type Session,
 } from "@rockhead/api-client";
 
-import type { Backend } from "./backend";
-import { extractOneTimeCode } from "./mailbox";
+import type { Backend } from "../server/backend";
+import { extractOneTimeCode } from "../server/mailbox";
 
 interface Credentials {
   readonly email: string;
