@@ -32,6 +32,17 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
   );
 }
 
+/** The options whose label or description contains `searchText`, ignoring case. */
+export function filterOptions<Value extends string>(
+  options: readonly Option<Value>[],
+  searchText: string,
+): Option<Value>[] {
+  const searchTerm = searchText.trim().toLowerCase();
+  return options.filter(({ label, description = "" }) =>
+    `${label} ${description}`.toLowerCase().includes(searchTerm),
+  );
+}
+
 function OptionList<Value extends string>({
   options,
   selectedValue,
@@ -39,9 +50,7 @@ function OptionList<Value extends string>({
   onClose,
 }: OptionSheetProps<Value>): ReactElement {
   const [searchText, setSearchText] = useState("");
-  const matches = options.filter(({ label, description = "" }) =>
-    `${label} ${description}`.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
+  const matches = filterOptions(options, searchText);
   return (
     <View className="shrink gap-2 px-4">
       {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (

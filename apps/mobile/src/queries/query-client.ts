@@ -5,3 +5,11 @@ export function createQueryClient(): QueryClient {
   const sharedOptions = { networkMode: "always", retry: false, gcTime: 0 } as const;
   return new QueryClient({ defaultOptions: { queries: sharedOptions, mutations: sharedOptions } });
 }
+
+/** Reruns the queries whose key starts with `keyPrefix`. */
+export async function refreshQueries(queryClient: QueryClient, keyPrefix: string): Promise<void> {
+  const filter = { queryKey: [keyPrefix] };
+  // Invalidation alone lets a first read that began before the change finish as fresh.
+  await queryClient.cancelQueries(filter);
+  await queryClient.invalidateQueries(filter);
+}

@@ -9,6 +9,7 @@ import {
 import { useIsFocused } from "expo-router";
 
 import { useSession } from "../services/session-context";
+import { refreshQueries } from "./query-client";
 
 const KEY_PREFIX = "local";
 
@@ -37,9 +38,5 @@ export function useLocalQuery<Data>(
 }
 
 export function refreshQueriesOnChange(store: LocalStore, queryClient: QueryClient): Unsubscribe {
-  const filter = { queryKey: [KEY_PREFIX] };
-  return store.subscribe(() => {
-    // Invalidation alone lets a first read that began before the change finish as fresh.
-    void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
-  });
+  return store.subscribe(() => void refreshQueries(queryClient, KEY_PREFIX));
 }

@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 
 import { useSettings } from "../services/app-context";
 import { useSessionServices } from "../services/session-services";
+import { refreshQueries } from "./query-client";
 
 const KEY_PREFIX = "printQueue";
 
@@ -41,12 +42,10 @@ export function usePrintQueueQuery<Data>(
   const { printQueue } = useSessionServices();
   const queryClient = useQueryClient();
 
-  useEffect(() => {
-    const filter = { queryKey: [KEY_PREFIX] };
-    return printQueue.state.subscribe(() => {
-      void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
-    });
-  }, [printQueue, queryClient]);
+  useEffect(
+    () => printQueue.state.subscribe(() => void refreshQueries(queryClient, KEY_PREFIX)),
+    [printQueue, queryClient],
+  );
 
   return useQuery({
     queryKey: [KEY_PREFIX, ...key],

@@ -1,13 +1,11 @@
 import { ListGroup, ListTitle } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
-import type { Option } from "@rockhead/ui/option-sheet";
+import { filterOptions, type Option } from "@rockhead/ui/option-sheet";
 import { SearchField } from "@rockhead/ui/search-field";
 import { Text } from "@rockhead/ui/text";
 import { ToggleRow } from "@rockhead/ui/toggle-row";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-
-import { matchesSearch } from "../../presentation/text-checks";
 
 const PAGE_SIZE = 10;
 
@@ -25,9 +23,7 @@ export function CheckboxGroup(props: CheckboxGroupProps): ReactElement {
   const { title, options, values, onChange } = props;
   const [searchText, setSearchText] = useState("");
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const matches = options.filter(({ label, description = "" }) =>
-    matchesSearch(`${label} ${description}`, searchText),
-  );
+  const matches = filterOptions(options, searchText);
 
   return (
     <View className="gap-2">
