@@ -6,10 +6,10 @@ import { createStore, type StoreApi, useStore } from "zustand";
 
 import { RecordEditor } from "../../../components/record-form/record-editor";
 import type { ControllerProps } from "../use-activity-log-controller";
+import { WaterTimer } from "../water-timer/water-timer";
 import { OverviewPane } from "./overview-pane";
 import { RecordsPane } from "./records-pane";
 import { StripLogCard } from "./strip-log-card";
-import { WaterTimer } from "./water-timer";
 
 interface DraftState {
   readonly draft: LogRecord | undefined;

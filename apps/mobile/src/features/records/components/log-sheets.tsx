@@ -1,10 +1,10 @@
 import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 
+import { CompletionSheet } from "../completion/completion-sheet";
+import { ShiftSheet } from "../shifts/shift-sheet";
+import { SplitSheet } from "../splitting/split-sheet";
 import type { ControllerProps } from "../use-activity-log-controller";
-import { CompletionSheet } from "./completion-sheet";
-import { ShiftSheet } from "./shift-sheet";
-import { SplitSheet } from "./split-sheet";
 
 /** The open sheet. The checklist is hidden while one of its fixes is open, and then returns. */
 export function LogSheets({ controller }: ControllerProps): ReactElement | null {

@@ -9,8 +9,8 @@ import { ScrollView, View } from "react-native";
 
 import { PhotoStrip } from "../../../components/photos/photo-strip";
 import { describeDepthProgress } from "../../../presentation/locations";
+import { Checklist } from "../completion/checklist";
 import type { ControllerProps } from "../use-activity-log-controller";
-import { Checklist } from "./checklist";
 
 /** Fills the third pane while no form is open. */
 export function OverviewPane({ controller }: ControllerProps): ReactElement {

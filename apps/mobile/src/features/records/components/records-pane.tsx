@@ -8,11 +8,11 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { describeAddAction } from "../table-presentation";
+import { RecordList } from "../record-list/record-list";
+import { describeAddAction } from "../record-list/table-presentation";
+import { ShiftStatus } from "../shifts/shift-status";
 import type { ActivityLogController, ControllerProps } from "../use-activity-log-controller";
 import { LocationNotices } from "./location-notices";
-import { RecordList } from "./record-list";
-import { ShiftStatus } from "./shift-status";
 import { StripLogCard } from "./strip-log-card";
 import { TableTabs } from "./table-tabs";
 

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
 import { getHatchFill, HatchPatterns } from "../../../components/geology/hatch-patterns";
-import { getTableStyle } from "../table-presentation";
+import { getTableStyle } from "./table-presentation";
 
 /** The hatch of a layer, or the table's icon for any other record. */
 export function RecordSwatch({ record }: { readonly record: LogRecord }): ReactElement {

@@ -5,10 +5,10 @@ import { useToast } from "@rockhead/ui/toast";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { useServices } from "../../services/app-context";
-import { useSession } from "../../services/session-context";
+import { useServices } from "../../../services/app-context";
+import { useSession } from "../../../services/session-context";
+import type { ActivityLogController } from "../use-activity-log-controller";
 import { type ParsedSplit, parseSplitDepth } from "./split-form";
-import type { ActivityLogController } from "./use-activity-log-controller";
 
 interface SplitController {
   readonly depthText: string;

@@ -7,7 +7,7 @@ import { ErrorNotice } from "../../../components/error-notice";
 import { FindingList } from "../../../components/record-form/findings/finding-list";
 import { FieldRows } from "../../../components/record-form/form-body";
 import { FormContext } from "../../../components/record-form/state/form-context";
-import { type ShiftControllerInput, useShiftController } from "../use-shift-controller";
+import { type ShiftControllerInput, useShiftController } from "./use-shift-controller";
 
 interface ShiftFormBodyProps extends ShiftControllerInput {
   readonly header: ReactNode;

@@ -9,8 +9,8 @@ import { View } from "react-native";
 import { PENDING_BADGE } from "../../../presentation/badges";
 import { useSettings } from "../../../services/app-context";
 import { useToday } from "../../../services/use-today";
-import { listRecordBadges, type RecordFlags } from "../record-badges";
-import { describeRecord, keepLabelsWithNumbers } from "../record-presentation";
+import { listRecordBadges, type RecordFlags } from "./record-badges";
+import { describeRecord, keepLabelsWithNumbers } from "./record-presentation";
 import { RecordSwatch } from "./record-swatch";
 
 interface RecordRowProps extends RecordFlags {

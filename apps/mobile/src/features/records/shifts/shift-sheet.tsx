@@ -10,10 +10,10 @@ import { useDraftWriter, useStoredDraft } from "../../../queries/use-draft";
 import { useLocalQuery } from "../../../queries/use-local-query";
 import { useServices } from "../../../services/app-context";
 import { useSession } from "../../../services/session-context";
-import { createShiftSections } from "../shift-form";
 import type { ControllerProps } from "../use-activity-log-controller";
-import type { ShiftDraft } from "../use-shift-controller";
+import { createShiftSections } from "./shift-form";
 import { ShiftFormBody } from "./shift-form-body";
+import type { ShiftDraft } from "./use-shift-controller";
 
 const RECENT_SHIFT_LIMIT = 50;
 

@@ -14,9 +14,9 @@ import { View } from "react-native";
 import { CompletedLocationNotice } from "../../../components/completed-location-notice";
 import { ErrorNotice } from "../../../components/error-notice";
 import { useSettings } from "../../../services/app-context";
+import { RecordSwatch } from "../record-list/record-swatch";
 import type { ControllerProps } from "../use-activity-log-controller";
-import { useSplitController } from "../use-split-controller";
-import { RecordSwatch } from "./record-swatch";
+import { useSplitController } from "./use-split-controller";
 
 interface SplitSheetProps extends ControllerProps {
   readonly table: TableDef;

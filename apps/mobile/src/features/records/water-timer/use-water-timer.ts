@@ -4,7 +4,7 @@ import { useToast } from "@rockhead/ui/toast";
 import { useNavigation } from "expo-router";
 import { useEffect, useId, useState } from "react";
 
-import { useServices } from "../../services/app-context";
+import { useServices } from "../../../services/app-context";
 
 const TICK_INTERVAL_MS = 1000;
 

@@ -4,7 +4,7 @@ import { createRecord, updateRecord } from "@rockhead/domain/records";
 import { getTextValue, mergeValues, selectTableValues } from "@rockhead/domain/tables";
 import { buildOverriddenWarnings } from "@rockhead/domain/validation";
 
-import type { FormStore } from "../../components/record-form/state/form-store";
+import type { FormStore } from "../../../components/record-form/state/form-store";
 import type { ShiftSection } from "./shift-form";
 
 export interface SectionForm extends ShiftSection {

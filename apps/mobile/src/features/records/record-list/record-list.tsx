@@ -10,9 +10,9 @@ import Scissors from "lucide-react-native/icons/scissors";
 import { type ReactElement, useRef } from "react";
 import { FlatList } from "react-native";
 
-import { describeEmptyTable, getTableStyle } from "../table-presentation";
 import type { ActivityLogController } from "../use-activity-log-controller";
 import { RecordRow } from "./record-row";
+import { describeEmptyTable, getTableStyle } from "./table-presentation";
 
 interface RecordListProps {
   readonly controller: ActivityLogController;

@@ -4,8 +4,8 @@ import type { LogRecord } from "@rockhead/api-client";
 import { STANDARD_PACK } from "@rockhead/dev/fixtures/pack-definitions";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import { evaluateForm } from "../../../components/record-form/state/evaluate-form";
-import { createEntries } from "../../../components/record-form/state/form-types";
+import { evaluateForm } from "../../../../components/record-form/state/evaluate-form";
+import { createEntries } from "../../../../components/record-form/state/form-types";
 import { createShiftSections } from "../shift-form";
 
 const NOW = new Date("2027-01-08T08:00:00Z");

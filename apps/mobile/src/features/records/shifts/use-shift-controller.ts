@@ -3,12 +3,12 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { FormStore } from "../../components/record-form/state/form-store";
-import { createEntries, type FormEntries } from "../../components/record-form/state/form-types";
-import type { LocationScope } from "../../queries/scopes";
-import { useDraftWriter } from "../../queries/use-draft";
-import { useServices, useSettings } from "../../services/app-context";
-import { useSession } from "../../services/session-context";
+import { FormStore } from "../../../components/record-form/state/form-store";
+import { createEntries, type FormEntries } from "../../../components/record-form/state/form-types";
+import type { LocationScope } from "../../../queries/scopes";
+import { useDraftWriter } from "../../../queries/use-draft";
+import { useServices, useSettings } from "../../../services/app-context";
+import { useSession } from "../../../services/session-context";
 import { listShiftChanges, type SectionForm } from "./shift-changes";
 import type { ShiftSection } from "./shift-form";
 

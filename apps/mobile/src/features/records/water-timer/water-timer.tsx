@@ -11,7 +11,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { ControllerProps } from "../use-activity-log-controller";
-import { useWaterTimer } from "../use-water-timer";
+import { useWaterTimer } from "./use-water-timer";
 
 interface WaterTimerProps extends ControllerProps {
   readonly readingsTable: TableDef;

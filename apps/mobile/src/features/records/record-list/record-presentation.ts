@@ -3,7 +3,7 @@ import { parseDateValue, summarizeRecord } from "@rockhead/domain/records";
 import { FIELD_KEYS, getSingularLabel, getTextValue, mergeValues } from "@rockhead/domain/tables";
 import { type DepthUnit, formatDepthRange } from "@rockhead/domain/units";
 
-import { formatDayAndTime, formatTime } from "../../presentation/dates";
+import { formatDayAndTime, formatTime } from "../../../presentation/dates";
 
 const { startedAt: START_KEY, endedAt: END_KEY } = FIELD_KEYS.shifts;
 

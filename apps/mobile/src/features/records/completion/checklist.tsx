@@ -8,9 +8,9 @@ import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import type { ReactElement } from "react";
 
 import { usePrintJobCount } from "../../../queries/use-print-queue";
-import { listChecklistItems } from "../checklist-presentation";
 import type { ControllerProps } from "../use-activity-log-controller";
 import { useUpdateLocation } from "../use-update-location";
+import { listChecklistItems } from "./checklist-presentation";
 
 /** What remains before the location is complete. An outstanding row leads to its fix. */
 export function Checklist({ controller }: ControllerProps): ReactElement {
