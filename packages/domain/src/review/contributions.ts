@@ -1,7 +1,6 @@
 import type { LogRecord } from "@rockhead/api-client";
 
-import { countBy } from "../collections";
-import { groupLiveRows } from "../validation/group-rows";
+import { countBy, groupBy } from "../collections";
 
 /** The records of one location that one user was the last to save. */
 export interface Contribution {
@@ -16,15 +15,11 @@ export function listContributions(records: readonly LogRecord[]): Contribution[]
   const sortedRecords = [...records].sort(
     (left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt),
   );
-  return groupLiveRows(sortedRecords, ({ updatedBy }) => updatedBy).flatMap((userRecords) => {
-    const [latestRecord] = userRecords;
-    if (!latestRecord) return [];
-    return {
-      userId: latestRecord.updatedBy,
-      editedAt: latestRecord.updatedAt,
-      tableCounts: countByTable(userRecords),
-    };
-  });
+  return [...groupBy(sortedRecords, ({ updatedBy }) => updatedBy)].map(([userId, userRecords]) => ({
+    userId,
+    editedAt: userRecords[0].updatedAt,
+    tableCounts: countByTable(userRecords),
+  }));
 }
 
 /** Greatest count first. */

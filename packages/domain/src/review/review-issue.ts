@@ -11,9 +11,13 @@ export const REVIEW_ISSUE_KINDS = [
 
 export type ReviewIssueKind = (typeof REVIEW_ISSUE_KINDS)[number];
 
-export interface ReviewIssue {
+/** What a list of locations counts and filters by. */
+export interface IssueOutline {
   readonly kind: ReviewIssueKind;
   readonly severity: Severity;
+}
+
+export interface ReviewIssue extends IssueOutline {
   readonly message: string;
   /** The reason that was given for an override. */
   readonly reason?: string;

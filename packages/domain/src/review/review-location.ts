@@ -1,12 +1,12 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
 
 import { hasCoordinates } from "../locations";
-import type { ReviewIssue } from "./review-issue";
+import type { IssueOutline, ReviewIssue } from "./review-issue";
 import type { RecordsReview } from "./review-records";
 
-export interface LocationReviewInput {
+export interface LocationReviewInput<Issue = IssueOutline> {
   readonly location: Location;
-  readonly recordsReview: RecordsReview;
+  readonly recordsReview: RecordsReview<Issue>;
   /** The location's samples whose barcode another sample of the project also has. */
   readonly duplicateSamples: readonly LogRecord[];
   readonly hasDuplicateLocId: boolean;
@@ -16,12 +16,14 @@ export interface LocationReviewInput {
 }
 
 /** `issues` lists the critical ones first. */
-export interface LocationReview extends RecordsReview {
+export interface LocationReview<Issue = IssueOutline> extends RecordsReview<Issue> {
   readonly location: Location;
   readonly isReviewed: boolean;
 }
 
-export function reviewLocation(input: LocationReviewInput): LocationReview {
+export function reviewLocation<Issue extends IssueOutline>(
+  input: LocationReviewInput<Issue>,
+): LocationReview<Issue | ReviewIssue> {
   const { location, recordsReview } = input;
   const issues = [
     ...listDuplicateIssues(input),

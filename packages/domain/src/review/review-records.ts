@@ -4,7 +4,7 @@ import { findRecordTable, getRecordPack, type PackVersions } from "../tables";
 import { formatDepthRange } from "../units";
 import { findGaps, findOverlaps, validateRecord, type ValidationInput } from "../validation";
 import { type Contribution, listContributions } from "./contributions";
-import type { ReviewIssue } from "./review-issue";
+import type { IssueOutline, ReviewIssue } from "./review-issue";
 
 export interface RecordsReviewInput
   extends PackVersions, Pick<ValidationInput, "location" | "projectCode" | "depthUnit"> {
@@ -12,11 +12,14 @@ export interface RecordsReviewInput
   readonly records: readonly LogRecord[];
 }
 
-export interface RecordsReview {
+export interface RecordsReview<Issue = ReviewIssue> {
   readonly recordCount: number;
   readonly contributions: readonly Contribution[];
-  readonly issues: readonly ReviewIssue[];
+  readonly issues: readonly Issue[];
 }
+
+/** Small enough to store for every location, and the same in metres and feet. */
+export type RecordsOutline = RecordsReview<IssueOutline>;
 
 /** The part of a location's review that depends on no other location. */
 export function reviewRecords(input: RecordsReviewInput): RecordsReview {
@@ -31,6 +34,10 @@ export function reviewRecords(input: RecordsReviewInput): RecordsReview {
       ...listGapIssues(input),
     ],
   };
+}
+
+export function outlineRecordsReview(review: RecordsReview): RecordsOutline {
+  return { ...review, issues: review.issues.map(({ kind, severity }) => ({ kind, severity })) };
 }
 
 function listOverlapIssues({ records, pack, depthUnit }: RecordsReviewInput): ReviewIssue[] {

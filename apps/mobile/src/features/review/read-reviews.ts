@@ -1,8 +1,10 @@
 import type { ConfigPack, Location, LogRecord } from "@rockhead/api-client";
 import type { LocalStore, StoredLocation } from "@rockhead/client-core/storage";
+import { groupBy } from "@rockhead/domain/collections";
 import {
   type LocationReview,
-  type RecordsReview,
+  outlineRecordsReview,
+  type ReviewIssue,
   reviewLocation,
   reviewRecords,
   sortByLatestRecord,
@@ -28,34 +30,27 @@ export interface ProjectReview extends ProjectScope {
 }
 
 export interface ScopedReview extends ReviewScope {
-  readonly review: LocationReview;
+  readonly review: LocationReview<ReviewIssue>;
   readonly records: readonly LogRecord[];
   readonly positionConflictId: string | undefined;
 }
 
-/** By location id. An entry is valid while its location has the same `inputKey`. */
-type ReviewCache = Map<
-  string,
-  { readonly inputKey: string; readonly recordsReview: RecordsReview }
->;
-
-/** Lives as long as the store's record revisions do, so reopening Review checks nothing twice. */
-const cachesByStore = new WeakMap<LocalStore, ReviewCache>();
-
-/** Checks only the records of locations that have changed since the last read. */
+/**
+ * Checks only the locations that have changed since they were last checked on this device. Another
+ * `appVersion` may have other built-in checks, so its results are not reused.
+ */
 export async function readProjectReview(
   store: LocalStore,
   projectId: string,
-  depthUnit: DepthUnit,
+  appVersion: string | undefined,
 ): Promise<ProjectReview | null> {
   const projectScope = await readProjectScope(store, projectId);
   if (!projectScope) return null;
-  const scope = await readReviewScope(store, projectScope, depthUnit);
+  // The unit affects only messages, which an outline omits.
+  const scope = await readReviewScope(store, projectScope, "m");
   const locations = await store.locations.listLocations(projectId);
-  const cache: ReviewCache = cachesByStore.get(store) ?? new Map();
-  cachesByStore.set(store, cache);
-  const uncheckedCount = await refreshCache(store, scope, locations, cache);
-  const reviews = await reviewCachedLocations(store, projectId, locations, cache);
+  const uncheckedCount = await checkStaleLocations(store, scope, locations, appVersion);
+  const reviews = await reviewCheckedLocations(store, projectId, locations);
   return { ...projectScope, reviews: sortByLatestRecord(reviews), uncheckedCount };
 }
 
@@ -103,48 +98,48 @@ async function readReviewScope(
   };
 }
 
-/** Resolves to the number of locations whose entry is still missing or out of date. */
-async function refreshCache(
+/** Resolves to the number of `locations` whose outline is still missing or out of date. */
+async function checkStaleLocations(
   store: LocalStore,
   scope: ReviewScope,
   locations: readonly Location[],
-  cache: ReviewCache,
+  appVersion: string | undefined,
 ): Promise<number> {
-  // Read before the records, so that a write in between leaves the entry out of date.
-  const revisions = await store.review.getRecordRevisions();
-  const getInputKey = ({ id, plannedDepth }: Location): string =>
-    [revisions.get(id), plannedDepth, scope.pack.version, scope.depthUnit].join("/");
+  const { project, pack, packsByVersion } = scope;
+  const getInputKey = ({ plannedDepth }: Location): string =>
+    [appVersion, pack.id, pack.version, packsByVersion.size, plannedDepth].join("/");
+  const outlines = await store.review.getOutlines(project.id);
   const staleLocations = locations.filter(
-    (location) => cache.get(location.id)?.inputKey !== getInputKey(location),
+    (location) => outlines.get(location.id)?.inputKey !== getInputKey(location),
   );
-  const isFirstRead = !locations.some(({ id }) => cache.has(id));
+  const isFirstRead = staleLocations.length === locations.length;
   const batch = staleLocations.slice(0, MAX_CHECKS_PER_READ[isFirstRead ? "first" : "later"]);
-
-  for (const location of batch) {
-    const records = await store.records.listLocationRecords(location.id);
-    const recordsReview = reviewRecords({ ...scope, location, records });
-    cache.set(location.id, { inputKey: getInputKey(location), recordsReview });
-  }
+  await store.review.updateOutlines(batch, (location, records) => ({
+    inputKey: getInputKey(location),
+    outline: outlineRecordsReview(reviewRecords({ ...scope, location, records })),
+  }));
   return staleLocations.length - batch.length;
 }
 
-async function reviewCachedLocations(
+async function reviewCheckedLocations(
   store: LocalStore,
   projectId: string,
   locations: readonly StoredLocation[],
-  cache: ReviewCache,
 ): Promise<LocationReview[]> {
+  const outlines = await store.review.getOutlines(projectId);
   const editedIds = new Set(await store.review.listLocationIdsWithUnreviewedEdits(projectId));
-  const duplicateSamples = await store.review.listDuplicateSamples(projectId);
+  const duplicateSamplesByLocationId = groupBy(
+    await store.review.listDuplicateSamples(projectId),
+    ({ locationId }) => locationId,
+  );
   const duplicateLocations = new Set(findDuplicateLocIds(locations).flat());
-
   return locations.flatMap((location) => {
-    const entry = cache.get(location.id);
-    if (!entry) return [];
+    const outline = outlines.get(location.id)?.outline;
+    if (!outline) return [];
     return reviewLocation({
       location,
-      recordsReview: entry.recordsReview,
-      duplicateSamples: duplicateSamples.filter(({ locationId }) => locationId === location.id),
+      recordsReview: outline,
+      duplicateSamples: duplicateSamplesByLocationId.get(location.id) ?? [],
       hasDuplicateLocId: duplicateLocations.has(location),
       hasPositionConflict: location.syncState === "conflict",
       hasUnreviewedEdit: editedIds.has(location.id),

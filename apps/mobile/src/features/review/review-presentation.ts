@@ -3,10 +3,10 @@ import { formatCount } from "@rockhead/domain/numbers";
 import {
   type Contribution,
   filterReviews,
+  type IssueOutline,
   type LocationReview,
   REVIEW_ISSUE_KINDS,
   type ReviewFilters,
-  type ReviewIssue,
   type ReviewIssueKind,
 } from "@rockhead/domain/review";
 import { getTableVariants } from "@rockhead/domain/tables";
@@ -67,7 +67,7 @@ export function buildFilterMenus(
 }
 
 /** One badge for each kind among `issues`: "2 overlaps". */
-export function listIssueBadges(issues: readonly ReviewIssue[]): BadgeProps[] {
+export function listIssueBadges(issues: readonly IssueOutline[]): BadgeProps[] {
   return REVIEW_ISSUE_KINDS.flatMap((kind) => {
     const kindIssues = issues.filter((issue) => issue.kind === kind);
     if (kindIssues.length === 0) return [];

@@ -1,11 +1,11 @@
 import { filterReviews, type LocationReview, type ReviewFilters } from "@rockhead/domain/review";
 import type { UseQueryResult } from "@tanstack/react-query";
+import Constants from "expo-constants";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
 import { useHasDetailPane, useSelectedId } from "../../components/list-detail";
 import { useLocalQuery } from "../../queries/use-local-query";
-import { useSettings } from "../../services/app-context";
 import { type ProjectReview, readProjectReview } from "./read-reviews";
 import { buildFilterMenus, type ReviewFilterMenu } from "./review-presentation";
 
@@ -22,10 +22,9 @@ export interface ReviewController {
 
 /** Reads again until every location has been checked. */
 export function useProjectReview(projectId: string): UseQueryResult<ProjectReview | null> {
-  const { depthUnit } = useSettings();
   const isFocused = useIsFocused();
-  const query = useLocalQuery(["projectReview", projectId, depthUnit], (store) =>
-    readProjectReview(store, projectId, depthUnit),
+  const query = useLocalQuery(["projectReview", projectId], (store) =>
+    readProjectReview(store, projectId, Constants.expoConfig?.version),
   );
   const { data, dataUpdatedAt, refetch } = query;
 

@@ -2,9 +2,15 @@ import type { Database } from "../../database";
 import { SYNCED_ROWS_MIGRATION } from "./0001-synced-rows";
 import { SYNC_STATE_MIGRATION } from "./0002-sync-state";
 import { PRINT_QUEUE_MIGRATION } from "./0003-print-queue";
+import { REVIEW_OUTLINES_MIGRATION } from "./0004-review-outlines";
 
 /** Append only: a file's `user_version` is the number of entries that it has run. */
-const MIGRATIONS = [SYNCED_ROWS_MIGRATION, SYNC_STATE_MIGRATION, PRINT_QUEUE_MIGRATION];
+const MIGRATIONS = [
+  SYNCED_ROWS_MIGRATION,
+  SYNC_STATE_MIGRATION,
+  PRINT_QUEUE_MIGRATION,
+  REVIEW_OUTLINES_MIGRATION,
+];
 
 /** A newer release of the app wrote the database file. */
 export class UnsupportedSchemaError extends Error {

@@ -13,7 +13,7 @@ import {
 } from "..";
 
 interface Setup extends Partial<
-  Omit<LocationReviewInput & RecordsReviewInput, "location" | "records">
+  Omit<LocationReviewInput & RecordsReviewInput, "location" | "records" | "recordsReview">
 > {
   readonly location?: Partial<Location>;
   readonly records?: readonly Partial<LogRecord>[];
