@@ -1,3 +1,5 @@
+import { clampNumber } from "@rockhead/domain/numbers";
+
 export const MAX_SCALE = 6;
 
 export interface Size {
@@ -20,7 +22,7 @@ export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 /** Keeps the pixel under `focus` still. `focus` is measured from the top left of `frame`. */
 export function scaleZoom(zoom: Zoom, factor: number, focus: Point, frame: Size): Zoom {
   "worklet";
-  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_SCALE);
+  const scale = clampNumber(zoom.scale * factor, 1, MAX_SCALE);
   const appliedFactor = scale / zoom.scale;
   const focusX = focus.x - frame.width / 2;
   const focusY = focus.y - frame.height / 2;
@@ -39,7 +41,7 @@ export function constrainZoom(zoom: Zoom, image: Size, frame: Size): Zoom {
   const maxY = Math.max(0, (image.height * imageScale - frame.height) / 2);
   return {
     scale: zoom.scale,
-    x: Math.min(Math.max(zoom.x, -maxX), maxX),
-    y: Math.min(Math.max(zoom.y, -maxY), maxY),
+    x: clampNumber(zoom.x, -maxX, maxX),
+    y: clampNumber(zoom.y, -maxY, maxY),
   };
 }
