@@ -13,10 +13,11 @@ import {
 import { createTestOrganization } from "../support/server";
 
 async function relaunchOfflineAfter(days: number) {
-  const { device } = await startAtProjectHome();
+  const { device, account } = await startAtProjectHome();
   device.network.setOnline(false);
   device.clock.advanceTime(milliseconds({ days }));
   await launchApp(device);
+  return account;
 }
 
 test("a wrong password is explained and the e-mail is kept", async () => {
@@ -47,6 +48,12 @@ test("the app locks after 30 days offline", async () => {
   await relaunchOfflineAfter(31);
 
   expect(await screen.findByRole("heading", { name: "Session expired" })).toBeOnTheScreen();
+});
+
+test("Session expired has the user's e-mail filled in", async () => {
+  const { email } = await relaunchOfflineAfter(31);
+
+  expect(await screen.findByLabelText("E-mail")).toHaveDisplayValue(email);
 });
 
 test("signing out returns to Sign in", async () => {

@@ -87,11 +87,13 @@ test.each<[string, Interceptor]>([
 test("an app restart during an upload ends with one identical file", async () => {
   const { takePhoto, syncAndUpload } = startPhotoServices(scenario);
   const photo = await takePhoto();
-  rig.network.interceptOnce(
-    "/photos",
-    runDuringRequest(() => rig.restartApp()),
-  );
-  await syncAndUpload();
+  const restart = new Promise((resolve) => {
+    rig.network.interceptOnce(
+      "/photos",
+      runDuringRequest(() => rig.restartApp().then(resolve)),
+    );
+  });
+  await Promise.all([syncAndUpload(), restart]);
   expect(await getUploadState(photo.id)).toBe("pending");
 
   await startPhotoServices(scenario).syncAndUpload();

@@ -1,4 +1,4 @@
-import { unwrapResponse } from "@rockhead/api-client";
+import { ConnectionError, unwrapResponse } from "@rockhead/api-client";
 import { UnsupportedSchemaError } from "@rockhead/client-core/storage";
 import { waitUntil } from "@rockhead/dev/node/system/wait-until";
 
@@ -84,7 +84,7 @@ test.each([
   [22, { status: "signedIn", offlineDaysRemaining: null }],
   [23, { status: "signedIn", offlineDaysRemaining: 7 }],
   [29, { status: "signedIn", offlineDaysRemaining: 1 }],
-  [30, { status: "signedOut", lockReason: "offlineLimit" }],
+  [30, { status: "signedOut", lock: { reason: "offlineLimit" } }],
 ])("after %d days offline the app opens as %j", async (dayCount, expectedState) => {
   const { rig } = scenario;
   rig.network.setOnline(false);
@@ -93,6 +93,31 @@ test.each([
   await rig.restartApp();
 
   expect(rig.state).toMatchObject(expectedState);
+});
+
+describe("after the offline limit locked the app", () => {
+  beforeEach(() => {
+    scenario.rig.clockOffsetMs = 30 * DAY_MS;
+    return scenario.rig.restartApp();
+  });
+
+  test("the next launch still names the reason and the user", async () => {
+    const { rig, driller } = scenario;
+
+    await rig.restartApp();
+
+    expect(rig.state).toMatchObject({ lock: { reason: "offlineLimit", email: driller.email } });
+  });
+
+  test("a sign-in and a sign-out leave no lock", async () => {
+    const { rig, driller } = scenario;
+
+    await rig.signIn(driller);
+    await rig.manager.signOut();
+    await rig.restartApp();
+
+    expect(rig.state).toMatchObject({ status: "signedOut", lock: null });
+  });
 });
 
 test("a sync restarts the 30 days", async () => {
@@ -116,6 +141,33 @@ test("a user whose database is from a newer release can still sign out", async (
   await rig.restartApp();
 
   expect(rig.state.status).toBe("signedOut");
+});
+
+test("a user whose database cannot be read can still sign out", async () => {
+  const { rig } = scenario;
+  rig.disk.failCalls(0, Infinity);
+
+  await rig.manager.signOut();
+
+  expect(rig.state.status).toBe("signedOut");
+});
+
+test("signing out aborts a request that has no response", async () => {
+  const { rig } = scenario;
+  rig.network.interceptOnce("/projects", async () => {
+    await rig.manager.signOut();
+    return new Promise(() => undefined);
+  });
+
+  expect((await rig.session.sync.runSync()).errors).toContain("connection");
+});
+
+test("a sign-in that is in flight when the app closes opens no session", async () => {
+  const { organization, driller } = scenario;
+  const device = new TestDevice(organization.server.url);
+  device.network.interceptOnce("/auth/sign-in", runDuringRequest(device.manager.close));
+
+  await expect(device.signIn(driller)).rejects.toThrow(ConnectionError);
 });
 
 describe("with unsent work", () => {
@@ -176,7 +228,7 @@ describe("with unsent work", () => {
     await rig.session.sync.runSync();
     await waitUntil("the app locks", () => rig.state.status === "signedOut");
 
-    expect(rig.state).toMatchObject({ lockReason: "revoked" });
+    expect(rig.state).toMatchObject({ lock: { reason: "revoked" } });
     await updateUser(organization, driller, { isActive: true });
     await expectDeliveryAfterSignIn();
   });

@@ -7,13 +7,21 @@ import { getOfflineDaysRemaining } from "./offline-limit";
 import { openSessionResources, type SessionResources } from "./session-resources";
 import {
   deleteSession,
+  loadLock,
   loadSession,
   loadUnsentWork,
   type SavedSession,
+  saveLock,
   saveSession,
   saveUnsentWork,
 } from "./session-storage";
-import type { ActiveSession, LockReason, SessionOptions, SessionState } from "./session-types";
+import type {
+  ActiveSession,
+  LockReason,
+  SessionLock,
+  SessionOptions,
+  SessionState,
+} from "./session-types";
 
 interface OpenSession {
   readonly resources: SessionResources;
@@ -35,7 +43,7 @@ export class SessionLifecycle {
   restoreSession(): Promise<void> {
     return this.runBackgroundTransition(async () => {
       const saved = await loadSession(this.options);
-      if (!saved) return this.publishSignedOut(null);
+      if (!saved) return this.publishSignedOut(await loadLock(this.options));
       this.current ??= await this.openSession(saved);
       await this.applyOfflineLimit();
     });
@@ -44,6 +52,7 @@ export class SessionLifecycle {
   startSession(session: Session): Promise<void> {
     return this.enqueueTransition(async () => {
       await this.endCurrentSession(null);
+      await saveLock(this.options, null);
       const saved = await this.saveContact(session);
       this.current = await this.openSession(saved, session.accessToken);
       await this.applyOfflineLimit();
@@ -126,16 +135,26 @@ export class SessionLifecycle {
   private async endCurrentSession(lockReason: LockReason | null): Promise<void> {
     if (!this.current) return;
     const { resources, active } = this.current;
-    const { rowCount, photoCount } = await active.store.outbox.getPendingSummary();
-    await saveUnsentWork(this.options, active.user, rowCount + photoCount);
+    const lock = lockReason && { reason: lockReason, email: active.user.email };
+    // A full disk or a corrupt database must not prevent the session from ending.
+    await this.saveSignedOutState(active, lock).catch(() => undefined);
     await deleteSession(this.options, active.user.id);
     this.current = null;
-    await this.publishSignedOut(lockReason).finally(resources.close);
+    await this.publishSignedOut(lock).finally(resources.close);
   }
 
-  private async publishSignedOut(lockReason: LockReason | null): Promise<void> {
+  private async saveSignedOutState(
+    { store, user }: ActiveSession,
+    lock: SessionLock | null,
+  ): Promise<void> {
+    await saveLock(this.options, lock);
+    const { rowCount, photoCount } = await store.outbox.getPendingSummary();
+    await saveUnsentWork(this.options, user, rowCount + photoCount);
+  }
+
+  private async publishSignedOut(lock: SessionLock | null): Promise<void> {
     const unsentWork = await loadUnsentWork(this.options);
-    this.state.setState({ status: "signedOut", lockReason, unsentWork }, true);
+    this.state.setState({ status: "signedOut", lock, unsentWork }, true);
   }
 
   /** Publishes a failure of `transition` as the state, because no user action awaits it. */

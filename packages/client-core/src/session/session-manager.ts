@@ -24,14 +24,14 @@ export interface SessionManager {
   signOut(): Promise<void>;
   /** Picks up a changed role or a revocation, and applies the offline limit. Never rejects. */
   verifySession(): Promise<void>;
-  /** Releases the database, timers and socket. The saved session stays. */
+  /** Releases the database, timers, socket and requests in flight. The saved session stays. */
   close(): Promise<void>;
 }
 
 export function createSessionManager(options: SessionOptions): SessionManager {
-  const transport = createTimeoutTransport(options.transport);
-  const anonymousApi = createApiClient(options.apiUrl, transport);
-  const lifecycle = new SessionLifecycle({ ...options, transport });
+  const anonymousTransport = createTimeoutTransport(options.transport);
+  const anonymousApi = createApiClient(options.apiUrl, anonymousTransport.sendRequest);
+  const lifecycle = new SessionLifecycle(options);
 
   async function startSession(session: Session): Promise<void> {
     assertApiResponse(typeof session?.refreshToken === "string", "a sign-in request");
@@ -54,6 +54,9 @@ export function createSessionManager(options: SessionOptions): SessionManager {
     },
     restoreSession: () => lifecycle.restoreSession(),
     verifySession: () => lifecycle.verifySession(),
-    close: () => lifecycle.close(),
+    close() {
+      anonymousTransport.abortRequests();
+      return lifecycle.close();
+    },
   };
 }

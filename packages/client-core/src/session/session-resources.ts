@@ -15,7 +15,8 @@ import {
 } from "../sync";
 import { createAuthenticatedTransport } from "./authenticated-transport";
 import type { ActiveSession, SessionOptions } from "./session-types";
-import { createTokenSource, type Tokens } from "./token-source";
+import { createTimeoutTransport } from "./timeout-transport";
+import { createTokenSource, type Tokens, type TokenSource } from "./token-source";
 
 interface OpenSessionOptions extends SessionOptions {
   readonly userId: string;
@@ -37,10 +38,11 @@ export async function openSessionResources(options: OpenSessionOptions): Promise
   const connection = await options.openSqlConnection(`rockhead-${userId}.db`);
   const store = await openLocalStore({ connection, clock, generateId, userId });
 
+  const { sendRequest, abortRequests } = createTimeoutTransport(options.transport);
   let isClosed = false;
   const transport: HttpTransport = async (request) => {
     if (isClosed) throw new ConnectionError(`The session of user ${userId} has ended`);
-    return options.transport(request);
+    return sendRequest(request);
   };
   const tokenSource = createTokenSource({
     ...options,
@@ -48,8 +50,8 @@ export async function openSessionResources(options: OpenSessionOptions): Promise
   });
   const api = createApiClient(apiUrl, createAuthenticatedTransport(transport, tokenSource));
   const sync = createSyncEngine({ api, store, clock, generateId, userId });
-  const services = { api, store, sync, getAccessToken: tokenSource.getAccessToken };
-  const subscriptions = startAutomaticSync(options, services);
+  const services = { api, store, sync };
+  const subscriptions = startAutomaticSync(options, services, tokenSource);
 
   return {
     services,
@@ -57,6 +59,7 @@ export async function openSessionResources(options: OpenSessionOptions): Promise
     close() {
       isClosed = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
+      abortRequests();
       return store.close();
     },
   };
@@ -64,12 +67,13 @@ export async function openSessionResources(options: OpenSessionOptions): Promise
 
 function startAutomaticSync(
   { apiUrl, automaticSync, onForeground }: OpenSessionOptions,
-  services: SessionResources["services"],
+  { store, sync }: SessionResources["services"],
+  { getAccessToken }: TokenSource,
 ): Unsubscribe[] {
   if (!automaticSync) return [];
   return [
-    startSyncScheduler({ ...automaticSync, ...services }),
-    startLiveUpdates({ ...automaticSync, ...services, apiUrl }),
+    startSyncScheduler({ ...automaticSync, store, sync }),
+    startLiveUpdates({ ...automaticSync, sync, apiUrl, getAccessToken }),
     subscribeToRisingEdge(automaticSync.foregroundMonitor, onForeground),
   ];
 }

@@ -1,8 +1,9 @@
 import type { User } from "@rockhead/api-client";
 
-import type { SessionOptions, UnsentWork } from "./session-types";
+import type { SessionLock, SessionOptions, UnsentWork } from "./session-types";
 
 const SESSION_KEY = "session";
+const LOCK_KEY = "sessionLock";
 const UNSENT_WORK_KEY = "unsentWork";
 
 type Stores = Pick<SessionOptions, "secureStore" | "settingsStore">;
@@ -39,6 +40,14 @@ export async function deleteSession(
 ): Promise<void> {
   await settingsStore.removeItem(SESSION_KEY);
   await secureStore.removeItem(getTokenKey(userId));
+}
+
+export async function loadLock({ settingsStore }: Stores): Promise<SessionLock | null> {
+  return JSON.parse((await settingsStore.getItem(LOCK_KEY)) ?? "null");
+}
+
+export function saveLock({ settingsStore }: Stores, lock: SessionLock | null): Promise<void> {
+  return settingsStore.setItem(LOCK_KEY, JSON.stringify(lock));
 }
 
 export async function loadUnsentWork({ settingsStore }: Stores): Promise<UnsentWork[]> {

@@ -23,12 +23,16 @@ export interface ActiveSession {
   readonly api: ApiClient;
   readonly store: LocalStore;
   readonly sync: SyncEngine;
-  /** For a transfer that does not go through `api`. Refreshes a token that is about to expire. */
-  getAccessToken(): Promise<string>;
 }
 
 /** `revoked`: the server refused the refresh token, as after a deactivation or password reset. */
 export type LockReason = "revoked" | "offlineLimit";
+
+/** Why the last session ended without a sign-out, and whose it was. */
+export interface SessionLock {
+  readonly reason: LockReason;
+  readonly email: string;
+}
 
 export interface UnsentWork {
   readonly userId: string;
@@ -43,7 +47,7 @@ export type SessionState =
   | { readonly status: "failed"; readonly error: unknown }
   | {
       readonly status: "signedOut";
-      readonly lockReason: LockReason | null;
+      readonly lock: SessionLock | null;
       readonly unsentWork: readonly UnsentWork[];
     }
   | {

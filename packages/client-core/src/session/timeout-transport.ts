@@ -9,33 +9,52 @@ const DEFAULT_TIMEOUT: TimeoutPolicy = {
 /** Each has its own timeout, so that slow images do not delay the detection of a stalled sync. */
 const TRANSFER_PATHS = [/\/(sync|packs)\//, /\/photos/];
 
-/** Adds a timeout that covers the response body too, whether or not `transport` honours aborts. */
-export function createTimeoutTransport(transport: HttpTransport): HttpTransport {
-  const transfers = TRANSFER_PATHS.map((path) => ({ path, policy: createAdaptiveTimeout() }));
+export interface TimeoutTransport {
+  readonly sendRequest: HttpTransport;
+  /** Rejects each request in flight with a `ConnectionError`, and releases its timer and socket. */
+  abortRequests(): void;
+}
 
-  return (request) => {
+/** Adds a timeout that covers the response body too, whether or not `transport` honours aborts. */
+export function createTimeoutTransport(transport: HttpTransport): TimeoutTransport {
+  const transfers = TRANSFER_PATHS.map((path) => ({ path, policy: createAdaptiveTimeout() }));
+  const activeControllers = new Set<AbortController>();
+
+  async function sendRequest(request: Request): Promise<Response> {
     const { pathname } = new URL(request.url);
     const policy = transfers.find(({ path }) => path.test(pathname))?.policy ?? DEFAULT_TIMEOUT;
     const timeoutMs = policy.getTimeoutMs();
     const startTime = Date.now();
     const controller = new AbortController();
+    const timer = setTimeout(() => {
+      policy.recordDuration(timeoutMs);
+      controller.abort();
+    }, timeoutMs);
+    activeControllers.add(controller);
 
-    return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => {
-        policy.recordDuration(timeoutMs);
-        reject(
-          new ConnectionError(`${request.method} ${pathname} timed out after ${timeoutMs} ms`),
-        );
-        controller.abort();
-      }, timeoutMs);
-      transport(new Request(request, { signal: controller.signal }))
-        .then(bufferResponse)
-        .then((response) => {
-          policy.recordDuration(Math.min(Date.now() - startTime, timeoutMs));
-          resolve(response);
-        }, reject)
-        .finally(() => clearTimeout(timer));
-    });
+    try {
+      const response = await new Promise<Response>((resolve, reject) => {
+        controller.signal.addEventListener("abort", () => {
+          const elapsedMs = Date.now() - startTime;
+          reject(
+            new ConnectionError(`${request.method} ${pathname} was aborted after ${elapsedMs} ms`),
+          );
+        });
+        transport(new Request(request, { signal: controller.signal }))
+          .then(bufferResponse)
+          .then(resolve, reject);
+      });
+      policy.recordDuration(Math.min(Date.now() - startTime, timeoutMs));
+      return response;
+    } finally {
+      clearTimeout(timer);
+      activeControllers.delete(controller);
+    }
+  }
+
+  return {
+    sendRequest,
+    abortRequests: () => activeControllers.forEach((controller) => controller.abort()),
   };
 }
 

@@ -16,19 +16,23 @@ interface SignInController extends ValidatedForm<SignInDraft> {
 export function useSignInController(): SignInController {
   const sessionManager = useSessionManager();
   const state = useSessionState();
-  const form = useValidatedForm<SignInDraft>({ email: "", password: "" }, validateSignInDraft);
+  const lock = state.status === "signedOut" ? state.lock : null;
+  const form = useValidatedForm<SignInDraft>(
+    { email: lock?.email ?? "", password: "" },
+    validateSignInDraft,
+  );
   const signIn = useMutation({
     mutationFn: ({ email, password }: SignInDraft) => sessionManager.signIn(email, password),
   });
 
   return {
     ...form,
-    lockReason: state.status === "signedOut" ? state.lockReason : null,
+    lockReason: lock?.reason ?? null,
     unsentWork: state.status === "signedOut" ? state.unsentWork : [],
     isSubmitting: signIn.isPending,
     submitError: signIn.error,
     submitDraft() {
-      if (form.validateDraft()) signIn.mutate(form.draft);
+      if (!signIn.isPending && form.validateDraft()) signIn.mutate(form.draft);
     },
   };
 }

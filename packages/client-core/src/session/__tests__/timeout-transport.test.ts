@@ -13,13 +13,24 @@ test.each([
   jest.useFakeTimers();
   const transport = jest.fn((_request: Request) => respond());
 
-  const result = createTimeoutTransport(transport)(new Request(PROJECTS_URL)).catch(
-    (error: unknown) => error,
-  );
+  const result = createTimeoutTransport(transport)
+    .sendRequest(new Request(PROJECTS_URL))
+    .catch((error: unknown) => error);
   await jest.advanceTimersByTimeAsync(20_000);
 
   expect(await result).toBeInstanceOf(ConnectionError);
   expect(transport.mock.calls[0]?.[0].signal.aborted).toBe(true);
+});
+
+test("abortRequests rejects a request in flight and leaves no timer", async () => {
+  jest.useFakeTimers();
+  const transport = createTimeoutTransport(() => new Promise(() => undefined));
+  const response = transport.sendRequest(new Request(PROJECTS_URL));
+
+  transport.abortRequests();
+
+  await expect(response).rejects.toThrow(ConnectionError);
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 describe("on a slow link", () => {
@@ -37,7 +48,7 @@ describe("on a slow link", () => {
     );
     return async (path: string, durationMs: number) => {
       nextDurationMs = durationMs;
-      const isCompleted = transport(new Request(`http://rockhead.test${path}`)).then(
+      const isCompleted = transport.sendRequest(new Request(`http://rockhead.test${path}`)).then(
         () => true,
         () => false,
       );
@@ -88,7 +99,7 @@ test("an image's bytes pass through unchanged", async () => {
     async () => new Response(bytes, { headers: { "Content-Type": "image/jpeg" } }),
   );
 
-  const response = await transport(new Request("http://rockhead.test/photos/1"));
+  const response = await transport.sendRequest(new Request("http://rockhead.test/photos/1"));
 
   expect(new Uint8Array(await response.arrayBuffer())).toEqual(bytes);
 });
@@ -99,5 +110,5 @@ test("a response without content keeps its status", async () => {
       new Response(null, { status: 204, headers: { "Content-Type": "application/octet-stream" } }),
   );
 
-  expect((await transport(new Request(PROJECTS_URL))).status).toBe(204);
+  expect((await transport.sendRequest(new Request(PROJECTS_URL))).status).toBe(204);
 });
