@@ -102,3 +102,35 @@ test("failing the Nth SQLite call of a save stores neither the row nor its mutat
     await expectConvergence(scenario, [rig]);
   }
 });
+
+describe("when a pull fills the disk", () => {
+  async function fillDiskDuringPull() {
+    const scenario = await createScenario();
+    const { rig, office, location } = scenario;
+    await saveNewRows(
+      office.store,
+      Array.from({ length: 100 }, () => buildRecord(location)),
+    );
+    await office.completeSync();
+    // SQLite raises a limit below the file's size to that size.
+    await rig.store.database.queryRows("PRAGMA max_page_count = 1");
+    await rig.session.sync.runSync();
+    return scenario;
+  }
+
+  test("the status and the log name the cause", async () => {
+    const { rig } = await fillDiskDuringPull();
+
+    expect(rig.session.sync.status.getState().lastError).toBe("storage_full");
+    expect(await rig.store.syncLogs.listSyncLogs(1)).toMatchObject([{ errors: ["storage_full"] }]);
+  });
+
+  test("the next sync with free space converges", async () => {
+    const scenario = await fillDiskDuringPull();
+
+    await scenario.rig.store.database.queryRows("PRAGMA max_page_count = 100000");
+    await scenario.rig.completeSync();
+
+    await expectConvergence(scenario, [scenario.rig]);
+  });
+});

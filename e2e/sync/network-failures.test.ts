@@ -48,7 +48,9 @@ test("a batch that cannot be acknowledged while the next is in flight is sent ag
     rig.store,
     Array.from({ length: 1001 }, () => buildRecord(location)),
   );
-  jest.spyOn(rig.store.outbox, "acknowledgeBatch").mockRejectedValueOnce(new Error("disk is full"));
+  jest
+    .spyOn(rig.store.outbox, "acknowledgeBatch")
+    .mockRejectedValueOnce(new Error("disk I/O error"));
 
   expect(await rig.session.sync.runSync()).toEqual({ errors: ["device"] });
   expect(await rig.store.outbox.getPendingSummary()).toMatchObject({ rowCount: 1001 });

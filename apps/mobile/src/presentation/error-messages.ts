@@ -1,9 +1,9 @@
-import { ApiError, ConnectionError } from "@rockhead/api-client";
 import {
   RowTooLargeError,
   type SyncErrorCode,
   UnsupportedSchemaError,
 } from "@rockhead/client-core/storage";
+import { toSyncErrorCode } from "@rockhead/client-core/sync";
 
 const SERVER_FAULT_MESSAGE =
   "The server has a problem. Your work is safe on this device. Try again soon.";
@@ -11,8 +11,12 @@ const SERVER_FAULT_MESSAGE =
 const MESSAGES: Record<SyncErrorCode, string> = {
   connection:
     "Can’t reach the server. Your work is safe on this device. Try again when you have signal.",
+  storage_full:
+    "This device has no free storage left. Your earlier work is safe. Delete some videos or other apps, but not Rockhead, then try again.",
+  storage_corrupt:
+    "Rockhead’s data on this device is damaged. What has synced is safe on the server. Don’t remove the app, as that loses anything unsent. Tell an admin.",
   device:
-    "This device couldn’t do that. Your earlier work is safe. Check that it has free storage, then try again.",
+    "This device couldn’t do that. Your earlier work is safe. Check that it has free storage, restart Rockhead and try again.",
   invalid_request: "The server didn’t accept those details. Check them and try again.",
   invalid_code: "That code is wrong, used or out of date. Check it, or ask for a new one.",
   weak_password: "Choose a password of 8 to 256 characters.",
@@ -38,13 +42,11 @@ const MESSAGES: Record<SyncErrorCode, string> = {
 };
 
 export function describeError(error: unknown): string {
-  if (error instanceof ApiError) return describeErrorCode(error.code);
-  if (error instanceof ConnectionError) return MESSAGES.connection;
   if (error instanceof RowTooLargeError)
     return "That’s too much text for one record (64 KB at most). Shorten it and save again.";
   if (error instanceof UnsupportedSchemaError)
     return "Your work was saved by a newer Rockhead and is safe. Update the app to open it.";
-  return MESSAGES.device;
+  return describeErrorCode(toSyncErrorCode(error));
 }
 
 export function describeErrorCode(code: SyncErrorCode): string {

@@ -7,8 +7,9 @@ import type { LocalStore, SyncErrorCode } from "../storage";
 import { downloadPacks } from "./download-packs";
 import { assertApiResponse } from "./response-guard";
 import type { SyncContext } from "./sync-context";
+import { toSyncErrorCode } from "./sync-error-code";
 import { syncProjects } from "./sync-projects";
-import { type SyncResult, type SyncStatus, toSyncErrorCode } from "./sync-status";
+import type { SyncResult, SyncStatus } from "./sync-status";
 
 interface SyncEngineOptions {
   readonly api: ApiClient;

@@ -1,5 +1,3 @@
-import { ApiError, ConnectionError } from "@rockhead/api-client";
-
 import type { SyncErrorCode } from "../storage";
 
 export type SyncPhase = "idle" | "projects" | "packs" | "push" | "pull";
@@ -20,9 +18,4 @@ export interface SyncStatus {
 
 export interface SyncResult {
   readonly errors: readonly SyncErrorCode[];
-}
-
-export function toSyncErrorCode(error: unknown): SyncErrorCode {
-  if (error instanceof ApiError) return error.code;
-  return error instanceof ConnectionError ? "connection" : "device";
 }

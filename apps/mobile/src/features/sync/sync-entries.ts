@@ -79,9 +79,14 @@ function summarizeSyncLog({ pushed, pulled, conflicts, errors }: SyncLog): strin
       ...counts.map(
         ([count, singular, plural]) => count > 0 && formatCount(count, singular, plural),
       ),
-      errors.length > 0 && (errors.includes("connection") ? "No connection" : "Didn’t finish"),
+      errors.length > 0 && summarizeErrors(errors),
     ) || "No changes"
   );
+}
+
+function summarizeErrors(errors: SyncLog["errors"]): string {
+  if (errors.includes("storage_full")) return "Storage full";
+  return errors.includes("connection") ? "No connection" : "Didn’t finish";
 }
 
 function buildPositionEntry({ conflict, project, location }: PositionConflict): SyncEntry {

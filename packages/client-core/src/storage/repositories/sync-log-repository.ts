@@ -4,8 +4,9 @@ import type { SqlExecutor, SqlValue } from "../../database";
 import type { StoreContext } from "../store-context";
 import { queryConflicts, type StoredConflict } from "./conflict-repository";
 
-/** An API error code, `connection` when the API gave no answer, or `device` for a local failure. */
-export type SyncErrorCode = ErrorCode | "connection" | "device";
+/** `connection`: the API gave no answer. `device`: a local failure with no code of its own. */
+export type SyncErrorCode =
+  ErrorCode | "connection" | "storage_full" | "storage_corrupt" | "device";
 
 export interface SyncRun {
   readonly id: string;

@@ -29,13 +29,17 @@ test.each<[string, string, Partial<StatusInput>]>([
   expect(summarizeStatus({ ...IDLE, ...input }).title).toBe(expectedTitle);
 });
 
+test("the message for a corrupt database does not claim that unsent work is safe", () => {
+  expect(describeSyncError("storage_corrupt")).not.toContain("work is safe");
+});
+
 test("a failed upload is reported although the records synced", () => {
   expect(summarizeStatus({ ...IDLE, pending: ONE_PHOTO, uploads: FAILED_UPLOAD }).errorCode).toBe(
     "internal",
   );
 });
 
-test.each(["connection", "device", "limit_exceeded", "not_found"] as const)(
+test.each(["connection", "storage_full", "device", "limit_exceeded", "not_found"] as const)(
   "the message for %s says once that the work is safe",
   (code) => {
     expect(describeSyncError(code).match(/work is safe/g)).toHaveLength(1);
