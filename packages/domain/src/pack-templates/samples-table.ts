@@ -63,6 +63,7 @@ export const SAMPLES_TABLE = defineTable({
       default: { kind: "currentUser" },
       agsHeading: "SAMP_WHO",
     }),
+    defineField("text", "description", "Description", { agsHeading: "SAMP_DESC" }),
     defineRemarks("SAMP_REM"),
     defineField("text", samples.sampleId, "Imported sample ID", {
       visibleWhen: `not isBlank(${samples.sampleId})`,
