@@ -11,6 +11,7 @@ export { checkLinkedRecordTemplate, getTableErrors } from "./check-table";
 export * from "./create-key";
 export * from "./field-type-labels";
 export * from "./list-pack-changes";
+export * from "./location-types";
 export type { PackChange } from "./pack-change";
 export type { PackAddress, PackProblem, TableScope } from "./pack-problem";
 export * from "./summarize-pack-changes";
