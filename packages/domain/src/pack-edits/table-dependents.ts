@@ -1,4 +1,4 @@
-/** Rules and linked records depend on a table, so they come and go with it. */
+/** Rules and linked records depend on a table, so they are added and removed with it. */
 import type { PackDefinition, TableDef } from "@rockhead/api-client";
 
 import { STANDARD_RULES } from "../pack-templates";

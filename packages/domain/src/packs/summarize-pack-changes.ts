@@ -1,6 +1,6 @@
 import { formatCount } from "../numbers";
 import { joinPhrases } from "../text";
-import { type PackChange } from "./pack-change";
+import type { PackChange } from "./pack-change";
 
 type ChangeGroup = Pick<PackChange, "action" | "entity" | "tableLabel"> & {
   readonly count: number;

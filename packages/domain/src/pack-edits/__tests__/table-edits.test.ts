@@ -34,13 +34,21 @@ test("an edit in one profile leaves the profiles that share the table object", (
   const pack = editTables(STANDARD_PACK, { tableKey: "spt", profileCode: "RC" }, renameTable);
 
   expect(listSptLabels(pack)).toEqual(["SPT", "Tests", "SPT"]);
-  expect(isTableUniform(pack, "spt")).toBe(false);
 });
 
 test("an edit without a profile reaches every profile that has the table", () => {
   const pack = editTables(STANDARD_PACK, { tableKey: "spt" }, renameTable);
 
   expect(listSptLabels(pack)).toEqual(["Tests", "Tests", "Tests"]);
+});
+
+test("a table edited in one profile is not uniform", () => {
+  const pack = editTables(STANDARD_PACK, { tableKey: "spt", profileCode: "RC" }, renameTable);
+  expect(isTableUniform(pack, "spt")).toBe(false);
+});
+
+test("a table edited in every profile stays uniform", () => {
+  const pack = editTables(STANDARD_PACK, { tableKey: "spt" }, renameTable);
   expect(isTableUniform(pack, "spt")).toBe(true);
 });
 

@@ -9,7 +9,7 @@ import {
 import { listPackChanges } from "../list-pack-changes";
 import { summarizePackChanges } from "../summarize-pack-changes";
 
-test("a field added in every profile is one change", () => {
+describe("a field added in every profile", () => {
   const profiles = STANDARD_PACK.profiles.map((profile) => ({
     ...profile,
     tables: profile.tables.map((table) =>
@@ -19,13 +19,19 @@ test("a field added in every profile is one change", () => {
     ),
   }));
   const changes = listPackChanges(STANDARD_PACK, { ...STANDARD_PACK, profiles });
-  expect(changes).toMatchObject([
-    {
-      description: "Adds the field Odour to Samples",
-      profileCodes: ["CP", "TP", "RC", "WLS", "IP"],
-    },
-  ]);
-  expect(summarizePackChanges(changes)).toBe("adds 1 field to Samples");
+
+  test("is one change", () => {
+    expect(changes).toMatchObject([
+      {
+        description: "Adds the field Odour to Samples",
+        profileCodes: ["CP", "TP", "RC", "WLS", "IP"],
+      },
+    ]);
+  });
+
+  test("is summarised with its table", () => {
+    expect(summarizePackChanges(changes)).toBe("adds 1 field to Samples");
+  });
 });
 
 test("an empty setting is the same as an absent one", () => {
