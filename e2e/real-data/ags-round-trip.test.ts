@@ -11,7 +11,12 @@ import { planAgsImport } from "@rockhead/formats/ags-import";
 import type { ImportPlan } from "@rockhead/formats/import-plan";
 import type { ProjectData } from "@rockhead/formats/project-data";
 
-import { createSyncedDevice, disposeDevices, type TestDevice } from "../support/device";
+import {
+  createSyncedDevice,
+  disposeDevices,
+  listProjectRecords,
+  type TestDevice,
+} from "../support/device";
 import { createTestOrganization, getSharedServer } from "../support/server";
 import { listDifferences } from "./ags-comparison";
 
@@ -79,7 +84,7 @@ async function loadProjectData({ store }: TestDevice, project: Project): Promise
     project,
     packs: await store.packs.listPackVersions(project.packId),
     locations: await store.locations.listLocations(project.id),
-    records: await store.records.listProjectRecords(project.id),
+    records: await listProjectRecords(store, project.id),
   };
 }
 

@@ -3,7 +3,13 @@ import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { waitUntil } from "@rockhead/dev/node/system/wait-until";
 import { Client } from "pg";
 
-import { disposeDevices, editLocation, editRecordValues, syncInOrder } from "../support/device";
+import {
+  disposeDevices,
+  editLocation,
+  editRecordValues,
+  listProjectRecords,
+  syncInOrder,
+} from "../support/device";
 import { type IsolatedServer, startIsolatedServer } from "../support/server/isolated-server";
 import {
   createCrew,
@@ -94,7 +100,7 @@ describe.each([
 
     await restoreAndReplay();
 
-    expect(await office.store.records.listProjectRecords(project.id)).toMatchObject([
+    expect(await listProjectRecords(office.store, project.id)).toMatchObject([
       { values: { description: "Second", geology: "Alluvium", remarks: "Not yet sent" } },
     ]);
   });

@@ -16,6 +16,7 @@ import type { Backend } from "@rockhead/dev/node/server/backend";
 import {
   createSyncedDevice,
   disposeDevices,
+  listProjectRecords,
   syncInOrder,
   type TestDevice,
 } from "../support/device";
@@ -116,7 +117,7 @@ export async function expectConvergence(
   for (const { store } of devices) {
     const deviceRows = [
       ...(await store.locations.listLocations(project.id)),
-      ...(await store.records.listProjectRecords(project.id)),
+      ...(await listProjectRecords(store, project.id)),
       ...(await store.photos.listProjectPhotos(project.id)),
     ];
     expect(sortById(deviceRows)).toEqual(

@@ -2,7 +2,7 @@ import type { Location, LogRecord } from "@rockhead/api-client";
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
-import { editLocation, type TestDevice } from "../../support/device";
+import { editLocation, listProjectRecords, type TestDevice } from "../../support/device";
 import type { SimulationState } from "./simulation-state";
 
 export type Action = (state: SimulationState, device: TestDevice) => Promise<unknown>;
@@ -22,7 +22,7 @@ export const createLocation: Action = async (state, { store }) => {
 
 export const createRecord: Action = async (state, device) => {
   const location = await pickLocation(state, device);
-  const records = await device.store.records.listProjectRecords(state.projectId);
+  const records = await listProjectRecords(device.store, state.projectId);
   if (!location || records.length >= MAX_RECORD_COUNT) return;
   await saveNewRows(device.store, [
     buildRecord(location, { values: { ordinal: state.createValue() } }),
@@ -115,7 +115,7 @@ async function pickRecord(
   state: SimulationState,
   { store }: TestDevice,
 ): Promise<LogRecord | undefined> {
-  const records = await store.records.listProjectRecords(state.projectId);
+  const records = await listProjectRecords(store, state.projectId);
   // The store's order depends on random ids, which the seed does not control.
   records.sort((left, right) => Number(left.values.ordinal) - Number(right.values.ordinal));
   return state.pickItem(records);

@@ -1,6 +1,6 @@
 export * from "./local-store";
 export { UnsupportedSchemaError } from "./migrations/run-migrations";
-export type { ConflictSideName, StoredConflict } from "./repositories/conflict-repository";
+export type { ConflictSideName } from "./repositories/conflict-repository";
 export type { LocationCount, LocationQuery } from "./repositories/location-repository";
 export type { LocationSummary } from "./repositories/location-summary";
 export type { MutationBatch, PendingSummary } from "./repositories/outbox-repository";

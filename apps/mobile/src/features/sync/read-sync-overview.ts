@@ -1,8 +1,8 @@
+import type { Conflict } from "@rockhead/api-client";
 import type {
   LocalStore,
   PendingSummary,
   RejectedChange,
-  StoredConflict,
   StoredLocation,
   StoredProject,
   SyncLog,
@@ -15,7 +15,7 @@ import { readRowSubject, type RowSubject } from "../../queries/row-subject";
 const MAX_LISTED_ENTRY_COUNT = 20;
 
 export interface PositionConflict {
-  readonly conflict: StoredConflict;
+  readonly conflict: Conflict;
   readonly project: StoredProject;
   readonly location: StoredLocation;
 }

@@ -16,7 +16,7 @@ afterEach(() => store.close());
 
 test.each<[LocationQuery, string[]]>([
   [{}, ["BH1", "bh2", "BH10", "TP_1"]],
-  [{ limit: 2, offset: 1 }, ["bh2", "BH10"]],
+  [{ limit: 2 }, ["BH1", "bh2"]],
   [{ searchText: " h1" }, ["BH1", "BH10"]],
   [{ searchText: "_" }, ["TP_1"]],
   [{ status: "complete" }, ["BH10"]],

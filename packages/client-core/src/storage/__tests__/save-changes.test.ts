@@ -56,7 +56,7 @@ test("an oversized row fails the whole save, earlier chunks included", async () 
   const oversizedRecord = buildRecord(location, { values: { description: "é".repeat(33_000) } });
 
   await expect(saveNewRows(store, [...records, oversizedRecord])).rejects.toThrow(RowTooLargeError);
-  expect(await store.records.listProjectRecords(project.id)).toEqual([]);
+  expect(await store.records.listLocationRecords(location.id)).toEqual([]);
   expect(await readQueuedMutations(store)).toEqual([]);
 });
 

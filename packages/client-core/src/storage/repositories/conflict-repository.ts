@@ -7,19 +7,14 @@ import type { SyncedRow } from "../row-types";
 import type { StoreContext } from "../store-context";
 import { writeChanges } from "../writes/write-changes";
 
-export interface StoredConflict extends Conflict {
-  /** This device's user chose a position or restored the losing value. */
-  readonly isResolved: boolean;
-}
-
 export type ConflictSideName = "winner" | "loser";
 
 /** Lists are newest first. A resolution is an ordinary mutation, so it works offline. */
 export interface ConflictRepository {
   /** The position conflicts of visible projects that wait for a choice. */
-  listOpenConflicts(): Promise<StoredConflict[]>;
-  listRowConflicts(rowId: string): Promise<StoredConflict[]>;
-  findConflict(conflictId: string): Promise<StoredConflict | null>;
+  listOpenConflicts(): Promise<Conflict[]>;
+  listRowConflicts(rowId: string): Promise<Conflict[]>;
+  findConflict(conflictId: string): Promise<Conflict | null>;
   restoreLosingValue(conflictId: string): Promise<void>;
   choosePosition(conflictId: string, side: ConflictSideName): Promise<void>;
 }
@@ -44,16 +39,15 @@ export async function queryConflicts(
   executor: SqlExecutor,
   condition: string,
   parameters: readonly SqlValue[] = [],
-): Promise<StoredConflict[]> {
-  const rows = await executor.queryRows<{ data: string; isOpen: number; isResolved: number }>(
-    `SELECT data, is_open AS isOpen, is_resolved AS isResolved FROM conflicts
+): Promise<Conflict[]> {
+  const rows = await executor.queryRows<{ data: string; isOpen: number }>(
+    `SELECT data, is_open AS isOpen FROM conflicts
      WHERE ${condition} ORDER BY rowid DESC`,
     parameters,
   );
-  return rows.map(({ data, isOpen, isResolved }) => ({
+  return rows.map(({ data, isOpen }) => ({
     ...(JSON.parse(data) as Conflict),
     isOpen: isOpen === 1,
-    isResolved: isResolved === 1,
   }));
 }
 

@@ -17,7 +17,6 @@ export interface LocationQuery {
   readonly activityCode?: string | null;
   /** Every match is returned when omitted. */
   readonly limit?: number;
-  readonly offset?: number;
 }
 
 /** The number of locations that have one combination of the filterable fields. */
@@ -96,7 +95,7 @@ function queryLocations(
   return queryStoredRows(
     executor,
     "location",
-    `WHERE ${conditions.join(" AND ")} ORDER BY sort_key, id LIMIT ? OFFSET ?`,
-    [...parameters, query.limit ?? -1, query.offset ?? 0],
+    `WHERE ${conditions.join(" AND ")} ORDER BY sort_key, id LIMIT ?`,
+    [...parameters, query.limit ?? -1],
   );
 }

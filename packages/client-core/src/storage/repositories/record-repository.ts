@@ -9,14 +9,12 @@ export const HAS_DUPLICATE_BARCODE = `EXISTS (
   WHERE other.barcode = records.barcode AND other.id <> records.id
     AND +other.project_id = records.project_id AND NOT other.deleted)`;
 
-/** Lists leave out deleted records. Without `tableKey` they cover every table. */
+/** Lists leave out deleted records. */
 export interface RecordRepository {
   /** Also finds a deleted record. */
   findRecord(recordId: string): Promise<StoredRecord | null>;
-  /** In depth order, ties in creation order. */
+  /** In depth order, ties in creation order. Without `tableKey` it covers every table. */
   listLocationRecords(locationId: string, tableKey?: string): Promise<StoredRecord[]>;
-  /** Grouped by location, then in depth order. The cost grows with the project. */
-  listProjectRecords(projectId: string, tableKey?: string): Promise<StoredRecord[]>;
   /** The `limit` records that reached this device last, newest first. */
   listRecentRecords(projectId: string, tableKey: string, limit: number): Promise<StoredRecord[]>;
   /** The location's deleted samples. `barcodePrefix` lets the query use the barcode index. */
@@ -32,23 +30,14 @@ export function createRecordRepository({ database }: StoreContext): RecordReposi
     return queryStoredRows(database, "record", clauses, parameters);
   }
 
-  function listByParent(
-    parentColumn: "location_id" | "project_id",
-    parentId: string,
-    tableKey?: string,
-  ): Promise<StoredRecord[]> {
-    return queryRecords(
-      `WHERE ${parentColumn} = ? ${tableKey ? "AND table_key = ?" : ""} AND NOT deleted
-       ORDER BY location_id, ${DEPTH_ORDER}`,
-      tableKey ? [parentId, tableKey] : [parentId],
-    );
-  }
-
   return {
     findRecord: async (recordId) => (await queryRecords("WHERE id = ?", [recordId]))[0] ?? null,
     listLocationRecords: (locationId, tableKey) =>
-      listByParent("location_id", locationId, tableKey),
-    listProjectRecords: (projectId, tableKey) => listByParent("project_id", projectId, tableKey),
+      queryRecords(
+        `WHERE location_id = ? ${tableKey ? "AND table_key = ?" : ""} AND NOT deleted
+         ORDER BY ${DEPTH_ORDER}`,
+        tableKey ? [locationId, tableKey] : [locationId],
+      ),
     listRecentRecords: (projectId, tableKey, limit) =>
       queryRecords(
         "WHERE project_id = ? AND table_key = ? AND NOT deleted ORDER BY rowid DESC LIMIT ?",

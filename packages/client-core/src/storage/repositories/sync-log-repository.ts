@@ -2,7 +2,7 @@ import type { Conflict, ErrorCode } from "@rockhead/api-client";
 
 import type { SqlExecutor, SqlValue } from "../../database";
 import type { StoreContext } from "../store-context";
-import { queryConflicts, type StoredConflict } from "./conflict-repository";
+import { queryConflicts } from "./conflict-repository";
 
 /** `connection`: the API gave no answer. `device`: a local failure with no code of its own. */
 export type SyncErrorCode =
@@ -18,7 +18,7 @@ export interface SyncLog extends SyncRun {
   readonly pushed: number;
   readonly pulled: number;
   readonly errors: readonly SyncErrorCode[];
-  readonly conflicts: readonly StoredConflict[];
+  readonly conflicts: readonly Conflict[];
 }
 
 /** A sync that transferred nothing and did not fail has no entry. */
