@@ -1,11 +1,11 @@
-import type { LogRecord } from "@rockhead/api-client";
 import { toDepthValues } from "@rockhead/domain/records";
 import type { StripLogTarget } from "@rockhead/domain/strip-log";
+import { EmptyState } from "@rockhead/ui/empty-state";
 import { usePaneCount } from "@rockhead/ui/pane-count";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import Layers from "lucide-react-native/icons/layers";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { createStore, type StoreApi, useStore } from "zustand";
 
 import {
   openRecordForm,
@@ -16,6 +16,7 @@ import { StripLog } from "../../components/strip-log/strip-log";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { useSettings } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";
+import { type DraftStore, useDeferredDraft, useDraftStore } from "./draft-store";
 import { parsePrefill } from "./parse-prefill";
 import { readActivityLog, toLogSource } from "./read-activity-log";
 
@@ -25,9 +26,6 @@ type RouteParameters = {
   recordId?: string;
   prefill?: string;
 };
-
-/** Holds the record as it is typed, so that a keystroke renders the log and not the whole screen. */
-type DraftStore = StoreApi<{ readonly draft?: LogRecord }>;
 
 interface LogPaneProps {
   readonly request: RecordFormRequest;
@@ -39,7 +37,7 @@ export function RecordFormScreen(): ReactElement {
   const { locationId, tableKey, recordId, prefill } = useLocalSearchParams<RouteParameters>();
   const request = { locationId, tableKey, recordId, prefill: parsePrefill(prefill) };
   const showsLog = usePaneCount() > 1;
-  const [draftStore] = useState<DraftStore>(() => createStore(() => ({})));
+  const draftStore = useDraftStore();
   return (
     <View className="flex-1 flex-row bg-background">
       {showsLog && <LogPane request={request} draftStore={draftStore} />}
@@ -55,9 +53,10 @@ export function RecordFormScreen(): ReactElement {
 }
 
 function LogPane({ request, draftStore }: LogPaneProps): ReactElement {
-  const { locationId } = request;
   const { depthUnit } = useSettings();
-  const draft = useDeferredValue(useStore(draftStore).draft);
+  const draft = useDeferredDraft(draftStore);
+  // The draft of a merged location opens in the location that remains.
+  const locationId = draft?.locationId ?? request.locationId;
   const { data: log } = useLocalQuery(["activityLog", locationId], (store) =>
     readActivityLog(store, locationId),
   );
@@ -73,6 +72,13 @@ function LogPane({ request, draftStore }: LogPaneProps): ReactElement {
 
   return (
     <View className="flex-1 bg-card pt-safe-or-2 pb-safe pl-safe-or-2">
+      {log === null && (
+        <EmptyState
+          icon={Layers}
+          title="No log to draw"
+          message="The location has been deleted or isn’t on this device."
+        />
+      )}
       {log && (
         <StripLog source={toLogSource(log, depthUnit)} draft={draft} onPressTarget={openTarget} />
       )}

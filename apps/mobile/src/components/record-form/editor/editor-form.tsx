@@ -12,7 +12,7 @@ import { useEditorController } from "./use-editor-controller";
 
 export function EditorForm(props: EditorFormProps): ReactElement {
   const { loadedForm, step, offersNext, isInPane } = props;
-  const { source, recordId } = loadedForm;
+  const { source, recordId, isOrphaned } = loadedForm;
   const controller = useEditorController(props);
   return (
     <FormContext value={controller.form}>
@@ -26,7 +26,8 @@ export function EditorForm(props: EditorFormProps): ReactElement {
         <FormBody
           header={<EditorNotices loadedForm={loadedForm} step={step} controller={controller} />}
           footer={
-            source.storedRecord && (
+            source.storedRecord &&
+            !isOrphaned && (
               <StoredRecordActions
                 table={source.table}
                 recordId={recordId}

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { describeError } from "../../../presentation/error-messages";
 import { CompletedLocationNotice } from "../../completed-location-notice";
 import { RestoredDraftNotice } from "../../forms/restored-draft-notice";
+import { describeRestoration } from "./editor-presentation";
 import type { EditorFormProps } from "./editor-types";
 import type { EditorController } from "./use-editor-controller";
 
@@ -12,7 +13,8 @@ interface EditorNoticesProps extends Pick<EditorFormProps, "loadedForm" | "step"
 }
 
 export function EditorNotices({ loadedForm, step, controller }: EditorNoticesProps): ReactElement {
-  const { location, draftSavedAt } = loadedForm;
+  const { location, source, draftSavedAt } = loadedForm;
+  const restorationMessage = describeRestoration(location, source);
   const { saveError, offerActions, discardDraft } = controller;
   return (
     <>
@@ -23,7 +25,11 @@ export function EditorNotices({ loadedForm, step, controller }: EditorNoticesPro
         <Notice tone="success" message={step.receipt.message} actions={offerActions} />
       )}
       {draftSavedAt && <RestoredDraftNotice savedAt={draftSavedAt} onDiscard={discardDraft} />}
-      <CompletedLocationNotice location={location} />
+      {restorationMessage ? (
+        <Notice tone="warning" message={restorationMessage} />
+      ) : (
+        <CompletedLocationNotice location={location} />
+      )}
     </>
   );
 }

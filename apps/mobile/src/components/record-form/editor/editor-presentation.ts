@@ -1,4 +1,4 @@
-import type { LogRecord, TableDef } from "@rockhead/api-client";
+import type { Location, LogRecord, TableDef } from "@rockhead/api-client";
 import {
   FIELD_KEYS,
   getRecordNoun,
@@ -9,6 +9,7 @@ import {
 import { formatDepthRange } from "@rockhead/domain/units";
 
 import type { FormSource } from "../state/form-types";
+import type { FormScope } from "./form-scope";
 
 const PHOTOGRAPHED_TABLE_KEYS: readonly string[] = [TABLE_KEYS.samples, TABLE_KEYS.coreRuns];
 
@@ -30,4 +31,25 @@ export function describeSavedRecord(
   return [getSingularLabel(table), ref, "saved", depthText && `at ${depthText}`]
     .filter(Boolean)
     .join(" ");
+}
+
+export function describeOrphanedDraft({ table, location, storedRecord }: FormScope): string {
+  const noun = getRecordNoun(table);
+  return storedRecord
+    ? `You have unsaved changes to a deleted ${noun} in ${location.locId}.`
+    : `You have an unsaved ${noun} in ${location.locId}${location.deleted ? ", which has been deleted" : ""}.`;
+}
+
+/** Undefined unless saving the form restores a deleted location or record. */
+export function describeRestoration(
+  location: Location,
+  { table, storedRecord }: FormSource,
+): string | undefined {
+  const noun = getRecordNoun(table);
+  if (location.deleted) {
+    return `${location.locId} has been deleted. Saving brings it back with only this ${noun}.`;
+  }
+  return storedRecord?.deleted
+    ? `This ${noun} has been deleted. Saving brings it back.`
+    : undefined;
 }

@@ -2,19 +2,20 @@ import type { LocalStore } from "@rockhead/client-core/storage";
 import { buildBarcode } from "@rockhead/domain/barcodes";
 import { createDefaultValues } from "@rockhead/domain/records";
 import { RECENT_DESCRIPTION_LIMIT } from "@rockhead/domain/suggestions";
-import { findTable, type RecordValues } from "@rockhead/domain/tables";
+import type { RecordValues } from "@rockhead/domain/tables";
 import type { DepthUnit } from "@rockhead/domain/units";
 
-import { type LocationScope, readLocationScope, readRecordScope } from "../../../queries/scopes";
 import type { RecordFormRequest } from "../open-record-form";
 import { createEntries, type FormContent, type FormSource } from "../state/form-types";
-import { findUnsavedDraft, getDraftKey, type RecordDraft } from "./record-draft";
+import { type FormScope, readFormScope } from "./form-scope";
+import { findUnsavedDraft, getDraftKey } from "./record-draft";
 
 /** Enough for recent picklist codes and reasons, in a table without a description. */
 const RECENT_RECORD_LIMIT = 50;
 
 /** A form as it was when it opened. */
-export interface LoadedForm extends FormContent, Pick<LocationScope, "project" | "location"> {
+export interface LoadedForm
+  extends FormContent, Pick<FormScope, "project" | "location" | "isOrphaned"> {
   /** Differs for each load, also of the same record. */
   readonly formId: string;
   readonly recordId: string;
@@ -30,9 +31,7 @@ interface LoadOptions {
   readonly generateId: () => string;
 }
 
-type FormScope = LocationScope & Pick<FormSource, "table" | "storedRecord">;
-
-/** Resolves to null if the location, the record or its table is gone. */
+/** Resolves to null if the location, the record or its table is gone and there is no draft. */
 export async function loadForm(
   store: LocalStore,
   request: RecordFormRequest,
@@ -41,7 +40,7 @@ export async function loadForm(
   const draft = await findUnsavedDraft(store, request);
   const scope = await readFormScope(store, request, draft?.value);
   if (!scope) return null;
-  const { project, location, pack, table, storedRecord } = scope;
+  const { project, location, pack, table, storedRecord, isOrphaned } = scope;
   const hasDescription = table.fields.some(({ type }) => type === "description");
   const recentLimit = hasDescription ? RECENT_DESCRIPTION_LIMIT : RECENT_RECORD_LIMIT;
   const source: FormSource = {
@@ -59,6 +58,7 @@ export async function loadForm(
   return {
     project,
     location,
+    isOrphaned,
     source,
     entries: { ...entries, values: { ...request.prefill, ...entries.values } },
     formId: options.generateId(),
@@ -66,34 +66,6 @@ export async function loadForm(
     draftKey: draft?.key ?? getDraftKey(request),
     draftSavedAt: draft?.savedAt,
   };
-}
-
-/** An existing record or a draft opens in the pack version that it was created with. */
-async function readFormScope(
-  store: LocalStore,
-  { locationId, tableKey, recordId }: RecordFormRequest,
-  draft: RecordDraft | undefined,
-): Promise<FormScope | null> {
-  if (recordId) {
-    const scope = await readRecordScope(store, recordId);
-    return scope && { ...scope, pack: scope.recordPack, storedRecord: scope.record };
-  }
-  const currentScope = await readLocationScope(store, locationId);
-  const scope =
-    currentScope && draft ? await readDraftScope(store, currentScope, draft) : currentScope;
-  const table = scope && findTable(scope.pack, scope.location.activityCode, tableKey);
-  return table ? { ...scope, table } : null;
-}
-
-async function readDraftScope(
-  store: LocalStore,
-  { project, location }: LocationScope,
-  { packVersion, activityCode }: RecordDraft,
-): Promise<LocationScope | null> {
-  const pack = await store.packs.findPack(project.packId, packVersion);
-  return (
-    pack && { pack, project: { ...project, packVersion }, location: { ...location, activityCode } }
-  );
 }
 
 async function readDefaultValues(

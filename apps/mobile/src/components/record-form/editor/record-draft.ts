@@ -6,6 +6,9 @@ import { readDraft, type StoredDraft } from "../../../queries/use-draft";
 import type { RecordFormRequest } from "../open-record-form";
 import type { FormEntries } from "../state/form-types";
 
+const STORED_RECORD_PREFIX = "record/";
+const NEW_RECORD_PREFIX = "new-record/";
+
 /** A draft reopens with its own pack version, activity and unit, so every entry keeps its meaning. */
 export interface RecordDraft extends Pick<LogRecord, "packVersion" | "activityCode"> {
   readonly recordId: string;
@@ -24,9 +27,9 @@ export function getDraftKey({
   recordId,
   prefill = {},
 }: RecordFormRequest): string {
-  if (recordId) return `record/${recordId}`;
+  if (recordId) return STORED_RECORD_PREFIX + recordId;
   const prefilledNumbers = Object.values(prefill).filter((value) => typeof value === "number");
-  return ["new-record", locationId, tableKey, ...prefilledNumbers].join("/");
+  return NEW_RECORD_PREFIX + [locationId, tableKey, ...prefilledNumbers].join("/");
 }
 
 /** A form without `prefill` also takes the draft of a prefilled one, whose offer may not return. */
@@ -44,4 +47,23 @@ export async function findUnsavedDraft(
     if (!isSaved) return { ...draft, key };
   }
   return null;
+}
+
+/** For each record draft on the device, a request without `prefill` for its form. */
+export async function listDraftRequests(store: LocalStore): Promise<RecordFormRequest[]> {
+  const requests: RecordFormRequest[] = [];
+  for (const key of await store.drafts.listDraftKeys(NEW_RECORD_PREFIX)) {
+    const [locationId = "", tableKey = ""] = key.slice(NEW_RECORD_PREFIX.length).split("/");
+    requests.push({ locationId, tableKey });
+  }
+  for (const key of await store.drafts.listDraftKeys(STORED_RECORD_PREFIX)) {
+    const record = await store.records.findRecord(key.slice(STORED_RECORD_PREFIX.length));
+    if (!record) continue;
+    requests.push({
+      locationId: record.locationId,
+      tableKey: record.tableKey,
+      recordId: record.id,
+    });
+  }
+  return requests;
 }

@@ -5,6 +5,7 @@ import { buildOverriddenWarnings } from "@rockhead/domain/validation";
 
 import type { EvaluatedForm } from "../state/edit-entries";
 import type { FormStore } from "../state/form-store";
+import { findSurvivingLocation } from "./form-scope";
 import type { LoadedForm } from "./load-form";
 
 interface Authorship {
@@ -20,9 +21,7 @@ export async function saveForm(
   authorship: Authorship,
 ): Promise<LogRecord | null> {
   const currentRecord = await store.records.findRecord(loadedForm.recordId);
-  // A merge of two locations can move the record while its form is open.
-  const locationId = currentRecord?.locationId ?? loadedForm.location.id;
-  const location = (await store.locations.findLocation(locationId)) ?? loadedForm.location;
+  const location = await readTargetLocation(store, loadedForm, currentRecord);
   const storedRecord = refreshPrintState(loadedForm.source.storedRecord, currentRecord);
   const records = await readRelatedRecords(store, form.state.getState(), location);
   form.updateSource({ location, storedRecord, records });
@@ -48,8 +47,8 @@ export function buildFormRecord(
   const input = {
     ...authorship,
     project,
-    // The activity stays the one that the form was built for; the barcode follows a rename.
-    location: { ...location, locId: source.location.locId },
+    // The activity stays the one that the form was built for; the rest follows a rename or merge.
+    location: { ...source.location, activityCode: location.activityCode },
     table,
     values: evaluation.values,
     overriddenWarnings: buildOverriddenWarnings(
@@ -58,7 +57,19 @@ export function buildFormRecord(
       storedRecord?.overriddenWarnings,
     ),
   };
-  return storedRecord ? updateRecord(storedRecord, input) : createRecord(recordId, input);
+  if (!storedRecord) return createRecord(recordId, input);
+  return { ...updateRecord(storedRecord, input), deleted: false };
+}
+
+/** A merge of two locations moves a stored record. A new one goes to the location that remains. */
+async function readTargetLocation(
+  store: LocalStore,
+  loadedForm: LoadedForm,
+  currentRecord: LogRecord | null,
+): Promise<Location> {
+  const locationId = currentRecord?.locationId ?? loadedForm.location.id;
+  const location = (await store.locations.findLocation(locationId)) ?? loadedForm.location;
+  return currentRecord ? location : findSurvivingLocation(store, location);
 }
 
 /** A label can print while the form is open, and its barcode must then outlive a change of ref. */

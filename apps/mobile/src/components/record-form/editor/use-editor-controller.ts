@@ -6,7 +6,7 @@ import { useState } from "react";
 import { useDeleteRow } from "../../../queries/use-delete-row";
 import { useDraftWriter } from "../../../queries/use-draft";
 import { openCamera } from "../../photos/open-camera";
-import { openRecordForm } from "../open-record-form";
+import { openRecordForm, type RecordFormRequest } from "../open-record-form";
 import type { FormStore } from "../state/form-store";
 import type { EditorFormProps, SaveReceipt } from "./editor-types";
 import { useEditorForm } from "./use-editor-form";
@@ -27,8 +27,7 @@ export interface EditorController {
 
 export function useEditorController(props: EditorFormProps): EditorController {
   const { loadedForm, step, onAdvance, onClose } = props;
-  const { recordId, source, draftKey } = loadedForm;
-  const newRequest = { locationId: source.location.id, tableKey: source.table.key };
+  const { recordId, source, draftKey, isOrphaned } = loadedForm;
   const form = useEditorForm(props);
   const { saveRecord, saveError } = useFormSave(form, props);
   const { deleteDraft } = useDraftWriter(draftKey);
@@ -39,6 +38,17 @@ export function useEditorController(props: EditorFormProps): EditorController {
   function closeForm(): void {
     form.clearFocus();
     onClose();
+  }
+
+  /** The location is read after the save, which follows a merge. */
+  function createNewRequest(): RecordFormRequest {
+    return { locationId: form.state.getState().source.location.id, tableKey: source.table.key };
+  }
+
+  function discardDraft(): void {
+    void deleteDraft().then(() =>
+      isOrphaned ? closeForm() : onAdvance({ request: step.request }),
+    );
   }
 
   function createOfferAction(offer: SaveReceipt["offers"][number]): Action {
@@ -62,16 +72,17 @@ export function useEditorController(props: EditorFormProps): EditorController {
         closeForm();
         showToast({ message, action: offer && createOfferAction(offer) });
       }),
-    saveAndContinue: () => saveRecord((receipt) => onAdvance({ request: newRequest, receipt })),
+    saveAndContinue: () =>
+      saveRecord((receipt) => onAdvance({ request: createNewRequest(), receipt })),
     takePhoto() {
       form.clearFocus();
-      if (source.storedRecord) return openCamera("record", recordId);
+      if (source.storedRecord && !isOrphaned) return openCamera("record", recordId);
       saveRecord(() => {
-        onAdvance({ request: { ...newRequest, recordId } });
+        onAdvance({ request: { ...createNewRequest(), recordId } });
         openCamera("record", recordId);
       });
     },
-    discardDraft: () => void deleteDraft().then(() => onAdvance({ request: step.request })),
+    discardDraft,
     deleteRecord: () =>
       deleteRow.mutate(
         { rowType: "record", rowId: recordId, name: getSingularLabel(source.table) },

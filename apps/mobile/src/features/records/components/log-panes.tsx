@@ -1,27 +1,19 @@
-import type { LogRecord } from "@rockhead/api-client";
 import { findTimedReadingsTable } from "@rockhead/domain/water";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { createStore, type StoreApi, useStore } from "zustand";
 
 import { RecordEditor } from "../../../components/record-form/record-editor";
+import { type DraftStore, useDeferredDraft, useDraftStore } from "../draft-store";
 import type { ControllerProps } from "../use-activity-log-controller";
 import { WaterTimer } from "../water-timer/water-timer";
 import { OverviewPane } from "./overview-pane";
 import { RecordsPane } from "./records-pane";
 import { StripLogCard } from "./strip-log-card";
 
-interface DraftState {
-  readonly draft: LogRecord | undefined;
-  readonly setDraft: (draft: LogRecord | undefined) => void;
-}
-
 /** The strip log, the records and the form. Where only two fit, an open form replaces the records. */
 export function LogPanes({ controller }: ControllerProps): ReactElement {
   const { paneCount, editorRequest, closeEditor } = controller;
-  // Only the strip log subscribes to the draft, so a keystroke does not re-render the records.
-  const [draftStore] = useState(createDraftStore);
-  const setDraft = useStore(draftStore, (state) => state.setDraft);
+  const draftStore = useDraftStore();
   const readingsTable = findTimedReadingsTable(controller.log.tables);
 
   return (
@@ -42,7 +34,7 @@ export function LogPanes({ controller }: ControllerProps): ReactElement {
                 request={editorRequest}
                 isInPane
                 onClose={closeEditor}
-                onDraftChange={setDraft}
+                onDraftChange={(draft) => draftStore.setState({ draft })}
               />
             </View>
           )}
@@ -55,14 +47,6 @@ export function LogPanes({ controller }: ControllerProps): ReactElement {
 function DraftStripLog({
   controller,
   draftStore,
-}: ControllerProps & { readonly draftStore: StoreApi<DraftState> }): ReactElement {
-  const draft = useDeferredValue(useStore(draftStore, (state) => state.draft));
-  return <StripLogCard controller={controller} draft={draft} />;
-}
-
-function createDraftStore(): StoreApi<DraftState> {
-  return createStore((setState) => ({
-    draft: undefined,
-    setDraft: (draft) => setState({ draft }),
-  }));
+}: ControllerProps & { readonly draftStore: DraftStore }): ReactElement {
+  return <StripLogCard controller={controller} draft={useDeferredDraft(draftStore)} />;
 }
