@@ -3,6 +3,7 @@
  * extend an id with "/", which keeps their position in the focus order.
  */
 import type { FieldDef, FieldType, FieldValue } from "@rockhead/api-client";
+import { parseDecimal } from "@rockhead/domain/numbers";
 import { formatFieldText, type ParsedField, parseFieldText } from "@rockhead/domain/records";
 import {
   formatSptTexts,
@@ -11,7 +12,12 @@ import {
   parseSptTexts,
   SPT_INCREMENT_COUNT,
 } from "@rockhead/domain/spt";
-import { getFieldValue, getTextValue, isCalculatedField } from "@rockhead/domain/tables";
+import {
+  getFieldValue,
+  getTextValue,
+  isCalculatedField,
+  isDepthField,
+} from "@rockhead/domain/tables";
 
 import type { FormContent } from "./form-types";
 
@@ -58,9 +64,28 @@ export function getIncrementTexts(content: FormContent, field: FieldDef): Increm
 export function parseField(content: FormContent, field: FieldDef): ParsedField {
   const value = getExactValue(content, field);
   if (listInputIds(field).length === 0) return { value };
+  const boundary = findTypedBoundary(content, field);
+  if (boundary !== undefined) return { value: boundary };
   return field.type === "spt"
     ? parseSptTexts(getIncrementTexts(content, field), isSptValue(value) ? value : undefined)
     : parseFieldText(field, getInputText(content, field), content.source.depthUnit, value);
+}
+
+/**
+ * The exact depth of the neighbour's edge that is displayed as the number typed into `field`.
+ * A base of 1.2 m reads 3.94 ft, and converting a typed 3.94 would leave a gap of 1 mm.
+ */
+function findTypedBoundary({ source, entries }: FormContent, field: FieldDef): number | undefined {
+  const { table, records, location, storedRecord, depthUnit } = source;
+  if (!isDepthField(table, field.key)) return undefined;
+  const typedNumber = parseDecimal(getTextValue(entries.texts, field.key) ?? "");
+  if (typedNumber === null) return undefined;
+
+  const neighborEdge = field.key === table.depthKeys?.top ? "base" : "top";
+  return records
+    .filter(({ id, locationId }) => locationId === location.id && id !== storedRecord?.id)
+    .flatMap((neighbor) => neighbor[neighborEdge] ?? [])
+    .find((depth) => parseDecimal(formatFieldText(field, depth, depthUnit)) === typedNumber);
 }
 
 function getExactValue(

@@ -5,6 +5,10 @@ import { createForm, LOCATION } from "./form-fixtures";
 
 jest.useFakeTimers();
 
+function buildStratum(top: number, base: number) {
+  return buildRecord(LOCATION, { values: { top, base } });
+}
+
 function listMessages(form: FormStore) {
   return form.state.getState().visibleFindings.map(({ message }) => message);
 }
@@ -36,13 +40,17 @@ describe("messages", () => {
     expect(listMessages(form)).toEqual(["The base can’t be above the top at 6.50 m."]);
   });
 
-  test("a missing value is reported by a save, and cleared by the first digit", () => {
+  test("a missing value is reported only by a save", () => {
     const form = createForm("strata", { top: 0 });
     expect(listMessages(form)).toEqual([]);
 
     expect(form.validateForSave()).toBe(false);
     expect(listMessages(form)).toEqual(["Base is required."]);
+  });
 
+  test("the first digit clears the report of a missing value", () => {
+    const form = createForm("strata", { top: 0 });
+    form.validateForSave();
     form.setText("base", "1");
     expect(listMessages(form)).toEqual([]);
   });
@@ -83,7 +91,7 @@ describe("reasons", () => {
 
 describe("values", () => {
   test("in feet, a typed depth is converted and an untouched one is exact", () => {
-    const storedRecord = buildRecord(LOCATION, { values: { top: 1.2, base: 2 } });
+    const storedRecord = buildStratum(1.2, 2);
     const form = createForm("strata", {}, { storedRecord, depthUnit: "ft" });
 
     form.setText("base", "10");
@@ -97,6 +105,25 @@ describe("values", () => {
 
     form.setValues({ top: 1.2 });
 
+    expect(getValues(form).top).toBe(1.2);
+  });
+
+  test.each([
+    ["top", "3.94", 1.2],
+    ["base", "13,12", 4],
+    ["top", "3.95", 1.20396],
+  ])("in feet, between 3.94 and 13.12 ft, a %s typed as %s is %d m", (fieldKey, text, expected) => {
+    const records = [buildStratum(0, 1.2), buildStratum(4, 5)];
+    const form = createForm("strata", {}, { records, depthUnit: "ft" });
+    form.setText(fieldKey, text);
+    expect(getValues(form)[fieldKey]).toBe(expected);
+  });
+
+  test("retyping a stored top closes a gap that is too small to be displayed", () => {
+    const storedRecord = buildStratum(1.200912, 2);
+    const records = [buildStratum(0, 1.2), storedRecord];
+    const form = createForm("strata", {}, { records, storedRecord });
+    form.setText("top", "1.20");
     expect(getValues(form).top).toBe(1.2);
   });
 
@@ -118,7 +145,7 @@ describe("values", () => {
     expect(getValues(form).legendCode).toBe("203");
   });
 
-  test("a legend that was chosen by hand stays", () => {
+  test("a legend that was chosen manually stays", () => {
     const form = createForm("strata", { description: "CLAY", legendCode: "220" });
 
     form.setText("description", "Sandy CLAY");

@@ -20,6 +20,10 @@ test("a depth in feet splits at its length in metres", () => {
   expect(parseText("10", "ft")).toEqual({ ok: true, layer: STRATUM, depth: 3.048 });
 });
 
+test("the displayed number of a boundary in feet is not inside the stratum", () => {
+  expect(parseText("13.12", "ft")).toMatchObject({ ok: false });
+});
+
 test.each([
   ["abc", "Enter a number."],
   ["4,5", "4.50 m isn’t inside any stratum."],
