@@ -11,6 +11,13 @@ const MAX_PHRASE_LENGTH = 40;
 /** A phrase is extended while the whole of it is more probable than not, given its first word. */
 const MIN_PHRASE_PROBABILITY = 0.5;
 const PHRASE_COUNT = 2;
+/** Words that need a following word, so a phrase never ends with one. */
+// prettier-ignore
+const NON_FINAL_WORDS = new Set([
+  "a", "an", "and", "are", "as", "at", "by", "from", "in", "including", "is", "of", "on", "or",
+  "the", "to", "with", "very", "slightly", "thinly", "thickly", "closely", "widely", "locally",
+  "occasionally", "rare", "occasional", "frequent", "various", "light", "dark", "mottled",
+]);
 
 /** Phrases, next words and completions for the end of `text`, as many as fit on a phone. */
 export function suggestText(model: SuggestionModel, text: string): string[] {
@@ -48,6 +55,7 @@ function extendPhrase(
     if (probability < MIN_PHRASE_PROBABILITY) break;
     tokens.push(next.token);
   }
+  while (tokens.length > 1 && NON_FINAL_WORDS.has(tokens.at(-1)?.toLowerCase() ?? "")) tokens.pop();
   return joinTokens(tokens);
 }
 

@@ -28,6 +28,13 @@ test("a repeated phrase is offered beside its first word", () => {
   ]);
 });
 
+test("a phrase does not end with a word that needs another", () => {
+  const descriptions = ["flint", "chalk", "brick"].map((rock) => `Dense fine GRAVEL of ${rock}.`);
+  expect(suggestText(createModel(...descriptions, ...descriptions), "Dense ")[0]).toBe(
+    "fine GRAVEL",
+  );
+});
+
 test("a word is suggested as soon as its description is added", () => {
   const model = createModel();
   model.addDescription("Weak grey PSAMMITE");
