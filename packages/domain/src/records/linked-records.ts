@@ -1,10 +1,14 @@
 import type { LogRecord, PackDefinition, TableDef } from "@rockhead/api-client";
 
 import { evaluateExpression, isConditionMet } from "../expressions";
-import { compareNumbers } from "../numbers";
-import { findField, findTable, mergeValues, type RecordValues } from "../tables";
+import { compareNumbers, roundNumber } from "../numbers";
+import { calculateSptResult, isSptValue, SPT_INCREMENT_COUNT, SPT_INCREMENT_MM } from "../spt";
+import { findField, findTable, mergeValues, TABLE_KEYS, type RecordValues } from "../tables";
+import { DEPTH_DECIMALS } from "../units";
 import { calculateValues, toFieldValue } from "./calculated-values";
-import { getDepths, type Depths } from "./depths";
+import { getDepths, toDepthValues, type Depths } from "./depths";
+
+const FULL_DRIVE_M = (SPT_INCREMENT_COUNT * SPT_INCREMENT_MM) / 1000;
 
 export interface LinkedRecordOffer {
   readonly table: TableDef;
@@ -27,7 +31,11 @@ export function getLinkedRecordOffers(
       const table = findTable(pack, savedRecord.activityCode, template.tableKey);
       return table ? [buildOffer(table, template.values, sourceValues)] : [];
     })
-    .filter((offer) => !isAlreadyLogged(offer, locationRecords));
+    .flatMap((offer) => {
+      const limitedOffer = limitToPenetration(offer, savedRecord);
+      const isLogged = [offer, limitedOffer].some((each) => isAlreadyLogged(each, locationRecords));
+      return isLogged ? [] : [limitedOffer];
+    });
 }
 
 function buildOffer(
@@ -42,6 +50,20 @@ function buildOffer(
       return [fieldKey, toFieldValue(value)] as const;
     });
   return { table, prefilledValues: mergeValues({}, Object.fromEntries(entries)) };
+}
+
+/** A sample that is offered over the full drive of an SPT ends where the test stopped. */
+function limitToPenetration(offer: LinkedRecordOffer, test: LogRecord): LinkedRecordOffer {
+  const { table, prefilledValues } = offer;
+  const sptValue = Object.values(test.values).find(isSptValue);
+  const penetrationMm = sptValue && calculateSptResult(sptValue).totalPenetrationMm;
+  if (table.key !== TABLE_KEYS.samples || typeof penetrationMm !== "number") return offer;
+
+  const { top, base } = getDepths(table, prefilledValues);
+  if (top === null || base === null || compareNumbers(base - top, FULL_DRIVE_M) !== 0) return offer;
+  const length = Math.min(FULL_DRIVE_M, roundNumber(penetrationMm / 1000, DEPTH_DECIMALS));
+  const depthValues = toDepthValues(table, { top, base: roundNumber(top + length) });
+  return { table, prefilledValues: { ...prefilledValues, ...depthValues } };
 }
 
 function isAlreadyLogged(

@@ -11,7 +11,7 @@ export function getSuggestedLegendCode(table: TableDef, values: RecordValues): s
   return findField(table, legendCode)?.picklist?.find((candidate) => candidate === code);
 }
 
-/** The changes that make the legend follow an edited description. A legend chosen by hand stays. */
+/** The changes that make the legend follow an edited description. A manually chosen legend stays. */
 export function getLegendChanges(
   table: TableDef,
   previousValues: RecordValues,
@@ -20,8 +20,8 @@ export function getLegendChanges(
   const previousSuggestion = getSuggestedLegendCode(table, previousValues);
   const suggestion = getSuggestedLegendCode(table, values);
   const currentCode = getTextValue(values, legendCode);
-  const isChosenByHand = currentCode !== undefined && currentCode !== previousSuggestion;
-  return suggestion === previousSuggestion || isChosenByHand
+  const isManuallyChosen = currentCode !== undefined && currentCode !== previousSuggestion;
+  return suggestion === previousSuggestion || isManuallyChosen
     ? {}
     : { [legendCode]: suggestion ?? "" };
 }

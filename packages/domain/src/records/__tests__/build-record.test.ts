@@ -42,8 +42,11 @@ test("an edit keeps the record's pack version and activity", () => {
   });
 });
 
-test("only a sample gets a barcode", () => {
+test("a sample gets a barcode", () => {
   expect(SAMPLE.barcode).toBe("P01-BH1-S3");
+});
+
+test("another record with a ref gets no barcode", () => {
   expect(createRecord("reading", buildInput("pid", { ref: "P1" })).barcode).toBeNull();
 });
 

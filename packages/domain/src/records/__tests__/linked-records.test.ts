@@ -1,6 +1,7 @@
 import { getStandardTable, STANDARD_PACK } from "@rockhead/dev/fixtures/pack-definitions";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
+import { createSptValue } from "../../spt";
 import { getLinkedRecordOffers } from "../linked-records";
 
 const LOCATION = buildLocation("project");
@@ -20,4 +21,20 @@ test("an SPT with a cone offers nothing", () => {
 test("a sample that is already logged is not offered again", () => {
   const sample = buildRecord(LOCATION, { tableKey: "samples", values: { top: 2.2, base: 2.65 } });
   expect(getLinkedRecordOffers(STANDARD_PACK, SPOON_TEST, [sample])).toEqual([]);
+});
+
+describe("after a refusal at 260 mm", () => {
+  const spt = createSptValue([8, 12, 30, 20], [75, 75, 75, 35]);
+  const refusedTest = { ...SPOON_TEST, values: { ...SPOON_TEST.values, spt } };
+
+  test("the offered sample ends at the penetration", () => {
+    expect(getLinkedRecordOffers(STANDARD_PACK, refusedTest, [])).toMatchObject([
+      { prefilledValues: { top: 2.2, base: 2.46 } },
+    ]);
+  });
+
+  test.each([2.46, 2.65])("a sample that is logged to %d m is not offered again", (base) => {
+    const sample = buildRecord(LOCATION, { tableKey: "samples", values: { top: 2.2, base } });
+    expect(getLinkedRecordOffers(STANDARD_PACK, refusedTest, [sample])).toEqual([]);
+  });
 });
