@@ -32,8 +32,14 @@ export function checkDuplicateBarcode(context: ValidationContext): Finding[] {
   const sample = { tableKey: table.key, values: form.valuesToStore };
   const barcode = getSampleBarcode(sample, projectCode, location.locId);
   if (barcode === null) return [];
+  // A sample that was logged while another device renamed its location has the old barcode.
   const hasBarcode = (record: LogRecord): boolean =>
-    normalizeBarcode(record.barcode) === normalizeBarcode(barcode);
+    [
+      record.barcode,
+      record.locationId === location.id
+        ? getSampleBarcode(record, projectCode, location.locId)
+        : null,
+    ].some((candidate) => normalizeBarcode(candidate) === normalizeBarcode(barcode));
   const isDuplicate = records.some(
     (record) => hasBarcode(record) && !record.deleted && record.id !== storedRecord?.id,
   );

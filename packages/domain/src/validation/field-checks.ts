@@ -15,10 +15,13 @@ export function isMissingValueFinding(finding: Finding): boolean {
 }
 
 export function checkRequiredFields({ table, form, storedRecord }: ValidationContext): Finding[] {
+  const missingFields = findMissingFields(form);
+  if (missingFields.length === 0) return [];
+
   const storedForm =
     storedRecord && resolveFormState(table, storedRecord.values, storedRecord.values);
   const alreadyMissingFields = storedForm ? findMissingFields(storedForm) : [];
-  return findMissingFields(form).map((field) => ({
+  return missingFields.map((field) => ({
     ruleId: REQUIRED_RULE_PREFIX + field.key,
     severity: "critical",
     fieldKey: field.key,

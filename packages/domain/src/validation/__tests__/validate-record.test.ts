@@ -41,10 +41,13 @@ test("a required field that was imported blank is preexisting", () => {
   ]);
 });
 
-test("a base above the top is critical, and an equal one is valid", () => {
+test("a base above the top is critical", () => {
   expect(validateRecord(buildInput({ top: 2, base: 1 }))).toMatchObject([
     { ruleId: "depth-order", severity: "critical" },
   ]);
+});
+
+test("a base equal to the top is valid", () => {
   expect(validateRecord(buildInput({ top: 2, base: 2 }))).toEqual([]);
 });
 
@@ -116,6 +119,13 @@ describe("a sample's barcode", () => {
 
   test("is compared across locations", () => {
     const records = [{ ...sample, locationId: "other" }];
+    expect(validateRecord(buildInput(values, { table, records }))).toMatchObject([
+      { ruleId: "duplicate-barcode" },
+    ]);
+  });
+
+  test("is a duplicate of a sample whose barcode predates a rename of the location", () => {
+    const records = [{ ...sample, barcode: "P01-OLD-S1" }];
     expect(validateRecord(buildInput(values, { table, records }))).toMatchObject([
       { ruleId: "duplicate-barcode" },
     ]);
