@@ -14,8 +14,8 @@ export function getConflictStatus(
   row: Location | LogRecord | Photo,
 ): ConflictStatus {
   const fields = flattenRow(row);
-  if (conflict.isOpen) return { action: "choose" };
   if (row.deleted) return { note: "It has been deleted since." };
+  if (conflict.isOpen) return { action: "choose" };
   if (conflict.kind === "delete")
     return { note: "If it should still go, open it and delete it again." };
   if (containsFields(fields, conflict.loser.fields)) return { isRestored: true };

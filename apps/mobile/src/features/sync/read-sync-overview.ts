@@ -9,6 +9,7 @@ import type {
 } from "@rockhead/client-core/storage";
 import { listPackChanges, type PackChange } from "@rockhead/domain/packs";
 
+import { readAttentionItems } from "../../queries/attention-items";
 import { readRowSubject, type RowSubject } from "../../queries/row-subject";
 
 /** Of each kind. One import can raise hundreds, which would bury the rest of the screen. */
@@ -51,14 +52,14 @@ export async function readSyncOverview(
   syncLogLimit: number,
 ): Promise<SyncOverview> {
   const projects = await store.projects.listProjects();
-  const hiddenProjects = await store.projects.listHiddenProjects();
-  const conflicts = await store.conflicts.listOpenConflicts();
-  const changes = (await store.rejections.listRejections()).filter(({ after }) =>
-    projects.some(({ id }) => id === after.projectId),
-  );
+  const {
+    openConflicts: conflicts,
+    rejectedChanges: changes,
+    projectsWithPackUpdate,
+    hiddenProjectsWithUnsentWork: hiddenProjects,
+  } = await readAttentionItems(store);
   const listedConflicts = conflicts.slice(0, MAX_LISTED_ENTRY_COUNT);
   const listedChanges = changes.slice(0, MAX_LISTED_ENTRY_COUNT);
-  const downloadedProjects = projects.filter(({ isDownloaded }) => isDownloaded);
 
   return {
     pending: await store.outbox.getPendingSummary(),
@@ -66,12 +67,12 @@ export async function readSyncOverview(
       (sum, { pendingCount }) => sum + pendingCount,
       changes.length,
     ),
-    projects: downloadedProjects,
-    hiddenProjects: hiddenProjects.filter(({ pendingCount }) => pendingCount > 0),
+    projects: projects.filter(({ isDownloaded }) => isDownloaded),
+    hiddenProjects,
     positionConflicts: await readEach(listedConflicts, ({ id }) => readPositionConflict(store, id)),
     rejections: await readEach(listedChanges, (change) => attachSubject(store, change)),
     omittedCount: conflicts.length - listedConflicts.length + changes.length - listedChanges.length,
-    packUpdates: await readEach(downloadedProjects, ({ id }) => readPackUpdate(store, id)),
+    packUpdates: await readEach(projectsWithPackUpdate, ({ id }) => readPackUpdate(store, id)),
     ...(await readSyncLogs(store, syncLogLimit)),
   };
 }

@@ -1,3 +1,4 @@
+import { buildConflict } from "@rockhead/dev/fixtures/conflicts";
 import { buildLocation, buildPhoto, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
 import type { LocalStore } from "..";
@@ -30,4 +31,33 @@ test("undo restores only the rows that the delete removed", async () => {
   expect(await store.locations.listLocations(project.id)).toMatchObject([{ id: location.id }]);
   expect(await store.records.listLocationRecords(location.id)).toMatchObject([{ id: record.id }]);
   expect(await store.photos.listLocationPhotos(location.id)).toMatchObject([{ id: photo.id }]);
+});
+
+describe("a location with an open position conflict", () => {
+  const conflict = buildConflict(
+    { lat: 53 },
+    { lat: 54 },
+    {
+      projectId: project.id,
+      rowType: "location",
+      rowId: location.id,
+      kind: "position",
+      isOpen: true,
+    },
+  );
+
+  beforeEach(() => applyNextPage(store, { conflicts: [conflict] }));
+
+  test("needs no choice once it is deleted", async () => {
+    await store.deleteRow("location", location.id);
+
+    expect(await store.conflicts.listOpenConflicts()).toEqual([]);
+    expect(await store.projects.findProject(project.id)).toMatchObject({ conflictCount: 0 });
+  });
+
+  test("needs a choice again after an undo", async () => {
+    await store.undoDeletion(await store.deleteRow("location", location.id));
+
+    expect(await store.conflicts.listOpenConflicts()).toEqual([conflict]);
+  });
 });

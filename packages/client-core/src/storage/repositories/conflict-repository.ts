@@ -7,6 +7,10 @@ import type { SyncedRow } from "../row-types";
 import type { StoreContext } from "../store-context";
 import { writeChanges } from "../writes/write-changes";
 
+/** The server keeps a conflict open when its location is deleted, because the delete can be undone. */
+export const NEEDS_POSITION_CHOICE = `is_open AND NOT EXISTS (
+  SELECT 1 FROM locations WHERE locations.id = conflicts.row_id AND locations.deleted)`;
+
 export type ConflictSideName = "winner" | "loser";
 
 /** Lists are newest first. A resolution is an ordinary mutation, so it works offline. */
@@ -25,7 +29,7 @@ export function createConflictRepository(context: StoreContext): ConflictReposit
     listOpenConflicts: () =>
       queryConflicts(
         database,
-        "is_open AND project_id IN (SELECT id FROM projects WHERE NOT is_hidden)",
+        `${NEEDS_POSITION_CHOICE} AND project_id IN (SELECT id FROM projects WHERE NOT is_hidden)`,
       ),
     listRowConflicts: (rowId) => queryConflicts(database, "row_id = ?", [rowId]),
     findConflict: async (conflictId) =>

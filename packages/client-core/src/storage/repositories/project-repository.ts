@@ -2,6 +2,7 @@ import type { Project } from "@rockhead/api-client";
 
 import type { SqlExecutor, SqlValue } from "../../database";
 import type { StoreContext } from "../store-context";
+import { NEEDS_POSITION_CHOICE } from "./conflict-repository";
 
 export interface StoredProject extends Project {
   /** The user has lost access. The project's rows and unsent work stay on the device. */
@@ -41,7 +42,7 @@ const SELECT_PROJECTS = `
     (SELECT count(*) FROM acknowledged_photos_to_upload
      WHERE project_id = projects.id) AS pendingCount,
     (SELECT count(DISTINCT row_id) FROM conflicts
-     WHERE project_id = projects.id AND is_open) AS conflictCount,
+     WHERE project_id = projects.id AND ${NEEDS_POSITION_CHOICE}) AS conflictCount,
     (SELECT coalesce(sum(location_count), 0) FROM location_counts
      WHERE project_id = projects.id) AS locationCount,
     (SELECT coalesce(sum(location_count), 0) FROM location_counts

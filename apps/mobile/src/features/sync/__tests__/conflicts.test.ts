@@ -25,8 +25,10 @@ test("Restore says that it would replace a newer value", () => {
   });
 });
 
-test("a deleted row offers no action", () => {
-  expect(getConflictStatus(conflict, { ...location, deleted: true }).action).toBeUndefined();
+test.each([false, true])("a deleted row offers no action when isOpen is %s", (isOpen) => {
+  const status = getConflictStatus({ ...conflict, isOpen }, { ...location, deleted: true });
+
+  expect(status.action).toBeUndefined();
 });
 
 test("a lost delete is not offered as a value to restore", () => {
