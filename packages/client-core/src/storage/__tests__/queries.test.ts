@@ -100,9 +100,14 @@ test.each(["P01-BH1-S4", "p01-bh1-s3"])("a renamed sample is found by %s", async
   ]);
 });
 
-test("a draft is readable until it is deleted", async () => {
+test("a saved draft is readable", async () => {
   await store.drafts.saveDraft("form", { top: "1," });
+
   expect(await store.drafts.findDraft("form")).toEqual({ top: "1," });
+});
+
+test("a deleted draft is not found", async () => {
+  await store.drafts.saveDraft("form", { top: "1," });
 
   await store.drafts.deleteDraft("form");
   expect(await store.drafts.findDraft("form")).toBeNull();
@@ -113,25 +118,34 @@ describe("a new photo", () => {
 
   beforeEach(() => saveNewRows(store, [photo]));
 
-  test("is offered for upload only after its metadata is acknowledged", async () => {
+  test("is not offered for upload while its metadata is unacknowledged", async () => {
     expect(await store.photos.listPhotosToUpload()).toEqual([]);
+  });
 
+  test("is offered for upload once its metadata is acknowledged", async () => {
     await acknowledgeOutbox(store);
+
     expect(await store.photos.listPhotosToUpload()).toMatchObject([
       { localUri: "a.jpg", uploadState: "pending" },
     ]);
   });
 
-  test("is pending until its image is uploaded", async () => {
+  test("is pending after a failed upload", async () => {
     await acknowledgeOutbox(store);
     await store.photos.markUploadFailed(photo.id);
+
     expect(await store.outbox.getPendingSummary()).toEqual({
       rowCount: 0,
       photoCount: 1,
       photoByteSize: 2048,
     });
+  });
 
+  test("is not pending once a retry has uploaded its image", async () => {
+    await acknowledgeOutbox(store);
+    await store.photos.markUploadFailed(photo.id);
     await store.photos.markUploaded(photo.id, "remote-1");
+
     expect(await store.projects.findProject(project.id)).toMatchObject({ pendingCount: 0 });
   });
 
