@@ -1,4 +1,5 @@
 import { normalizeEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
+import { latin1toString } from "@exodus/bytes/single-byte.js";
 import { detect } from "chardet";
 
 import { createFailure, type Result } from "./failure";
@@ -7,7 +8,6 @@ import { checkFileSize } from "./file-size";
 const HEAD_BYTE_COUNT = 256;
 const BLOCK_BYTE_COUNT = 64;
 const SAMPLE_BYTE_COUNT = 2048;
-const MAX_ASCII_BYTE = 0x7f;
 
 /** The text has LF line ends, no byte-order marks, and no NUL, which the server would refuse. */
 export function decodeText(bytes: Uint8Array): Result<{ readonly text: string }> {
@@ -33,15 +33,14 @@ export function decodeText(bytes: Uint8Array): Result<{ readonly text: string }>
  */
 function sampleBytes(bytes: Uint8Array): Uint8Array {
   const sample = Array.from(bytes.subarray(0, HEAD_BYTE_COUNT));
-  let index = HEAD_BYTE_COUNT;
-  while (index < bytes.length && sample.length < SAMPLE_BYTE_COUNT) {
-    if ((bytes[index] ?? 0) <= MAX_ASCII_BYTE) {
-      index += 1;
-    } else {
-      const blockStart = index - (index % BLOCK_BYTE_COUNT);
-      index = blockStart + BLOCK_BYTE_COUNT;
-      sample.push(...bytes.subarray(blockStart, index));
-    }
+  // The engine's search is several times as fast as a loop over `bytes`.
+  const byteText = latin1toString(bytes);
+  const nonAsciiPattern = /[\x80-\xff]/g;
+  nonAsciiPattern.lastIndex = HEAD_BYTE_COUNT;
+  while (sample.length < SAMPLE_BYTE_COUNT && nonAsciiPattern.test(byteText)) {
+    const blockEnd = Math.ceil(nonAsciiPattern.lastIndex / BLOCK_BYTE_COUNT) * BLOCK_BYTE_COUNT;
+    sample.push(...bytes.subarray(blockEnd - BLOCK_BYTE_COUNT, blockEnd));
+    nonAsciiPattern.lastIndex = blockEnd;
   }
   return new Uint8Array(SAMPLE_BYTE_COUNT).map((_, offset) => sample[offset % sample.length] ?? 0);
 }
