@@ -2,6 +2,7 @@ import { unwrapResponse } from "@rockhead/api-client";
 import { signIn } from "@rockhead/dev/node/api/accounts";
 import { act, screen } from "@testing-library/react-native";
 import { type Href, router } from "expo-router";
+import { Dimensions } from "react-native";
 
 import {
   createAppDevice,
@@ -137,6 +138,63 @@ test("Revoke removes the invitation", async () => {
   await screen.findByText("1 person");
 
   expect(await unwrapResponse(organization.admin.api.GET("/invitations"))).toEqual([]);
+});
+
+test("opening an invitation rereads it from the server", async () => {
+  const { organization, email } = await startAtInvitation();
+  const { api } = organization.admin;
+  await pressButton("Close");
+  const [invitation] = await unwrapResponse(api.GET("/invitations"));
+  await unwrapResponse(
+    api.DELETE("/invitations/{id}", { params: { path: { id: invitation!.id } } }),
+  );
+
+  await pressButton(email);
+
+  expect(await screen.findByText("1 person")).toBeOnTheScreen();
+});
+
+describe("on a tablet", () => {
+  const phoneWindow = Dimensions.get("window");
+
+  beforeEach(() => act(() => Dimensions.set({ window: { ...phoneWindow, width: 820 } })));
+  afterEach(() => act(() => Dimensions.set({ window: phoneWindow })));
+
+  /** Leaves the admin at a driller's pane, with an unsaved change of role to engineer. */
+  async function startAtChangedRole() {
+    const organization = await createTestOrganization();
+    await organization.addMember("driller");
+    await signInOnNewDevice(organization.admin);
+    await openLink("/crew");
+    await pressButton("Dan Pryce");
+    await pressControl("radio", "Engineer");
+  }
+
+  test("Save in the pane beside the list changes the selected member", async () => {
+    await startAtChangedRole();
+
+    await pressButton("Save");
+
+    expect(await screen.findByText("Engineer · no projects")).toBeOnTheScreen();
+  });
+
+  test("selecting another member asks before it discards a change", async () => {
+    await startAtChangedRole();
+
+    await pressButton("Alex Morgan (you)");
+    await pressButton("Keep editing");
+
+    expect(screen.getByRole("radio", { name: "Engineer" })).toBeChecked();
+  });
+
+  test("a discarded change is not applied to the next member", async () => {
+    await startAtChangedRole();
+
+    await pressButton("Alex Morgan (you)");
+    await pressButton("Discard");
+
+    expect(screen.getByRole("radio", { name: "Admin" })).toBeChecked();
+  });
 });
 
 test("a driller cannot open an admin route", async () => {

@@ -32,6 +32,22 @@ export function listCrewEntries(
   ];
 }
 
+/** "12 people · 1 invited" */
+export function describeCrewSize({
+  members,
+  invitations,
+}: Pick<Organization, "members" | "invitations">): string {
+  return joinDetails(
+    formatCount(members.filter(({ isActive }) => isActive).length, "person", "people"),
+    invitations.length > 0 && `${invitations.length} invited`,
+  );
+}
+
+/** "Deactivated · dan@example.com" */
+export function describeAccount({ isActive, email }: CrewMember): string {
+  return joinDetails(!isActive && "Deactivated", email);
+}
+
 /** "Driller · P01, P02" */
 export function describeAssignment(
   { role, projectIds }: Pick<CrewEntry, "role" | "projectIds">,

@@ -1,98 +1,102 @@
-import type { Invitation } from "@rockhead/api-client";
-import { formatCount } from "@rockhead/domain/numbers";
 import { ActionBar } from "@rockhead/ui/action-bar";
 import { Button } from "@rockhead/ui/button";
-import { CardGrid } from "@rockhead/ui/card-grid";
-import { EmptyState } from "@rockhead/ui/empty-state";
+import { usePaneCount } from "@rockhead/ui/pane-count";
 import { Screen } from "@rockhead/ui/screen";
-import { SearchField } from "@rockhead/ui/search-field";
 import { router } from "expo-router";
-import SearchX from "lucide-react-native/icons/search-x";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { ConnectionRequiredNotice } from "../../components/connection-required-notice";
+import { DiscardGuard } from "../../components/forms/discard-guard";
 import { ScreenLoader } from "../../components/screen-loader";
-import { joinDetails } from "../../presentation/details";
 import { type Organization, useOrganization } from "../../queries/organization";
 import { navigateBack } from "../../services/navigate-back";
-import { InvitationCard, MemberCard } from "./components/crew-cards";
+import { useIsOnline } from "../../services/use-is-online";
+import { CrewList } from "./components/crew-list";
 import { InvitationSheet } from "./components/invitation-sheet";
-import { isInvitation, listCrewEntries } from "./crew-presentation";
+import { MemberPane } from "./components/member-pane";
+import { describeCrewSize } from "./crew-presentation";
+import { useMemberPaneController } from "./use-member-pane-controller";
 
-const MAX_ENTRIES_WITHOUT_SEARCH = 8;
+const INVITE_ACTION = {
+  label: "Invite someone",
+  icon: UserPlus,
+  onPress: () => router.push("/crew/invite"),
+};
+
+interface CrewOverviewProps {
+  readonly organization: Organization;
+  readonly onRefresh: () => void;
+}
 
 export function CrewScreen(): ReactElement {
+  const query = useOrganization();
   return (
-    <ScreenLoader title="Crew" query={useOrganization()}>
-      {(organization) => <CrewList organization={organization} />}
+    <ScreenLoader title="Crew" query={query}>
+      {(organization) => (
+        <CrewOverview organization={organization} onRefresh={() => void query.refetch()} />
+      )}
     </ScreenLoader>
   );
 }
 
-function CrewList({ organization }: { readonly organization: Organization }): ReactElement {
+function CrewOverview({ organization, onRefresh }: CrewOverviewProps): ReactElement {
   const { members, invitations, projects } = organization;
-  const [searchText, setSearchText] = useState("");
-  const [openInvitation, setOpenInvitation] = useState<Invitation | null>(null);
-  const entries = listCrewEntries(organization, searchText);
-  const isSearchable = members.length + invitations.length > MAX_ENTRIES_WITHOUT_SEARCH;
-  const subtitle = joinDetails(
-    formatCount(members.filter(({ isActive }) => isActive).length, "person", "people"),
-    invitations.length > 0 && `${invitations.length} invited`,
-  );
+  const isOnline = useIsOnline();
+  const isPhone = usePaneCount() === 1;
+  // Held here, so that unsaved changes survive a rotation that hides the pane.
+  const memberPane = useMemberPaneController(members);
+  const [invitationId, setInvitationId] = useState<string | null>(null);
+  const invitation = invitations.find(({ id }) => id === invitationId);
+
+  function openMember(memberId: string): void {
+    if (isPhone) router.push(`/crew/${memberId}`);
+    else memberPane?.selectMember(memberId);
+  }
+
+  function openInvitation(id: string): void {
+    setInvitationId(id);
+    // The list is usually fetched before the server has sent a new invitation's mail.
+    onRefresh();
+  }
 
   return (
-    <Screen title="Crew" subtitle={subtitle} onBack={navigateBack}>
-      <View className="gap-2 px-4 pb-1">
-        <ConnectionRequiredNotice />
-        {(isSearchable || searchText !== "") && (
-          <SearchField
-            label="Search by name or e-mail"
-            value={searchText}
-            onChangeText={setSearchText}
+    <Screen
+      title="Crew"
+      subtitle={describeCrewSize(organization)}
+      onBack={navigateBack}
+      headerActions={!isPhone && <Button {...INVITE_ACTION} size="compact" className="mr-2" />}
+    >
+      {!isOnline && (
+        <View className="px-4 pb-2">
+          <ConnectionRequiredNotice />
+        </View>
+      )}
+      <View className="flex-1 flex-row">
+        <View className={isPhone ? "flex-1" : "w-96"}>
+          <CrewList
+            organization={organization}
+            selectedMemberId={isPhone ? undefined : memberPane?.member.id}
+            onMemberPress={({ id }) => openMember(id)}
+            onInvitationPress={({ id }) => openInvitation(id)}
           />
-        )}
+        </View>
+        {!isPhone && memberPane && <MemberPane controller={memberPane} projects={projects} />}
       </View>
-      {entries.length > 0 ? (
-        <CardGrid
-          items={entries}
-          getKey={({ id }) => id}
-          renderCard={(entry) =>
-            isInvitation(entry) ? (
-              <InvitationCard entry={entry} projects={projects} onPress={setOpenInvitation} />
-            ) : (
-              <MemberCard
-                entry={entry}
-                projects={projects}
-                onPress={({ id }) => router.push(`/crew/${id}`)}
-              />
-            )
-          }
-        />
-      ) : (
-        <EmptyState
-          icon={SearchX}
-          title="Nobody matches"
-          message="Try fewer letters."
-          action={{ label: "Show everyone", onPress: () => setSearchText("") }}
-        />
+      {isPhone && (
+        <ActionBar>
+          <Button {...INVITE_ACTION} className="flex-1" />
+        </ActionBar>
       )}
-      <ActionBar>
-        <Button
-          label="Invite someone"
-          icon={UserPlus}
-          onPress={() => router.push("/crew/invite")}
-          className="flex-1"
-        />
-      </ActionBar>
-      {openInvitation && (
+      {invitation && (
         <InvitationSheet
-          invitation={openInvitation}
+          invitation={invitation}
           projects={projects}
-          onClose={() => setOpenInvitation(null)}
+          onClose={() => setInvitationId(null)}
         />
       )}
+      {memberPane && <DiscardGuard isActive={memberPane.isDirty && !memberPane.isSaving} />}
     </Screen>
   );
 }

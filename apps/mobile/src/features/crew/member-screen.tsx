@@ -6,11 +6,12 @@ import { RemoteFormScreen } from "../../components/forms/remote-form-screen";
 import { useValidatedForm } from "../../components/forms/use-validated-form";
 import { MissingItemScreen } from "../../components/missing-item-screen";
 import { ScreenLoader } from "../../components/screen-loader";
-import { joinDetails } from "../../presentation/details";
 import { useOrganization } from "../../queries/organization";
 import { ActivationGroup } from "./components/activation-group";
 import { ProjectGroup } from "./components/project-group";
 import { RoleGroup } from "./components/role-group";
+import { describeAccount } from "./crew-presentation";
+import { toMemberDraft } from "./member-form";
 import { useUpdateMember } from "./use-update-member";
 
 interface MemberFormProps {
@@ -32,14 +33,14 @@ export function MemberScreen(): ReactElement {
 }
 
 function MemberForm({ member, projects }: MemberFormProps): ReactElement {
-  const form = useValidatedForm({ role: member.role, projectIds: member.projectIds }, () => ({}));
+  const form = useValidatedForm(toMemberDraft(member), () => ({}));
   const { draft, updateDraft } = form;
   const update = useUpdateMember(member.id);
 
   return (
     <RemoteFormScreen
       title={member.displayName}
-      subtitle={joinDetails(!member.isActive && "Deactivated", member.email)}
+      subtitle={describeAccount(member)}
       form={form}
       mutation={update}
       submitAction={{

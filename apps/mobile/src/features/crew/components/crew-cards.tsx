@@ -25,10 +25,16 @@ interface PersonCardProps {
   /** Undefined for someone who has only been invited. */
   readonly initials?: string;
   readonly badge?: BadgeProps;
+  readonly isSelected?: boolean;
   readonly onPress: () => void;
 }
 
-export function MemberCard({ entry, projects, onPress }: CrewCardProps<CrewMember>): ReactElement {
+export function MemberCard({
+  entry,
+  projects,
+  isSelected,
+  onPress,
+}: CrewCardProps<CrewMember> & { readonly isSelected: boolean }): ReactElement {
   const { user } = useSession();
   return (
     <PersonCard
@@ -36,6 +42,7 @@ export function MemberCard({ entry, projects, onPress }: CrewCardProps<CrewMembe
       subtitle={describeAssignment(entry, projects)}
       initials={getInitials(entry.displayName)}
       badge={entry.isActive ? undefined : { label: "Deactivated" }}
+      isSelected={isSelected}
       onPress={() => onPress(entry)}
     />
   );
@@ -57,13 +64,21 @@ export function InvitationCard({
   );
 }
 
-function PersonCard({ title, subtitle, initials, badge, onPress }: PersonCardProps): ReactElement {
+function PersonCard({
+  title,
+  subtitle,
+  initials,
+  badge,
+  isSelected,
+  onPress,
+}: PersonCardProps): ReactElement {
+  const initialsClass = isSelected ? "bg-card" : "bg-primary-soft";
   return (
-    <Pressable onPress={() => onPress()} className="grow">
-      <Card className="grow flex-row items-center gap-3 py-3">
+    <Pressable onPress={() => onPress()}>
+      <Card className={`flex-row items-center gap-3 py-3 ${isSelected ? "bg-primary-soft" : ""}`}>
         <View
           aria-hidden
-          className={`size-12 items-center justify-center rounded-full ${initials ? "bg-primary-soft" : "bg-muted"}`}
+          className={`size-12 items-center justify-center rounded-full ${initials ? initialsClass : "bg-muted"}`}
         >
           {initials ? (
             <Text variant="subheading" color="primary" allowFontScaling={false}>
