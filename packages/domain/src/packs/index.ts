@@ -9,6 +9,7 @@ export * from "./check-pack";
 export * from "./check-rule";
 export { checkLinkedRecordTemplate, getTableErrors } from "./check-table";
 export * from "./create-key";
+export * from "./create-pack-name";
 export * from "./field-type-labels";
 export * from "./list-pack-changes";
 export * from "./location-types";

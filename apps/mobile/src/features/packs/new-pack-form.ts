@@ -1,4 +1,5 @@
 import type { PackSummary } from "@rockhead/api-client";
+import { createPackName } from "@rockhead/domain/packs";
 import type { Option } from "@rockhead/ui/option-sheet";
 
 import type { FormErrors } from "../../components/forms/use-validated-form";
@@ -36,10 +37,10 @@ export function getPackName({ source, name }: NewPackDraft, packs: readonly Pack
   if (name !== null) return name;
   if (source === BLANK_SOURCE) return "";
   const baseName = listSourceOptions(packs).find(({ value }) => value === source)?.label ?? "";
-  let uniqueName = baseName;
-  for (let suffix = 2; isNameInUse(uniqueName, packs); suffix += 1)
-    uniqueName = `${baseName} ${suffix}`;
-  return uniqueName;
+  return createPackName(
+    baseName,
+    packs.map((pack) => pack.name),
+  );
 }
 
 export function validateNewPack(
@@ -48,9 +49,6 @@ export function validateNewPack(
 ): FormErrors<NewPackDraft> {
   const name = getPackName(draft, packs);
   if (name.trim() === "") return { name: "Give the pack a name." };
-  return isNameInUse(name, packs) ? { name: "Another pack already has this name." } : {};
-}
-
-function isNameInUse(name: string, packs: readonly PackSummary[]): boolean {
-  return packs.some((pack) => isSameText(pack.name, name));
+  const isInUse = packs.some((pack) => isSameText(pack.name, name));
+  return isInUse ? { name: "Another pack already has this name." } : {};
 }

@@ -6,14 +6,11 @@ import { isOverlapForbidden } from "@rockhead/domain/validation";
 
 import { joinDetails } from "../../presentation/details";
 
-/** "Draft of v3 · 2 changes since v2" */
+/** "2 changes since v2", short enough to fit beside the problem count on a narrow phone. */
 export function describeDraft(nextVersion: number, changeCount: number): string {
   if (nextVersion === 1) return "Draft of v1";
-  if (changeCount === 0) return `No changes since v${nextVersion - 1}`;
-  return joinDetails(
-    `Draft of v${nextVersion}`,
-    `${formatCount(changeCount, "change")} since v${nextVersion - 1}`,
-  );
+  const changeText = changeCount === 0 ? "No changes" : formatCount(changeCount, "change");
+  return `${changeText} since v${nextVersion - 1}`;
 }
 
 /** "CP · 9 tables" */

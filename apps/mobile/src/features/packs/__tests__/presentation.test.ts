@@ -34,7 +34,7 @@ test.each([
 test.each([
   [1, 0, "Draft of v1"],
   [3, 0, "No changes since v2"],
-  [3, 2, "Draft of v3 · 2 changes since v2"],
+  [3, 2, "2 changes since v2"],
 ])("version %i with %i changes reads %s", (version, changeCount, expected) => {
   expect(describeDraft(version, changeCount)).toBe(expected);
 });

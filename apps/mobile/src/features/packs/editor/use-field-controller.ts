@@ -19,7 +19,7 @@ export interface FieldController {
   readonly errors: FieldErrors;
   readonly changeField: (changes: Partial<FieldDef>, undoMessage?: string) => void;
   readonly changeType: (type: FieldType) => void;
-  readonly changeUnit: (text: string) => void;
+  readonly changeUnit: (unit: string | undefined) => void;
   /** Undefined for a field that has never been published. */
   readonly restorePublishedType: (() => void) | undefined;
 }
@@ -50,7 +50,7 @@ export function useFieldController(scope: TableScope, field: FieldDef): FieldCon
       if (type !== field.type)
         changeInEveryProfile((variant) => buildTypeChanges(variant, type), "Type changed");
     },
-    changeUnit: (text) => changeInEveryProfile(() => ({ unit: text.trim() || undefined })),
+    changeUnit: (unit) => changeInEveryProfile(() => ({ unit })),
     restorePublishedType:
       publishedField &&
       (() => changeInEveryProfile((variant) => buildTypeRestoration(variant, publishedField))),

@@ -26,7 +26,11 @@ export function PackSection({ form, packs, project }: PackSectionProps): ReactEl
   return options.length > 0 ? (
     <RadioGroup title="Pack" options={options} value={form.draft.packId} onChange={selectPack} />
   ) : (
-    <StandardPackOffer error={form.errors.packId} onPublished={selectPack} />
+    <StandardPackOffer
+      usedNames={packs.map(({ name }) => name)}
+      error={form.errors.packId}
+      onPublished={selectPack}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import { createPack, fetchPack, publishPackDraft } from "@rockhead/api-client";
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
+import { createPackName } from "@rockhead/domain/packs";
 import { Button } from "@rockhead/ui/button";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { Notice } from "@rockhead/ui/notice";
@@ -13,18 +14,25 @@ import { useRemoteMutation } from "../../../queries/use-remote-query";
 import { useServices } from "../../../services/app-context";
 
 interface StandardPackOfferProps {
+  /** The names of the organisation's unpublished packs. */
+  readonly usedNames: readonly string[];
   readonly error?: string;
   readonly onPublished: (packId: string) => void;
 }
 
-export function StandardPackOffer({ error, onPublished }: StandardPackOfferProps): ReactElement {
+export function StandardPackOffer({
+  usedNames,
+  error,
+  onPublished,
+}: StandardPackOfferProps): ReactElement {
   const { generateId } = useServices();
   // A retry continues with the pack that a failed attempt created.
   const [createdPackId, setCreatedPackId] = useState<string | null>(null);
   const publication = useRemoteMutation(async (api) => {
+    const template = createUkStandardPack(generateId);
     const pack = createdPackId
       ? await fetchPack(api, createdPackId)
-      : await createPack(api, createUkStandardPack(generateId));
+      : await createPack(api, { ...template, name: createPackName(template.name, usedNames) });
     setCreatedPackId(pack.id);
     if (pack.status === "draft") await publishPackDraft(api, pack);
     onPublished(pack.id);

@@ -1,3 +1,4 @@
+import { findLocationTypeName } from "@rockhead/domain/packs";
 import { Text } from "@rockhead/ui/text";
 import { TextField } from "@rockhead/ui/text-field";
 import type { ReactElement } from "react";
@@ -28,12 +29,14 @@ export function PackSettingsScreen(): ReactElement {
             title="Types offered for a new location"
             itemName="location type"
             items={pack.locationTypes ?? []}
+            describeCode={(code) => findLocationTypeName(pack, code)}
             onChange={(locationTypes, undoMessage) =>
               editPack((current) => ({ ...current, locationTypes }), undoMessage)
             }
           />
           <Text variant="secondary">
-            While this list is empty, the profiles’ codes are offered.
+            A type takes its name from the profile or Method option with the same code. While this
+            list is empty, the profiles’ codes are offered.
           </Text>
         </>
       }

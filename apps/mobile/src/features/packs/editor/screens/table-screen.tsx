@@ -38,7 +38,7 @@ function TableEditor({ scope }: { readonly scope: TableScope }): ReactElement {
         <>
           <SharingSwitch scope={scope} />
           <PackProblemNotice message={errors.fields} />
-          {table.fields.length === 0 && <FieldList scope={scope} />}
+          {errors.fields !== undefined && <FieldList scope={scope} />}
           <TextField
             label="Table name"
             value={table.label}

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useIsOnline } from "../../../../../services/use-is-online";
 import { StaleDraftNotice } from "./stale-draft-notice";
 
-/** What stands between the draft and the server. */
+/** The conditions that prevent saving: no connection, or a stale draft. */
 export function PackDraftNotices(): ReactElement {
   const isOnline = useIsOnline();
   return (

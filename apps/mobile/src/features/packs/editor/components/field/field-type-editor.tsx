@@ -7,13 +7,13 @@ import {
   listPicklistOptions,
 } from "@rockhead/domain/pack-edits";
 import { ChoiceField } from "@rockhead/ui/choice-field";
-import { TextField } from "@rockhead/ui/text-field";
 import type { ReactElement } from "react";
 
 import { FIELD_TYPE_OPTIONS } from "../../../field-presentation";
 import type { FieldController } from "../../use-field-controller";
 import { PackProblemNotice } from "../draft/pack-problem-notice";
 import { OptionListEditor } from "./option-list-editor";
+import { UnitField } from "./unit-field";
 
 const DECIMALS_OPTIONS = [
   { value: "", label: "As typed" },
@@ -39,16 +39,7 @@ export function FieldTypeEditor({ field, controller }: FieldTypeEditorProps): Re
         value={field.type}
         onChange={controller.changeType}
       />
-      {canHaveUnit(field.type) && (
-        <TextField
-          label="Unit"
-          placeholder="m, mm, kPa, %"
-          value={field.unit ?? ""}
-          onChangeText={controller.changeUnit}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      )}
+      {canHaveUnit(field.type) && <UnitField unit={field.unit} onChange={controller.changeUnit} />}
       <PackProblemNotice
         message={errors.type}
         actions={

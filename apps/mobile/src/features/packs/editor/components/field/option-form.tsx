@@ -3,6 +3,7 @@ import { capitalizeText } from "@rockhead/domain/text";
 import { Button } from "@rockhead/ui/button";
 import { SheetBody } from "@rockhead/ui/sheet";
 import { TextField } from "@rockhead/ui/text-field";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
 import { type ReactElement, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 
@@ -46,7 +47,7 @@ export function OptionForm({
     if (!form.isDirty || saveOption()) onClose();
   }
 
-  function saveAndRestart(): void {
+  function saveAndOpenNext(): void {
     if (!saveOption()) return;
     setLastAddedLabel(form.draft.label.trim());
     form.resetDraft();
@@ -55,7 +56,7 @@ export function OptionForm({
 
   const submitProps = {
     submitBehavior: "submit",
-    onSubmitEditing: option ? saveAndClose : saveAndRestart,
+    onSubmitEditing: option ? saveAndClose : saveAndOpenNext,
   } as const;
   return (
     <SheetBody>
@@ -83,8 +84,8 @@ export function OptionForm({
           {...submitProps}
         />
       )}
-      <View className="flex-row gap-2">
-        {option ? (
+      {option ? (
+        <View className="flex-row gap-2">
           <Button
             label="Remove"
             variant="critical"
@@ -92,13 +93,21 @@ export function OptionForm({
               onRemove(option);
               onClose();
             }}
+            className="min-w-30"
+          />
+          <Button label="Save" onPress={saveAndClose} className="flex-1" />
+        </View>
+      ) : (
+        <View className="flex-row gap-2">
+          <Button label="Save" variant="soft" onPress={saveAndClose} className="min-w-30" />
+          <Button
+            label="Save & next"
+            icon={ArrowDown}
+            onPress={saveAndOpenNext}
             className="flex-1"
           />
-        ) : (
-          <Button label="Save & next" variant="soft" onPress={saveAndRestart} className="flex-1" />
-        )}
-        <Button label="Save" onPress={saveAndClose} className="flex-1" />
-      </View>
+        </View>
+      )}
     </SheetBody>
   );
 }

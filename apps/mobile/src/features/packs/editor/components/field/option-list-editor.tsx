@@ -15,17 +15,19 @@ interface ListEditorProps<Item> {
   /** In lower case, as in "location type". */
   readonly itemName: string;
   readonly items: readonly Item[];
+  /** The subtitle of an item whose label is its code. */
+  readonly describeCode?: (code: string) => string | undefined;
   readonly onChange: (items: Item[], undoMessage?: string) => void;
 }
 
 export function TextListEditor({
   items,
   onChange,
-  ...names
+  ...listProps
 }: ListEditorProps<string>): ReactElement {
   return (
     <OptionListEditor
-      {...names}
+      {...listProps}
       hasCodes={false}
       items={items.map((text) => ({ code: text, label: text }))}
       onChange={(options, undoMessage) =>
@@ -43,6 +45,7 @@ export function OptionListEditor({
   itemName,
   hasCodes,
   items,
+  describeCode,
   onChange,
 }: ListEditorProps<PicklistOption> & { readonly hasCodes: boolean }): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
@@ -62,7 +65,7 @@ export function OptionListEditor({
         items={items.map(({ code, label }, index) => ({
           key: code,
           title: label,
-          subtitle: code === label ? undefined : `Code ${code}`,
+          subtitle: code === label ? describeCode?.(code) : `Code ${code}`,
           onPress: () => setEditedIndex(index),
         }))}
         addAction={{ label: `Add ${itemName}`, onPress: () => setIsAdding(true) }}
