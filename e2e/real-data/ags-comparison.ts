@@ -17,7 +17,10 @@ const SPT_INCREMENT_HEADINGS = [1, 2, 3, 4, 5, 6].flatMap((n) => [`ISPT_INC${n}`
 const HEADINGS_BY_GROUP: Readonly<Record<string, ComparedHeadings>> = {
   LOCA: { texts: ["LOCA_TYPE"], numbers: ["LOCA_NATE", "LOCA_NATN", "LOCA_GL", "LOCA_FDEP"] },
   GEOL: { texts: ["GEOL_DESC", "GEOL_LEG", "GEOL_GEOL"], numbers: ["GEOL_TOP", "GEOL_BASE"] },
-  SAMP: { texts: ["SAMP_REF", "SAMP_TYPE", "SAMP_ID"], numbers: ["SAMP_TOP", "SAMP_BASE"] },
+  SAMP: {
+    texts: ["SAMP_REF", "SAMP_TYPE", "SAMP_ID", "SAMP_DESC"],
+    numbers: ["SAMP_TOP", "SAMP_BASE"],
+  },
   ISPT: { texts: ["ISPT_TYPE"], numbers: ["ISPT_TOP", "ISPT_NVAL", ...SPT_INCREMENT_HEADINGS] },
   CORE: { texts: [], numbers: ["CORE_TOP", "CORE_BASE", "CORE_PREC", "CORE_SREC", "CORE_RQD"] },
 };

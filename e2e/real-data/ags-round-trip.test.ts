@@ -89,7 +89,9 @@ async function loadProjectData({ store }: TestDevice, project: Project): Promise
 }
 
 async function planImport(bytes: Uint8Array, data: ProjectData): Promise<ImportPlan> {
-  return unwrapResult(await planAgsImport(bytes, data, IMPORT_OPTIONS));
+  // Under "useFile", an empty `changes` also proves that the file and `data` do not differ.
+  const options = { ...IMPORT_OPTIONS, differencePolicy: "useFile" } as const;
+  return unwrapResult(await planAgsImport(bytes, data, options));
 }
 
 async function exportToOutputDirectory(data: ProjectData, fileName: string): Promise<AgsExport> {

@@ -32,14 +32,18 @@ export function readLocationRows(
 ): LocationRow[] {
   const unitByHeading = new Map(columns.map(({ heading, unit }) => [heading, unit]));
   return rows.map((row) => {
-    const cells = getCellsByHeading(columns, row);
-    return {
-      lineNumber: row.lineNumber,
-      fields: readFields(cells, unitByHeading, hasRecords(cells.LOCA_ID ?? "")),
-      cells: Object.entries(cells)
-        .filter(([, text]) => !isNullMarker(text))
-        .map(([heading]) => ({ heading, property: PROPERTY_BY_HEADING[heading] })),
-    };
+    const fileCells = getCellsByHeading(columns, row);
+    const fields = readFields(fileCells, unitByHeading, hasRecords(fileCells.LOCA_ID ?? ""));
+    const cells = Object.entries(fileCells)
+      .filter(([, text]) => !isNullMarker(text))
+      .map(([heading, text]) => ({ heading, text, property: PROPERTY_BY_HEADING[heading] }));
+    // A LOCA_GREF without an EPSG code is valid: it names a local grid.
+    const unreadableCells = cells
+      .filter(
+        ({ property }) => property && property !== "epsgCode" && fields[property] === undefined,
+      )
+      .map(({ heading, text }) => `${heading}: ${text}`);
+    return { lineNumber: row.lineNumber, fields, cells, unreadableCells };
   });
 }
 

@@ -9,6 +9,7 @@ import {
 } from "@rockhead/domain/tables";
 
 import { SPT_HEADINGS } from "../ags-mapping/spt-cells";
+import { describeDifference } from "../import-plan/describe-difference";
 import { type IncomingRow, readFileCells } from "./incoming-rows";
 import type { StoredRow } from "./match-records";
 import type { SourceGroup } from "./source-groups";
@@ -25,6 +26,17 @@ export function listChangedHeadings(
   return Object.keys(fileCells).filter(
     (heading) => cells[heading] !== undefined && cells[heading] !== stored.cells[heading],
   );
+}
+
+/** "Description: “CLAY” here, “Firm CLAY” in the file.", for each changed heading. */
+export function describeChangedCells(incoming: IncomingRow, stored: StoredRow): string {
+  return listChangedHeadings(incoming, stored)
+    .map((heading) => {
+      const binding = stored.tableMapping.bindings.find(({ column }) => column.heading === heading);
+      const label = binding?.field.label ?? heading;
+      return describeDifference(label, stored.cells[heading], incoming.cells[heading]);
+    })
+    .join(" ");
 }
 
 /** The values of `stored` with the changes that `incoming` states. */

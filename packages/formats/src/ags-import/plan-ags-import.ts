@@ -16,7 +16,7 @@ import {
   type ProjectData,
 } from "../project-data";
 import { readLocationRows } from "./location-rows";
-import { planRecords } from "./plan-records";
+import { type LogScope, planRecords } from "./plan-records";
 import { flagConflicts } from "./record-flags";
 import { listSourceGroups, type SourceGroup } from "./source-groups";
 
@@ -58,8 +58,8 @@ function planLogs(
   locations: readonly Location[],
 ): Promise<void> {
   const locationsByLocId = groupBy(locations, (location) => normalizeLocId(location.locId));
-  const recordsByLocationId = groupLiveRecordsByLocationId(context.data);
-
+  const storedRecordsByLocationId = groupLiveRecordsByLocationId(context.data);
+  const recordsByLocationId = new Map(storedRecordsByLocationId);
   const planLocationLog = (locId: string): void => {
     const candidates = locationsByLocId.get(normalizeLocId(locId)) ?? [];
     const location =
@@ -68,39 +68,39 @@ function planLogs(
       planUnlistedLocation(context, locId);
     if (candidates.length === 0) locationsByLocId.set(normalizeLocId(locId), [location]);
 
-    const storedRecords = recordsByLocationId.get(location.id) ?? [];
-    recordsByLocationId.set(location.id, planLog(context, sources, locId, location, storedRecords));
+    const storedRecords = storedRecordsByLocationId.get(location.id) ?? [];
+    const loggedTableKeys = new Set(storedRecords.map((record) => record.tableKey));
+    const scope = { ...context, location, loggedTableKeys };
+    const records = recordsByLocationId.get(location.id) ?? [];
+    recordsByLocationId.set(location.id, planLog(scope, sources, locId, records));
   };
   return forEachWithProgress(locIds, planLocationLog, scaleProgress(context.onProgress, 0.4, 1));
 }
 
 /** Plans the rows that the file has under `locId`, and returns the location's resulting records. */
 function planLog(
-  context: ImportContext,
+  scope: LogScope,
   sources: readonly SourceGroup[],
   locId: string,
-  location: Location,
-  storedRecords: readonly LogRecord[],
+  initialRecords: readonly LogRecord[],
 ): LogRecord[] {
-  const recordsById = new Map(storedRecords.map((record) => [record.id, record]));
+  const recordsById = new Map(initialRecords.map((record) => [record.id, record]));
   for (const source of sources) {
     const rows = source.rowsByLocId.get(locId);
-    if (rows) planRecords({ ...context, source, location }, rows, recordsById);
+    if (rows) planRecords({ ...scope, source }, rows, recordsById);
   }
+
   const records = [...recordsById.values()];
-  const unchangedRecords = new Set(storedRecords);
-  const flags = flagConflicts(
-    context,
-    location,
-    records,
-    (record) => !unchangedRecords.has(record),
-  );
-  for (const flag of flags) context.builder.flags.push(flag);
+  const unchangedRecords = new Set(initialRecords);
+  const isChanged = (record: LogRecord): boolean => !unchangedRecords.has(record);
+  for (const flag of flagConflicts(scope, scope.location, records, isChanged)) {
+    scope.builder.flags.push(flag);
+  }
   return records;
 }
 
 function planUnlistedLocation(context: ImportContext, locId: string): Location {
-  const location = planLocation(context, null, {
+  const { location } = planLocation(context, null, {
     locId,
     status: "complete",
     positionSource: "survey",

@@ -6,18 +6,33 @@ import isEqual from "fast-deep-equal";
 import type { ParsedAgsRow } from "../ags";
 import type { Outcome } from "../import-plan";
 import type { ImportContext } from "../import-plan/import-context";
+import { createRecordFlag } from "../project-data";
 import { type IncomingRow, readIncomingRow } from "./incoming-rows";
 import { matchRecords, type StoredRow } from "./match-records";
-import { applyChangedCells, listChangedHeadings, omitDerivableValues } from "./merge-values";
+import {
+  applyChangedCells,
+  describeChangedCells,
+  listChangedHeadings,
+  omitDerivableValues,
+} from "./merge-values";
 import { flagRecord } from "./record-flags";
 import type { SourceGroup } from "./source-groups";
 
-interface RecordScope extends ImportContext {
-  readonly source: SourceGroup;
+export interface LogScope extends ImportContext {
   readonly location: Location;
+  /** The tables in which `location` had records before the import. */
+  readonly loggedTableKeys: ReadonlySet<string>;
 }
 
-/** Plans one location's `rows` of one group, and applies the changes to its `recordsById`. */
+interface RecordScope extends LogScope {
+  readonly source: SourceGroup;
+}
+
+/**
+ * Plans one location's `rows` of one group, and applies the changes to its `recordsById`. In a table
+ * that was already logged every change is a difference, even a new row: it may be the earlier form
+ * of a record whose depths were corrected, or one that was deleted.
+ */
 export function planRecords(
   scope: RecordScope,
   rows: readonly ParsedAgsRow[],
@@ -27,12 +42,22 @@ export function planRecords(
   const incomingRows = rows.map((row) => readIncomingRow(source, row));
   const matches = matchRecords(scope, source, incomingRows, [...recordsById.values()]);
 
+  const isLogged = source.mapping.tables.some(({ table }) => scope.loggedTableKeys.has(table.key));
+  const isKept = isLogged && scope.differencePolicy !== "useFile";
+
   for (const incoming of incomingRows) {
     const stored = matches.get(incoming);
     const before = stored?.record ?? null;
     const after = stored ? planUpdate(scope, incoming, stored) : planCreation(scope, incoming);
-    countRow(source, incoming, stored, after !== before);
-    if (after === before) continue;
+    const outcome = getRowOutcome(before, after, isKept);
+    countRow(source, incoming, stored, outcome);
+    if (outcome === "unchanged") continue;
+    if (isLogged) {
+      const message = stored ? describeChangedCells(incoming, stored) : "Only in the file.";
+      const { table } = stored?.tableMapping ?? source.target;
+      builder.differences.push(createRecordFlag(location, before ?? after, table, message));
+    }
+    if (isKept) continue;
     recordsById.set(after.id, after);
     builder.changes.push({ rowType: "record", before, after });
     builder.flags.push(...flagRecord(scope, location, after, incoming.unreadableCells));
@@ -70,21 +95,25 @@ function buildRecordInput(
   };
 }
 
+function getRowOutcome(before: LogRecord | null, after: LogRecord, isKept: boolean): Outcome {
+  if (after === before) return "unchanged";
+  if (isKept) return "skipped";
+  return before ? "updated" : "added";
+}
+
 function countRow(
   { counter }: SourceGroup,
   incoming: IncomingRow,
   stored: StoredRow | undefined,
-  isChanged: boolean,
+  rowOutcome: Outcome,
 ): void {
   const getValueOutcome = (heading: string): Outcome => {
     if (incoming.cells[heading] === undefined && heading !== "LOCA_ID") return "skipped";
-    if (!stored) return "added";
-    if (incoming.cells[heading] === stored.cells[heading]) return "unchanged";
+    if (stored && incoming.cells[heading] === stored.cells[heading]) return "unchanged";
     // A different value changes nothing if logged inputs already calculate it.
-    return isChanged ? "updated" : "skipped";
+    return rowOutcome === "unchanged" ? "skipped" : rowOutcome;
   };
-  if (stored) counter.countRows(isChanged ? "updated" : "unchanged");
-  else counter.countRows("added");
+  counter.countRows(rowOutcome);
   for (const heading of Object.keys(incoming.fileCells)) {
     counter.countValue(heading, getValueOutcome(heading));
   }

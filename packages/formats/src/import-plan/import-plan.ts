@@ -3,7 +3,12 @@ import type { Location, LogRecord } from "@rockhead/api-client";
 import type { ProgressListener } from "../progress";
 import type { DataFlag } from "../project-data";
 
+/** What happens where a file and the project differ. Neither can be known to be the newer. */
+export type DifferencePolicy = "keepProject" | "useFile";
+
 export interface ImportOptions {
+  /** Defaults to "keepProject". */
+  readonly differencePolicy?: DifferencePolicy;
   readonly userId: string;
   readonly now: Date;
   readonly generateId: () => string;
@@ -19,6 +24,8 @@ export interface ImportPlan {
   /** Why rows were not imported, in file order. */
   readonly skippedRows: readonly SkippedRow[];
   readonly flags: readonly DataFlag[];
+  /** One per row that differs from the project. `changes` has them only under "useFile". */
+  readonly differences: readonly DataFlag[];
 }
 
 export type ImportChange =

@@ -22,6 +22,8 @@ export interface ImportedLocation {
 export interface LocationRow {
   readonly lineNumber: number;
   readonly fields: ImportedLocation;
+  /** "LOCA_GL: approx 45", for each cell that its property cannot hold. */
+  readonly unreadableCells?: readonly string[];
   /** The heading of each cell that holds a value, with the property that it was read into. */
   readonly cells: readonly {
     readonly heading: string;

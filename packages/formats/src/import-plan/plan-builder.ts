@@ -13,6 +13,7 @@ export interface GroupCounter {
 export interface PlanBuilder {
   readonly changes: ImportChange[];
   readonly flags: DataFlag[];
+  readonly differences: DataFlag[];
   /** The first call for a `name` adds the group to the preview and sets its `label`. */
   getCounter(name: string, label: string | null): GroupCounter;
   buildPlan(): ImportPlan;
@@ -27,12 +28,14 @@ interface GroupCounts {
 export function createPlanBuilder(): PlanBuilder {
   const changes: ImportChange[] = [];
   const flags: DataFlag[] = [];
+  const differences: DataFlag[] = [];
   const skippedRows: SkippedRow[] = [];
   const countsByName = new Map<string, GroupCounts>();
 
   return {
     changes,
     flags,
+    differences,
     getCounter(name, label) {
       const counts = countsByName.get(name) ?? {
         label,
@@ -45,6 +48,7 @@ export function createPlanBuilder(): PlanBuilder {
     buildPlan: () => ({
       changes,
       flags,
+      differences,
       skippedRows: skippedRows.sort((left, right) => left.lineNumber - right.lineNumber),
       groups: [...countsByName].map(([name, { label, rowCounts, valueCountsByHeading }]) => ({
         name,

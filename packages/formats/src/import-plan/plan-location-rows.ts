@@ -9,7 +9,7 @@ import type { Outcome } from "./import-plan";
 import type { LocationRow } from "./imported-location";
 import { matchRows } from "./match-rows";
 import type { GroupCounter } from "./plan-builder";
-import { planLocation } from "./plan-location";
+import { type LocationPlan, planLocation } from "./plan-location";
 
 const MAX_LOCATION_TEXT_LENGTH = 200;
 
@@ -26,9 +26,13 @@ export async function planLocationRows(
   const plannedLocations: Location[] = [];
   const planRow = (row: LocationRow): void => {
     const before = matches.get(row) ?? null;
-    const after = planLocation(context, before, row.fields);
-    countRow(counter, row, before, after);
-    plannedLocations.push(after);
+    const plan = planLocation(context, before, row.fields);
+    countRow(counter, row, before, plan);
+    for (const cell of row.unreadableCells ?? []) {
+      const message = `“${cell}” does not fit its field, so it is left out.`;
+      context.builder.flags.push(createLocationFlag(plan.location, message));
+    }
+    plannedLocations.push(plan.location);
   };
   await forEachWithProgress(usableRows, planRow, onProgress);
 
@@ -84,19 +88,20 @@ function countRow(
   counter: GroupCounter,
   row: LocationRow,
   before: Location | null,
-  after: Location,
+  { location: after, keptFields }: LocationPlan,
 ): void {
-  const getOutcome = (isChanged: boolean): Outcome => {
+  const getOutcome = (isChanged: boolean, isKept: boolean): Outcome => {
     if (!before) return "added";
-    return isChanged ? "updated" : "unchanged";
+    if (isChanged) return "updated";
+    return isKept ? "skipped" : "unchanged";
   };
-  counter.countRows(getOutcome(before !== after));
+  counter.countRows(getOutcome(before !== after, Object.keys(keptFields).length > 0));
   for (const { heading, property } of row.cells) {
     if (property === undefined || row.fields[property] === undefined) {
       counter.countValue(heading, "skipped");
     } else {
       const isChanged = property !== "epsgCode" && before?.[property] !== after[property];
-      counter.countValue(heading, getOutcome(isChanged));
+      counter.countValue(heading, getOutcome(isChanged, property in keptFields));
     }
   }
 }

@@ -6,7 +6,15 @@ import isEqual from "fast-deep-equal";
 import { createLocationFlag } from "../project-data";
 import type { ImportContext } from "./import-context";
 import type { ImportedLocation } from "./imported-location";
+import { listLocationDifferences } from "./location-differences";
 import { planPosition } from "./plan-position";
+
+export interface LocationPlan {
+  /** The stored location itself if nothing changes. */
+  readonly location: Location;
+  /** The stored values that stay although the file states others. */
+  readonly keptFields: Partial<Location>;
+}
 
 /** AGS location types that are logged like another one. */
 const SIMILAR_ACTIVITY_CODES = new Map([
@@ -19,18 +27,18 @@ const SIMILAR_ACTIVITY_CODES = new Map([
   ["HA", "IP"],
 ]);
 
-/** Adds the change that `imported` makes to `before`, if any, and returns the resulting location. */
+/** Adds the change that `imported` makes to `before`, if any, to the plan. */
 export function planLocation(
   context: ImportContext,
   before: Location | null,
   imported: ImportedLocation,
-): Location {
+): LocationPlan {
   const { builder, data, pack } = context;
   const base = before ?? createBlankLocation(context, imported);
   const position = planPosition(data.project, base, imported);
   const isPlanned = base.status === "planned";
   const statedActivityCode = findActivityCode(pack, [imported.activityCode ?? ""]);
-  const after: Location = {
+  const proposed: Location = {
     ...base,
     ...position.fields,
     type: imported.type ?? base.type,
@@ -40,13 +48,30 @@ export function planLocation(
     finalDepth: imported.finalDepth ?? base.finalDepth,
   };
 
+  const keptFields = before ? resolveDifferences(context, before, proposed) : {};
+  const after = { ...proposed, ...keptFields };
   const locIdMessage = before ? undefined : validateLocId(after.locId, [])?.message;
-  for (const message of [locIdMessage, position.flagMessage]) {
+  const isPositionUsed = !("positionSource" in keptFields);
+  for (const message of [locIdMessage, isPositionUsed && position.flagMessage]) {
     if (message) builder.flags.push(createLocationFlag(after, message));
   }
-  if (before && isEqual(before, after)) return before;
+  if (before && isEqual(before, after)) return { location: before, keptFields };
   builder.changes.push({ rowType: "location", before, after });
-  return after;
+  return { location: after, keptFields };
+}
+
+/** Lists the differences in the plan, and returns the values that `differencePolicy` keeps. */
+function resolveDifferences(
+  { builder, differencePolicy }: ImportContext,
+  stored: Location,
+  proposed: Location,
+): Partial<Location> {
+  const differences = listLocationDifferences(stored, proposed);
+  if (differences.length === 0) return {};
+  const message = differences.map((difference) => difference.message).join(" ");
+  builder.differences.push(createLocationFlag(stored, message));
+  if (differencePolicy === "useFile") return {};
+  return Object.assign({}, ...differences.map(({ storedFields }) => storedFields));
 }
 
 /** The activity that the type suggests (the last method of "CP+RC"), or else the ID's letters. */

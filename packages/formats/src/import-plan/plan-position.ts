@@ -30,10 +30,12 @@ export function planPosition(
   );
   const isMeasured = location.positionSource !== null && location.positionSource !== "planned";
   if (isMeasured && imported.positionSource === "planned") {
+    const keptLevel = location.groundLevel ?? imported.groundLevel ?? null;
+    const isIgnored = isMoved || (imported.groundLevel ?? keptLevel) !== keptLevel;
     return {
-      fields: { groundLevel: location.groundLevel ?? imported.groundLevel ?? null },
-      flagMessage: isMoved
-        ? "Its position was fixed on site, so the planned one is not used."
+      fields: { groundLevel: keptLevel },
+      flagMessage: isIgnored
+        ? `Its ${isMoved ? "position" : "level"} was fixed on site, so the planned one is not used.`
         : undefined,
     };
   }

@@ -42,6 +42,9 @@ export function describeChanges({ changes }: ImportPlan): string {
 
 /** Why a plan has no changes. */
 export function describeEmptyPlan(plan: ImportPlan): string {
+  if (plan.differences.length > 0) {
+    return `Nothing new to import, but ${formatCount(plan.differences.length, "row differs", "rows differ")} from the project.`;
+  }
   if (countRows(plan, "unchanged") === 0)
     return "Nothing to import. No row in this file can be used.";
   return countRows(plan, "skipped") === 0

@@ -12,6 +12,7 @@ import { TaskProgressRow } from "../../components/task-progress-row";
 import { type ProjectScope, useProjectScope } from "../../queries/scopes";
 import { navigateBack } from "../../services/navigate-back";
 import { FormatGuide } from "./components/format-guide";
+import { FormatReference } from "./components/format-reference";
 import { PlanPreview } from "./components/plan-preview";
 import { type ImportController, useImportController } from "./use-import-controller";
 
@@ -21,12 +22,12 @@ export function ImportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   return (
     <ScreenLoader title={TITLE} query={useProjectScope(projectId)}>
-      {({ project }) => <ImportView project={project} />}
+      {(scope) => <ImportView {...scope} />}
     </ScreenLoader>
   );
 }
 
-function ImportView({ project }: Pick<ProjectScope, "project">): ReactElement {
+function ImportView({ project, pack }: ProjectScope): ReactElement {
   const controller = useImportController(project);
   const { request, plan, progress, failureMessage, isSaved, saveError } = controller;
   return (
@@ -37,7 +38,12 @@ function ImportView({ project }: Pick<ProjectScope, "project">): ReactElement {
           <Notice tone="critical" message={`${failureMessage} Nothing was imported.`} />
         )}
         {plan && request && <PlanPreview plan={plan} request={request} controller={controller} />}
-        {!plan && !progress && <FormatGuide onPickFile={controller.pickFile} />}
+        {!plan && !progress && (
+          <>
+            <FormatGuide onPickFile={controller.pickFile} />
+            <FormatReference pack={pack} />
+          </>
+        )}
       </ScrollBody>
       <ActionBar>
         <ImportActions {...controller} />

@@ -1,4 +1,5 @@
 import type { Project } from "@rockhead/api-client";
+import type { DifferencePolicy } from "@rockhead/formats/import-plan";
 import type { Result } from "@rockhead/formats/input";
 import { useMutation } from "@tanstack/react-query";
 
@@ -15,6 +16,7 @@ const READ_FAILURE_MESSAGE =
 export interface ImportRequest {
   readonly file: PickedFile;
   readonly positionSource: CsvPositionSource;
+  readonly differencePolicy: DifferencePolicy;
 }
 
 export interface ImportController {
@@ -34,9 +36,9 @@ export interface ImportController {
 export function useImportController(project: Project): ImportController {
   const { store, user } = useSession();
   const { clock, fileExchange, generateId, haptics } = useServices();
-  const planning = useProgressTask(({ file, positionSource }: ImportRequest, onProgress) =>
+  const planning = useProgressTask(({ file, ...choices }: ImportRequest, onProgress) =>
     planImport(store, project, file, {
-      positionSource,
+      ...choices,
       userId: user.id,
       now: clock.getCurrentTime(),
       generateId,
@@ -57,8 +59,8 @@ export function useImportController(project: Project): ImportController {
 
   const picking = useCommand(async () => {
     const file = await fileExchange.pickFile();
-    // "planned" is the safe default: it never replaces a position that was fixed on site.
-    if (file) previewImport({ file, positionSource: "planned" });
+    // With these defaults an import replaces nothing that was entered in the app.
+    if (file) previewImport({ file, positionSource: "planned", differencePolicy: "keepProject" });
   });
 
   return {

@@ -34,6 +34,7 @@ test("a dispatched sample is exported with its carrier and signer", async () => 
 
 test("importing that export does not replace the signature with its text", async () => {
   const { bytes } = await exportAgs(data, options);
-  const { changes } = unwrapResult(await planAgsImport(bytes, data, IMPORT_OPTIONS));
+  const importOptions = { ...IMPORT_OPTIONS, differencePolicy: "useFile" } as const;
+  const { changes } = unwrapResult(await planAgsImport(bytes, data, importOptions));
   expect(changes).toEqual([]);
 });

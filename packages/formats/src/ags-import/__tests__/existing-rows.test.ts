@@ -44,7 +44,7 @@ test("importing twice changes nothing, even with repeated and blank keys", async
   const firstImport = await importGroups(groups);
   const records = [...firstImport.records].reverse();
 
-  const secondImport = await importGroups(groups, { ...firstImport, records });
+  const secondImport = await importGroups(groups, { ...firstImport, records }, "useFile");
 
   expect(records).toHaveLength(4);
   expect(secondImport.changes).toEqual([]);
@@ -57,7 +57,7 @@ test("a changed cell updates its record, and a blank cell keeps the logged value
   ]);
   const row = { GEOL_TOP: "0.00", GEOL_BASE: "1.00", GEOL_DESC: "Firm CLAY", GEOL_REM: "" };
 
-  const { changes } = await importGroups([buildGroup("GEOL", [row])], data);
+  const { changes } = await importGroups([buildGroup("GEOL", [row])], data, "useFile");
 
   expect(changes).toMatchObject([
     { before: data.records[0], after: { values: { description: "Firm CLAY", remarks: "Wet" } } },
@@ -70,6 +70,7 @@ test("an N value without increments keeps the logged increments", async () => {
   const { records } = await importGroups(
     [buildGroup("ISPT", [{ ISPT_TOP: "1.2", ISPT_NVAL: "17" }])],
     data,
+    "useFile",
   );
 
   expect(records).toMatchObject([{ values: { spt: { ...SPT, imported: { nValue: 17 } } } }]);
@@ -79,7 +80,7 @@ test("a logged sample takes the ID that the office gave it", async () => {
   const data = buildLoggedProject(["samples", { top: 1, ref: "S1", type: "D" }]);
   const row = { SAMP_TOP: "1.00", SAMP_REF: "S1", SAMP_TYPE: "D", SAMP_ID: "L77" };
 
-  const { records } = await importGroups([buildGroup("SAMP", [row])], data);
+  const { records } = await importGroups([buildGroup("SAMP", [row])], data, "useFile");
 
   expect(records).toMatchObject([{ id: data.records[0]?.id, values: { sampleId: "L77" } }]);
 });
@@ -88,7 +89,7 @@ test("samples with different IDs are different samples", async () => {
   const data = buildLoggedProject(["samples", { top: 1, type: "D", sampleId: "L76" }]);
   const row = { SAMP_TOP: "1.00", SAMP_TYPE: "D", SAMP_ID: "L77" };
 
-  const { records } = await importGroups([buildGroup("SAMP", [row])], data);
+  const { records } = await importGroups([buildGroup("SAMP", [row])], data, "useFile");
 
   expect(records.map((record) => record.values.sampleId)).toEqual(["L76", "L77"]);
 });
@@ -112,7 +113,12 @@ describe("a file that Rockhead exported", () => {
     (await exportAgs(data, { producer: "Erin Walsh", now: IMPORT_OPTIONS.now })).bytes;
 
   test("does not overwrite its own project with rounded or transliterated values", async () => {
-    const plan = unwrapResult(await planAgsImport(await exportBytes(), data, IMPORT_OPTIONS));
+    const plan = unwrapResult(
+      await planAgsImport(await exportBytes(), data, {
+        ...IMPORT_OPTIONS,
+        differencePolicy: "useFile",
+      }),
+    );
 
     expect(plan.changes).toEqual([]);
   });

@@ -6,7 +6,7 @@ import {
 } from "@rockhead/dev/fixtures/project-data";
 
 import { type AgsGroup, type CellsByHeading, writeAgs } from "../../ags";
-import type { ImportPlan } from "../../import-plan";
+import type { DifferencePolicy, ImportPlan } from "../../import-plan";
 import type { ProjectData } from "../../project-data";
 import { planAgsImport } from "../plan-ags-import";
 
@@ -33,9 +33,11 @@ export function buildGroup(
 export async function importGroups(
   groups: readonly AgsGroup[],
   data = buildProjectData(),
+  differencePolicy?: DifferencePolicy,
 ): Promise<ImportPlan & ProjectData> {
   const hasLocations = groups.some((group) => group.name === "LOCA");
   const bytes = await writeAgs(hasLocations ? groups : [buildGroup("LOCA", [{}]), ...groups]);
-  const plan = unwrapResult(await planAgsImport(bytes, data, IMPORT_OPTIONS));
+  const options = { ...IMPORT_OPTIONS, differencePolicy };
+  const plan = unwrapResult(await planAgsImport(bytes, data, options));
   return { ...applyImportPlan(data, plan), ...plan };
 }

@@ -43,6 +43,12 @@ describe("locations", () => {
     ]);
   });
 
+  test("a level that is not a number is flagged", async () => {
+    const { flags } = await importGroups([buildGroup("LOCA", [{ LOCA_GL: "approx 45" }])]);
+
+    expect(flags).toMatchObject([{ message: expect.stringContaining("“LOCA_GL: approx 45”") }]);
+  });
+
   test("IDs that differ only in case stay two flagged locations", async () => {
     const result = await importGroups([
       buildGroup("LOCA", [{ LOCA_ID: "BH1a" }, { LOCA_ID: "BH1A" }]),
@@ -59,6 +65,13 @@ describe("values", () => {
     const { records } = await importGroups([buildGroup("SAMP", [row])]);
 
     expect(records[0]?.values).toEqual({ top: 1.5, type: "UT", sampleId: "007" });
+  });
+
+  test("a sample keeps its description", async () => {
+    const row = { SAMP_TOP: "1.50", SAMP_DESC: "Brown sandy CLAY" };
+    const { records } = await importGroups([buildGroup("SAMP", [row])]);
+
+    expect(records[0]?.values.description).toBe("Brown sandy CLAY");
   });
 
   test("a recovery given only as a percentage is stored", async () => {

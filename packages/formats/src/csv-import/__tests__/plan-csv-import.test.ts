@@ -9,8 +9,7 @@ import { buildLocation } from "@rockhead/dev/fixtures/synced-rows";
 
 import type { ImportPlan } from "../../import-plan";
 import type { ProjectData } from "../../project-data";
-import type { CsvPositionSource } from "../csv-headers";
-import { planCsvImport } from "../plan-csv-import";
+import { type CsvImportOptions, planCsvImport } from "../plan-csv-import";
 
 const EMPTY_PROJECT = buildProjectData();
 const HEADER = "Location ID,Easting,Northing,Ground level,Planned depth";
@@ -30,10 +29,10 @@ const EXPECTED_LOCATION = {
 async function importCsv(
   content: string | Uint8Array,
   locations: readonly Location[] = [],
-  positionSource: CsvPositionSource = "planned",
+  overrides: Partial<CsvImportOptions> = {},
 ): Promise<ImportPlan & ProjectData> {
   const data = { ...EMPTY_PROJECT, locations };
-  const options = { ...IMPORT_OPTIONS, positionSource };
+  const options: CsvImportOptions = { ...IMPORT_OPTIONS, positionSource: "planned", ...overrides };
   const plan = unwrapResult(await planCsvImport(Buffer.from(content), data, options));
   return { ...applyImportPlan(data, plan), ...plan };
 }
@@ -136,8 +135,24 @@ describe("existing locations", () => {
     expect((await importCsv(CLEAN_FILE, locations)).changes).toEqual([]);
   });
 
+  test("a planned depth that was edited after the import is kept", async () => {
+    const { locations } = await importCsv(CLEAN_FILE);
+    const editedLocations = locations.map((location) => ({ ...location, plannedDepth: 4 }));
+
+    expect((await importCsv(CLEAN_FILE, editedLocations)).changes).toEqual([]);
+  });
+
+  test("a planned level that is not used is flagged", async () => {
+    const { flags } = await importCsv("ID,Level\nTP1,2.15", [gpsLocation]);
+
+    expect(flags).toMatchObject([{ message: expect.stringContaining("level was fixed on site") }]);
+  });
+
   test("a survey replaces a GPS position", async () => {
-    const { locations } = await importCsv(CLEAN_FILE, [gpsLocation], "survey");
+    const { locations } = await importCsv(CLEAN_FILE, [gpsLocation], {
+      positionSource: "survey",
+      differencePolicy: "useFile",
+    });
 
     expect(locations).toMatchObject([
       {

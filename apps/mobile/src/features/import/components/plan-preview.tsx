@@ -1,25 +1,21 @@
 import { formatCount } from "@rockhead/domain/numbers";
 import { Columns } from "@rockhead/ui/columns";
 import { Notice } from "@rockhead/ui/notice";
-import type { Option } from "@rockhead/ui/option-sheet";
 import { Text } from "@rockhead/ui/text";
 import type { ReactElement } from "react";
 
 import { FlagGroup } from "../../../components/flag-group";
-import { RadioGroup } from "../../../components/forms/radio-group";
 import { PagedGroup } from "../../../components/paged-group";
 import { StatGrid } from "../../../components/stat-grid";
 import { describeError } from "../../../presentation/error-messages";
 import { describeChanges, describeEmptyPlan, listRowTotals } from "../import-presentation";
-import type { CsvPositionSource, FilePlan } from "../plan-import";
+import type { FilePlan } from "../plan-import";
 import type { ImportController, ImportRequest } from "../use-import-controller";
+import { DifferenceList } from "./difference-list";
 import { GroupList } from "./group-list";
 import { HeadingList } from "./heading-list";
-
-const POSITION_OPTIONS: readonly Option<CsvPositionSource>[] = [
-  { value: "planned", label: "Planned", description: "Keeps positions fixed on site" },
-  { value: "survey", label: "Surveyed", description: "Replaces planned and GPS positions" },
-];
+import { ImportChoices } from "./import-choices";
+import { LocationList } from "./location-list";
 
 interface PlanPreviewProps {
   readonly plan: FilePlan;
@@ -35,21 +31,15 @@ export function PlanPreview({ plan, request, controller }: PlanPreviewProps): Re
       start={
         <>
           <PlanNotice plan={plan} controller={controller} />
-          {plan.format === "csv" && !isSaved && (
-            <RadioGroup
-              title="These positions are"
-              options={POSITION_OPTIONS}
-              value={request.positionSource}
-              onChange={(positionSource) =>
-                controller.previewImport({ ...request, positionSource })
-              }
-            />
+          {!isSaved && (
+            <ImportChoices plan={plan} request={request} onChange={controller.previewImport} />
           )}
+          <DifferenceList differences={plan.differences} policy={request.differencePolicy} />
           <StatGrid stats={listRowTotals(plan, isSaved)} />
           {plan.flags.length > 0 && (
             <Notice
               tone="warning"
-              message={`${formatCount(plan.flags.length, "flag")} to check. Flagged data is imported as it stands.`}
+              message={`${formatCount(plan.flags.length, "flag")} to check. Flags don’t stop the import.`}
             />
           )}
           <PagedGroup
@@ -68,6 +58,7 @@ export function PlanPreview({ plan, request, controller }: PlanPreviewProps): Re
             <GroupList groups={plan.groups} isSaved={isSaved} />
           )}
           <FlagGroup title="Flags" flags={plan.flags} isPreview={!isSaved} />
+          <LocationList changes={plan.changes} />
         </>
       }
     />
