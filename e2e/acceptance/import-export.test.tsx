@@ -49,6 +49,37 @@ test("a second import of a file has nothing to do", async () => {
   expect(screen.queryByRole("button", { name: "Import" })).not.toBeOnTheScreen();
 });
 
+describe("a file whose level differs from the project's", () => {
+  const agsText = '"GROUP","LOCA"\n"HEADING","LOCA_ID","LOCA_GL"\n"DATA","BH1","45.20"';
+
+  async function previewDifference(name: string, text: string) {
+    const { device } = await startAtProjectHome({
+      buildRows: ({ id }) => ({ locations: [buildLocation(id, { groundLevel: 45.35 })] }),
+    });
+    await screen.findByText("BH1");
+    await previewImport(device, name, text);
+    await screen.findByText("Ground level: 45.35 here, 45.2 in the file.");
+  }
+
+  test("has nothing to import by default", async () => {
+    await previewDifference("site.ags", agsText);
+
+    expect(screen.queryByRole("button", { name: "Import" })).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Use the file’s", "site.ags", agsText],
+    ["Surveyed", "levels.csv", "ID,Level\nBH1,45.20"],
+  ])("is imported after %s is chosen", async (optionLabel, name, text) => {
+    await previewDifference(name, text);
+
+    await pressControl("radio", optionLabel);
+    await pressButton("Import");
+
+    expect(await screen.findByText("Imported 1 location.")).toBeOnTheScreen();
+  });
+});
+
 test("an AGS3 file gets a message that names the fix", async () => {
   const { device } = await startAtProjectHome();
 
@@ -80,6 +111,24 @@ test("an AGS export links to a problem's record and shares the corrected data", 
   expect(listGroupRows(unwrapResult(await readAgs(bytes)).groups, "GEOL")).toMatchObject([
     { GEOL_BASE: "1.20" },
     { GEOL_BASE: "2.00" },
+  ]);
+});
+
+test("unticking a location leaves it out of the whole project's export", async () => {
+  const { device } = await startAtProjectHome({
+    buildRows: ({ id }) => ({
+      locations: [buildLocation(id), buildLocation(id, { locId: "TP2" })],
+    }),
+  });
+  await screen.findByText("BH1");
+  await chooseMenuItem("Export");
+
+  await pressControl("checkbox", "BH1");
+  await pressButton("Export AGS4");
+
+  const { bytes } = await waitForSharedFile(device, /\.ags$/);
+  expect(listGroupRows(unwrapResult(await readAgs(bytes)).groups, "LOCA")).toMatchObject([
+    { LOCA_ID: "TP2" },
   ]);
 });
 

@@ -1,6 +1,7 @@
 import { formatCount } from "@rockhead/domain/numbers";
 import { Columns } from "@rockhead/ui/columns";
 import { ListGroup } from "@rockhead/ui/list-group";
+import { usePaneCount } from "@rockhead/ui/pane-count";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { ToggleRow } from "@rockhead/ui/toggle-row";
 import type { ReactElement } from "react";
@@ -12,6 +13,7 @@ import { getActivityName, LOCATION_STATUS_BADGES } from "../../../presentation/l
 import { describeChosenLocations, FORMAT_OPTIONS } from "../export-presentation";
 import type { ExportScope } from "../export-scope";
 import type { ExportController } from "../use-export-controller";
+import { FileSummary } from "./file-summary";
 import { RemotePhotoNotice } from "./remote-photo-notice";
 
 interface ExportFormProps {
@@ -23,6 +25,9 @@ export function ExportForm({
   scope,
   controller: { choice, updateChoice },
 }: ExportFormProps): ReactElement {
+  const isTablet = usePaneCount() > 1;
+  const chosenIds = new Set(choice.locationIds);
+  const locations = scope.locations.filter(({ id }) => choice.isWholeProject || chosenIds.has(id));
   const locationOptions = scope.locations.map(({ id, locId, activityCode, status }) => ({
     value: id,
     label: locId,
@@ -45,6 +50,13 @@ export function ExportForm({
             {choice.extension === "zip" && (
               <RemotePhotoNotice projectId={scope.project.id} choice={choice} />
             )}
+            {isTablet && (
+              <FileSummary
+                project={scope.project}
+                extension={choice.extension}
+                locations={locations}
+              />
+            )}
           </>
         }
         end={
@@ -56,21 +68,19 @@ export function ExportForm({
                 subtitle={
                   choice.isWholeProject
                     ? formatCount(scope.locations.length, "location")
-                    : describeChosenLocations(scope.locations, choice.locationIds)
+                    : describeChosenLocations(locations)
                 }
                 isChecked={choice.isWholeProject}
                 onChange={(isWholeProject) => updateChoice({ isWholeProject })}
               />
             </ListGroup>
-            {!choice.isWholeProject && (
-              <CheckboxGroup
-                title="Locations"
-                emptyMessage="This project has no locations."
-                options={locationOptions}
-                values={choice.locationIds}
-                onChange={(locationIds) => updateChoice({ locationIds })}
-              />
-            )}
+            <CheckboxGroup
+              title="Locations"
+              emptyMessage="This project has no locations."
+              options={locationOptions}
+              values={locations.map(({ id }) => id)}
+              onChange={(locationIds) => updateChoice({ isWholeProject: false, locationIds })}
+            />
           </>
         }
       />
