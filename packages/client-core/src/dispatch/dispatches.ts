@@ -22,9 +22,16 @@ export interface StoredDispatch extends DispatchHeader {
   readonly samples: readonly LocatedSample[];
 }
 
-/** Newest first. */
-export function listDispatches(store: LocalStore, projectId: string): Promise<DispatchSummary[]> {
-  return querySummaries(store, `${DISPATCH_REF} IS NOT NULL`, [projectId]);
+/** The newest `limit` dispatches, newest first. Only their own samples are read. */
+export function listDispatches(
+  store: LocalStore,
+  projectId: string,
+  limit: number,
+): Promise<DispatchSummary[]> {
+  const newestRefs = `SELECT DISTINCT ${DISPATCH_REF} FROM records
+    WHERE project_id = ? AND ${IS_SAMPLE} AND ${DISPATCH_REF} IS NOT NULL
+    ORDER BY ${selectValue(FIELD_KEYS.samples.dispatchedAt)} DESC, ${DISPATCH_REF} DESC LIMIT ?`;
+  return querySummaries(store, `${DISPATCH_REF} IN (${newestRefs})`, [projectId, projectId, limit]);
 }
 
 export async function findDispatch(
@@ -44,7 +51,7 @@ export async function findDispatch(
       [projectId, dispatchRef],
     );
   const samples = await querySamplesByRef(FIELD_KEYS.samples.dispatchRef);
-  // The second query has no index. It runs only if the signed sample has left the dispatch.
+  // The signed sample may have left the dispatch.
   const signedSample =
     samples.find(({ record }) => record.values[HANDOVER_KEYS.ref] === dispatchRef) ??
     (await querySamplesByRef(HANDOVER_KEYS.ref))[0];
@@ -63,8 +70,9 @@ function querySummaries(
        coalesce(max(${selectValue(dispatchedAt)}), '') AS dispatchedAt,
        coalesce(max(${selectValue(laboratory)}), '') AS laboratory,
        coalesce(max(${selectValue(carrier)}), '') AS carrier
-     FROM records WHERE project_id = ? AND ${IS_SAMPLE} AND ${condition}
-     GROUP BY dispatchRef ORDER BY dispatchedAt DESC`,
+     FROM records WHERE project_id = ? AND ${IS_SAMPLE} AND ${DISPATCH_REF} IS NOT NULL
+       AND ${condition}
+     GROUP BY dispatchRef ORDER BY dispatchedAt DESC, dispatchRef DESC`,
     parameters,
   );
 }

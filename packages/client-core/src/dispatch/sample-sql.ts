@@ -6,8 +6,14 @@ import type { Database, SqlValue } from "../database";
 
 export const IS_SAMPLE = `records.table_key = '${TABLE_KEYS.samples}'`;
 export const DISPATCH_REF = selectValue(FIELD_KEYS.samples.dispatchRef);
+export const IS_UNDISPATCHED_SAMPLE = `${IS_SAMPLE} AND NOT records.deleted AND ${DISPATCH_REF} IS NULL`;
 export const SAMPLE_ORDER =
   "ORDER BY locations.sort_key, locations.id, records.top NULLS LAST, records.rowid";
+
+export interface SqlFragment {
+  readonly sql: string;
+  readonly parameters: readonly SqlValue[];
+}
 
 /** `fieldKey` must be a constant, because it becomes part of the SQL. */
 export function selectValue(fieldKey: string): string {

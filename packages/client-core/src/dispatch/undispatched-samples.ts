@@ -1,26 +1,24 @@
 import { applyDispatch, type LocatedSample, type NewDispatch } from "@rockhead/domain/dispatch";
-import { FIELD_KEYS } from "@rockhead/domain/tables";
 
-import type { SqlValue } from "../database";
 import type { LocalStore } from "../storage";
 import {
-  DISPATCH_REF,
-  IS_SAMPLE,
+  IS_UNDISPATCHED_SAMPLE,
   queryLocatedSamples,
   SAMPLE_ORDER,
-  selectValue,
+  type SqlFragment,
 } from "./sample-sql";
+import { buildWordConditions } from "./search-conditions";
 
 export interface SampleFilter {
   readonly projectId: string;
-  /** Each word must be part of the location ID, barcode or sample type, ignoring ASCII case. */
+  /** Each word must be part of the location ID, or start the ref or the type, ignoring case. */
   readonly searchText?: string;
   /** Every sample of the project is considered when omitted. */
   readonly sampleIds?: readonly string[];
 }
 
-const SEARCHABLE_TEXT = `lower(printf('%s %s %s',
-  locations.loc_id, records.barcode, ${selectValue(FIELD_KEYS.samples.type)}))`;
+/** Keeps the query for a pasted text within SQLite's limit on expression depth. */
+const MAX_WORD_COUNT = 10;
 
 /** By location, then in depth order. Every match is returned when `limit` is omitted. */
 export function listUndispatchedSamples(
@@ -28,16 +26,16 @@ export function listUndispatchedSamples(
   filter: SampleFilter,
   limit = -1,
 ): Promise<LocatedSample[]> {
-  const { clauses, parameters } = buildQuery(filter);
-  return queryLocatedSamples(database, `${clauses} LIMIT ?`, [...parameters, limit]);
+  const { sql, parameters } = buildQuery(filter);
+  return queryLocatedSamples(database, `${sql} LIMIT ?`, [...parameters, limit]);
 }
 
 export async function listUndispatchedSampleIds(
   { database }: LocalStore,
   filter: SampleFilter,
 ): Promise<string[]> {
-  const { clauses, parameters } = buildQuery(filter);
-  const rows = await database.queryRows<{ id: string }>(`SELECT records.id ${clauses}`, parameters);
+  const { sql, parameters } = buildQuery(filter);
+  const rows = await database.queryRows<{ id: string }>(`SELECT records.id ${sql}`, parameters);
   return rows.map(({ id }) => id);
 }
 
@@ -59,30 +57,23 @@ export async function saveDispatch(
 }
 
 /** CROSS JOIN fixes the outer table, so the cost follows the page or `sampleIds`, not the project. */
-function buildQuery({ projectId, searchText = "", sampleIds }: SampleFilter): {
-  clauses: string;
-  parameters: SqlValue[];
-} {
-  const conditions = [
-    "locations.project_id = ? AND NOT locations.deleted",
-    `${IS_SAMPLE} AND NOT records.deleted AND ${DISPATCH_REF} IS NULL`,
+function buildQuery({ projectId, searchText = "", sampleIds }: SampleFilter): SqlFragment {
+  const words = searchText.split(/\s+/).filter(Boolean).slice(0, MAX_WORD_COUNT);
+  const conditions: SqlFragment[] = [
+    { sql: "locations.project_id = ? AND NOT locations.deleted", parameters: [projectId] },
+    { sql: IS_UNDISPATCHED_SAMPLE, parameters: [] },
+    ...words.flatMap((word) => buildWordConditions(projectId, word)),
   ];
-  const parameters = [projectId];
-  const words = searchText.split(/\s+/).filter(Boolean);
-  if (words.length > 0) {
-    conditions.push(
-      `NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(${SEARCHABLE_TEXT}, lower(value)) = 0)`,
-    );
-    parameters.push(JSON.stringify(words));
-  }
   if (sampleIds) {
-    conditions.push("records.id IN (SELECT value FROM json_each(?))");
-    parameters.push(JSON.stringify(sampleIds));
+    conditions.push({
+      sql: "records.id IN (SELECT value FROM json_each(?))",
+      parameters: [JSON.stringify(sampleIds)],
+    });
   }
   const tables = sampleIds ? "records CROSS JOIN locations" : "locations CROSS JOIN records";
   return {
-    clauses: `FROM ${tables} ON records.location_id = locations.id
-      WHERE ${conditions.join(" AND ")} ${SAMPLE_ORDER}`,
-    parameters,
+    sql: `FROM ${tables} ON records.location_id = locations.id
+      WHERE ${conditions.map(({ sql }) => `(${sql})`).join(" AND ")} ${SAMPLE_ORDER}`,
+    parameters: conditions.flatMap(({ parameters }) => parameters),
   };
 }

@@ -14,7 +14,7 @@ import Truck from "lucide-react-native/icons/truck";
 import { type ReactElement, useState } from "react";
 import { FlatList } from "react-native";
 
-import { ListDetailLayout, useHasDetailPane } from "../../components/list-detail";
+import { ListDetailLayout, useHasDetailPane, useSelectedId } from "../../components/list-detail";
 import { ScreenLoader } from "../../components/screen-loader";
 import { joinDetails } from "../../presentation/details";
 import { readDraft } from "../../queries/use-draft";
@@ -22,21 +22,29 @@ import { navigateBack } from "../../services/navigate-back";
 import { useSession } from "../../services/session-context";
 import { DispatchDetail } from "./dispatch-detail-screen";
 import { getDraftKey } from "./dispatch-form";
-import { type DispatchScope, useDispatchScope } from "./dispatch-scope";
+import { DISPATCH_PAGE_SIZE, type DispatchScope, useDispatchScope } from "./dispatch-scope";
 
-const TITLE = "Sample dispatch";
+const TITLE = "Dispatch samples";
 
 interface DispatchListProps {
   readonly scope: DispatchScope;
   readonly action: Action;
+  readonly onEndReached: () => void;
 }
 
 export function DispatchListScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const action = useNewDispatchAction(projectId);
   const hasDetailPane = useHasDetailPane();
+  const [limit, setLimit] = useState(DISPATCH_PAGE_SIZE);
+  const query = useDispatchScope(projectId, limit);
+
+  function loadNextPage(): void {
+    if (query.data?.dispatches.length === limit) setLimit(limit + DISPATCH_PAGE_SIZE);
+  }
+
   return (
-    <ScreenLoader title={TITLE} query={useDispatchScope(projectId)}>
+    <ScreenLoader title={TITLE} query={query}>
       {(scope) => (
         <Screen
           title={TITLE}
@@ -49,28 +57,30 @@ export function DispatchListScreen(): ReactElement {
             )
           }
         >
-          <DispatchList scope={scope} action={action} />
+          <DispatchList scope={scope} action={action} onEndReached={loadNextPage} />
         </Screen>
       )}
     </ScreenLoader>
   );
 }
 
-function DispatchList({ scope: { project, dispatches }, action }: DispatchListProps): ReactElement {
+function DispatchList({
+  scope: { project, dispatches },
+  action,
+  onEndReached,
+}: DispatchListProps): ReactElement {
   const hasDetailPane = useHasDetailPane();
-  const [requestedRef, setRequestedRef] = useState<string | null>(null);
-  const selectedDispatch =
-    dispatches.find(({ dispatchRef }) => dispatchRef === requestedRef) ?? dispatches[0];
+  const [selectedRef, selectRef] = useSelectedId(dispatches.map(({ dispatchRef }) => dispatchRef));
 
   function openDispatch(dispatchRef: string): void {
-    if (hasDetailPane) return setRequestedRef(dispatchRef);
+    if (hasDetailPane) return selectRef(dispatchRef);
     router.push({
       pathname: "/projects/[projectId]/dispatch/detail",
       params: { projectId: project.id, dispatchRef },
     });
   }
 
-  if (!selectedDispatch) {
+  if (dispatches.length === 0) {
     return (
       <EmptyState
         icon={Truck}
@@ -83,24 +93,23 @@ function DispatchList({ scope: { project, dispatches }, action }: DispatchListPr
   return (
     <ListDetailLayout
       detail={
-        <DispatchDetail
-          key={selectedDispatch.dispatchRef}
-          projectId={project.id}
-          dispatchRef={selectedDispatch.dispatchRef}
-        />
+        selectedRef !== undefined && (
+          <DispatchDetail key={selectedRef} projectId={project.id} dispatchRef={selectedRef} />
+        )
       }
     >
       <FlatList
         data={dispatches}
         keyExtractor={({ dispatchRef }) => dispatchRef}
         contentContainerClassName="px-4 pb-4"
+        onEndReached={onEndReached}
         renderItem={({ item, index }) => (
           <ListCell index={index} rowCount={dispatches.length}>
             <ListRow
               title={item.laboratory || item.dispatchRef}
               subtitle={`${joinDetails(formatDateValue("date", item.dispatchedAt), formatCount(item.sampleCount, "sample"))}\n${item.dispatchRef}`}
               icon={Truck}
-              isSelected={hasDetailPane && item === selectedDispatch}
+              isSelected={item.dispatchRef === selectedRef}
               onPress={() => openDispatch(item.dispatchRef)}
             />
           </ListCell>

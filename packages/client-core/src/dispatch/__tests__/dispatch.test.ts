@@ -23,7 +23,11 @@ let store: LocalStore;
 
 function buildSample(location: Location, top: number, type: string) {
   const barcode = `P01-${location.locId}-S${top}`;
-  return buildRecord(location, { tableKey: "samples", barcode, values: { top, type } });
+  return buildRecord(location, {
+    tableKey: "samples",
+    barcode,
+    values: { top, type, ref: `S${top}` },
+  });
 }
 
 beforeEach(async () => {
@@ -50,11 +54,37 @@ test("a page of samples is in natural order of location, then in depth order", a
 test.each([
   [" es  bh2", [shallowSample]],
   ["s5", [deepSample]],
+  ["u1", [deepSample]],
+  ["h10", [bh10Sample]],
   ["%", []],
 ])("a search for %j matches each word literally", async (searchText, expected) => {
   expect(await listUndispatchedSampleIds(store, { projectId, searchText })).toEqual(
     expected.map(({ id }) => id),
   );
+});
+
+test("a word that hundreds of samples match finds them all", async () => {
+  await saveNewRows(
+    store,
+    Array.from({ length: 300 }, (_, top) => buildSample(bh10, top, "B")),
+  );
+
+  expect(await listUndispatchedSampleIds(store, { projectId, searchText: "bh10 s" })).toHaveLength(
+    301,
+  );
+});
+
+test("a page of dispatches holds the newest", async () => {
+  for (const [index, { id }] of [shallowSample, deepSample, bh10Sample].entries()) {
+    const dispatchedAt = `2026-03-0${3 - index}T16:00:00.000Z`;
+    const dispatch = buildDispatch({ dispatchRef: `D${index}`, dispatchedAt });
+    await saveDispatch(store, { projectId, sampleIds: [id] }, dispatch);
+  }
+
+  expect(await listDispatches(store, projectId, 2)).toMatchObject([
+    { dispatchRef: "D0" },
+    { dispatchRef: "D1" },
+  ]);
 });
 
 describe("after a dispatch of BH2's samples", () => {
@@ -74,7 +104,7 @@ describe("after a dispatch of BH2's samples", () => {
     const dispatch = buildDispatch({ dispatchRef: "D2", dispatchedAt: "2026-03-03T16:00:00.000Z" });
     await saveDispatch(store, { projectId, sampleIds: [deepSample.id, bh10Sample.id] }, dispatch);
 
-    expect(await listDispatches(store, projectId)).toMatchObject([
+    expect(await listDispatches(store, projectId, 10)).toMatchObject([
       { dispatchRef: "D2", sampleCount: 1 },
       { dispatchRef: "D1", sampleCount: 2 },
     ]);

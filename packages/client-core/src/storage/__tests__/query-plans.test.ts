@@ -3,7 +3,7 @@ import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { openNodeSqlConnection } from "@rockhead/dev/node/device/sql-connection";
 
 import type { LocalStore } from "..";
-import { listDispatches, listUndispatchedSamples } from "../../dispatch";
+import { findDispatch, listDispatches, listUndispatchedSamples } from "../../dispatch";
 import { acknowledgeOutbox, applyNextPage, openProjectStore, project } from "./store-support";
 
 type Operation = (store: LocalStore) => Promise<unknown>;
@@ -24,6 +24,8 @@ test.each<[string, Operation]>([
   ["scanning a barcode", (store) => store.records.listRecordsByBarcode(project.id, "P01-BH1-S3")],
   ["listing a location's photos", (store) => store.photos.listLocationPhotos(location.id)],
   ["finding duplicate barcodes", (store) => store.records.listDuplicateBarcodeRecords(location.id)],
+  ["opening a dispatch", findUnsignedDispatch],
+  ["searching samples to dispatch", searchSamples],
   ["listing uploads", (store) => store.photos.listPhotosToUpload()],
   ["listing open conflicts", (store) => store.conflicts.listOpenConflicts()],
   ["listing rejections", (store) => store.rejections.listRejections()],
@@ -40,13 +42,27 @@ test.each<[string, Operation]>([
 });
 
 test.each<[string, Operation]>([
-  ["dispatched_samples", (store) => listDispatches(store, project.id)],
-  ["undispatched_samples", (store) => listUndispatchedSamples(store, { projectId: project.id })],
+  ["dispatched_samples", (store) => listDispatches(store, project.id, 20)],
+  ["dispatched_samples_by_time", (store) => listDispatches(store, project.id, 20)],
+  ["signed_samples", findUnsignedDispatch],
+  ["undispatched_samples", searchSamples],
+  ["undispatched_samples_by_ref", searchSamples],
+  ["undispatched_samples_by_type", searchSamples],
 ])("the expressions of the index %s match its query", async (indexName, runOperation) => {
   const steps = await listPlanSteps(runOperation);
 
   expect(steps).toContainEqual(expect.stringContaining(`INDEX ${indexName} `));
 });
+
+function searchSamples(store: LocalStore) {
+  return listUndispatchedSamples(store, { projectId: project.id, searchText: "BH1 U100" });
+}
+
+async function findUnsignedDispatch(store: LocalStore) {
+  const sample = buildRecord(location, { tableKey: "samples", values: { dispatchRef: "D1" } });
+  await saveNewRows(store, [location, sample]);
+  return findDispatch(store, project.id, "D1");
+}
 
 async function listPlanSteps(runOperation: Operation) {
   const connection = await openNodeSqlConnection(":memory:");

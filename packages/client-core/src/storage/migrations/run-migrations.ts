@@ -3,6 +3,7 @@ import { SYNCED_ROWS_MIGRATION } from "./0001-synced-rows";
 import { SYNC_STATE_MIGRATION } from "./0002-sync-state";
 import { PRINT_QUEUE_MIGRATION } from "./0003-print-queue";
 import { REVIEW_OUTLINES_MIGRATION } from "./0004-review-outlines";
+import { DISPATCH_INDEXES_MIGRATION } from "./0005-dispatch-indexes";
 
 /** Append only: a file's `user_version` is the number of entries that it has run. */
 const MIGRATIONS = [
@@ -10,6 +11,7 @@ const MIGRATIONS = [
   SYNC_STATE_MIGRATION,
   PRINT_QUEUE_MIGRATION,
   REVIEW_OUTLINES_MIGRATION,
+  DISPATCH_INDEXES_MIGRATION,
 ];
 
 /** A newer release of the app wrote the database file. */
