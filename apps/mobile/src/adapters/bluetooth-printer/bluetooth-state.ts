@@ -17,9 +17,18 @@ const ERROR_CODES_BY_STATE: Partial<Record<BleState, PrinterErrorCode>> = {
 /** May prompt. Calls must not overlap: on iOS a second `start` replaces the central manager. */
 export async function requireBluetooth(): Promise<void> {
   await requireBluetoothPermissions();
-  if (!(await BleManager.isStarted())) await BleManager.start({ showAlert: false });
+  if (!(await BleManager.isStarted())) await startManager();
   const state = await waitForStableState();
   if (state !== BleState.On) throw new PrinterError(ERROR_CODES_BY_STATE[state] ?? "bluetoothOff");
+}
+
+/** On Android, `start` rejects if the device has no Bluetooth adapter. */
+async function startManager(): Promise<void> {
+  try {
+    await BleManager.start({ showAlert: false });
+  } catch (cause) {
+    throw new PrinterError("bluetoothUnavailable", { cause });
+  }
 }
 
 async function waitForStableState(): Promise<BleState> {

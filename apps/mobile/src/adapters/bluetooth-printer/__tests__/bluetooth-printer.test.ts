@@ -71,6 +71,12 @@ describe("access", () => {
     expect(await getOutcome(printer.print(ZPL))).toBe(expectedCode);
   });
 
+  test("an Android device without an adapter is reported as having no Bluetooth", async () => {
+    jest.spyOn(ble, "start").mockRejectedValue("No bluetooth support");
+
+    expect(await getOutcome(printer.scan(jest.fn()))).toBe("bluetoothUnavailable");
+  });
+
   test("pairing waits for the answer to the iOS prompt", async () => {
     Object.assign(Platform, IOS);
     ble.state = "unknown";
