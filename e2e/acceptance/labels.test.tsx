@@ -94,6 +94,16 @@ test("a code typed without camera permission lists each sample that has had it",
   expect(await screen.findByText(/The printed label reads P01-BH1-S3/)).toBeOnTheScreen();
 });
 
+test("a label printed while another device renamed its hole scans, and offers a new one", async () => {
+  const labelPrintedAt = new Date().toISOString();
+  const { device } = await startWithSamples({ ...SAMPLE, barcode: "P01-BH0-S3", labelPrintedAt });
+
+  await pressButton("Scan");
+  await scanBarcode(device, "P01-BH0-S3");
+
+  expect(await screen.findByText(/The printed label reads P01-BH0-S3/)).toBeOnTheScreen();
+});
+
 test("a failed print shows why, and prints once on retry", async () => {
   const { device } = await startWithSamples(SAMPLE);
   await pressButton("Print queue");
@@ -113,8 +123,10 @@ test("a failed print shows why, and prints once on retry", async () => {
 });
 
 test("a label that is too small prints once a larger size is chosen", async () => {
-  const barcode = "P01-BH1-DUPLICATE-ES-A-B-C";
-  const { device } = await startWithSamples({ ...SAMPLE, barcode });
+  const ref = "DUPLICATE-ES-A-B-C";
+  const barcode = `P01-BH1-${ref}`;
+  const values = { ...SAMPLE.values, ref };
+  const { device } = await startWithSamples({ ...SAMPLE, barcode, values });
   await pressButton("Scan");
   await scanBarcode(device, barcode);
   await pressButton("Print label");

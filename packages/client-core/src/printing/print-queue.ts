@@ -18,6 +18,7 @@ import {
 import { printWithRetry } from "./print-with-retry";
 import { describePrinterError } from "./printer-error";
 import type { PrinterPairing } from "./printer-pairing";
+import { refreshBarcode } from "./refresh-barcode";
 
 /** Keeps a mistyped container count from using up the roll. */
 const MAX_DEFAULT_LABEL_COUNT = 20;
@@ -109,7 +110,8 @@ export function startPrintQueue(options: PrintQueueOptions): PrintQueue {
       await jobs.deleteJob(job.id);
       return true;
     }
-    const label = renderLabel(job);
+    const sample = await refreshBarcode(store, job);
+    const label = renderLabel({ ...job, sample });
     if (label.status !== "rendered") {
       await jobs.setJobError(job.id, label.message);
       return true;
@@ -121,7 +123,7 @@ export function startPrintQueue(options: PrintQueueOptions): PrintQueue {
       return false;
     }
     // The job is deleted last: a crash before that prints a duplicate instead of losing a label.
-    await markLabelPrinted(store, job.sample, clock.getCurrentTime());
+    await markLabelPrinted(store, sample, clock.getCurrentTime());
     await jobs.deleteJob(job.id);
     printedJobs.setState(prependJob(job, printedJobs.getState()), true);
     return true;

@@ -1,4 +1,6 @@
 import type { LocalStore } from "@rockhead/client-core/storage";
+import { normalizeBarcode } from "@rockhead/domain/barcodes";
+import { assignBarcode } from "@rockhead/domain/records";
 import { TABLE_KEYS } from "@rockhead/domain/tables";
 
 import { readRecordScope, type RecordScope } from "../../queries/scopes";
@@ -8,20 +10,25 @@ export interface SampleScope extends RecordScope {
   readonly duplicateSampleId: string | null;
 }
 
+/** `record` has the barcode that a new label would get, even if the stored one predates a rename. */
 export async function readSampleScope(
   store: LocalStore,
   recordId: string,
 ): Promise<SampleScope | null> {
   const scope = await readRecordScope(store, recordId);
   if (scope?.record.tableKey !== TABLE_KEYS.samples) return null;
-  const { projectId, barcode } = scope.record;
-  if (barcode === null) return { ...scope, duplicateSampleId: null };
+  const record = {
+    ...scope.record,
+    ...assignBarcode(scope.record, scope.project.code, scope.location.locId),
+  };
+  const { projectId, barcode } = record;
+  if (barcode === null) return { ...scope, record, duplicateSampleId: null };
 
   const matches = await store.records.listRecordsByBarcode(projectId, barcode);
   const duplicate = matches.find(
     (match) => match.id !== recordId && isCurrentBarcode(match, barcode),
   );
-  return { ...scope, duplicateSampleId: duplicate?.id ?? null };
+  return { ...scope, record, duplicateSampleId: duplicate?.id ?? null };
 }
 
 /** Searches the project `projectId`, and the device's other projects if it has no match. */
@@ -40,7 +47,6 @@ export async function findScannedSamples(
   return scopes.filter((scope) => scope !== null);
 }
 
-/** Ignores case, as the barcode search does. */
 export function isCurrentBarcode(sample: RecordScope["record"], barcode: string): boolean {
-  return sample.barcode?.toUpperCase() === barcode.toUpperCase();
+  return normalizeBarcode(sample.barcode) === normalizeBarcode(barcode);
 }

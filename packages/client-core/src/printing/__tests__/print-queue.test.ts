@@ -22,6 +22,7 @@ import type { LocalStore } from "../../storage";
 const PRINTED_AT = "2027-01-09T10:24:00.000Z";
 const PROJECT = buildProject();
 const LOCATION = buildLocation(PROJECT.id);
+const BARCODE_PREFIX = "P01-BH1-";
 
 let cleanupStack: CleanupStack;
 let databasePath: string;
@@ -59,18 +60,20 @@ async function quitApp() {
   await store.close();
 }
 
+/** The ZPL is the barcode without `BARCODE_PREFIX`, and the container number. */
 function renderLabel({ sample, containerNumber }: LabelSource): LabelRenderResult {
-  return sample.barcode
-    ? { status: "rendered", zpl: `${sample.barcode}/${containerNumber}` }
-    : { status: "invalidBarcode", message: "No barcode" };
+  if (!sample.barcode) return { status: "invalidBarcode", message: "No barcode" };
+  const zpl = `${sample.barcode.replace(BARCODE_PREFIX, "")}/${containerNumber}`;
+  return { status: "rendered", zpl };
 }
 
-async function enqueueSample(barcode: string | null, containerCount = 1) {
-  const sample = buildRecord(LOCATION, {
-    tableKey: "samples",
-    barcode,
-    values: { containerCount },
-  });
+function buildSampleFields(ref: string, containerCount = 1) {
+  return { barcode: ref ? BARCODE_PREFIX + ref : null, values: { ref, containerCount } };
+}
+
+async function enqueueSample(ref: string, containerCount = 1) {
+  const fields = buildSampleFields(ref, containerCount);
+  const sample = buildRecord(LOCATION, { tableKey: "samples", ...fields });
   await saveNewRows(store, [sample]);
   await queue.enqueueLabels(sample.id);
   return sample;
@@ -165,10 +168,7 @@ describe("queueing", () => {
 
 describe("changed samples", () => {
   test("a label has the barcode and container count at the time of printing", async () => {
-    await saveRecordEdit(store, await enqueueSample("S1", 3), {
-      barcode: "S9",
-      values: { containerCount: 2 },
-    });
+    await saveRecordEdit(store, await enqueueSample("S1", 3), buildSampleFields("S9", 2));
 
     await pairAndPrint();
 
@@ -179,12 +179,12 @@ describe("changed samples", () => {
     const sample = await enqueueSample("S1");
     jest
       .spyOn(printer, "print")
-      .mockImplementation(() => saveRecordEdit(store, sample, { barcode: "S9" }));
+      .mockImplementation(() => saveRecordEdit(store, sample, buildSampleFields("S9")));
 
     await pairAndPrint();
 
-    expect(await store.records.listRecordsByBarcode(PROJECT.id, "S1")).toMatchObject([
-      { barcode: "S9", labelPrintedAt: null },
+    expect(await store.records.listRecordsByBarcode(PROJECT.id, "P01-BH1-S1")).toMatchObject([
+      { barcode: "P01-BH1-S9", labelPrintedAt: null },
     ]);
   });
 
@@ -223,7 +223,7 @@ describe("failures", () => {
   });
 
   test("a label that cannot be rendered does not block the next", async () => {
-    await enqueueSample(null);
+    await enqueueSample("");
     await enqueueSample("S2");
 
     await pairAndPrint();
