@@ -40,7 +40,7 @@ export function summarizeShift(
     });
   const records = selectCreatedBetween(startedAt.getTime(), cutoffTime);
   const earlierRecords = selectCreatedBetween(-Infinity, startedAt.getTime());
-  const startDepth = findStartDepth(records, earlierRecords);
+  const startDepth = findStartDepth(startedAt, records, earlierRecords);
   const endDepth = Math.max(startDepth, getLoggedDepth(records));
   const coreRuns = selectTableRecords(records, TABLE_KEYS.coreRuns);
 
@@ -77,13 +77,17 @@ function getCutoffTime(
 
 /** The progress entry that opens the shift, or else the depth logged before the shift. */
 function findStartDepth(
+  startedAt: Date,
   records: readonly LogRecord[],
   earlierRecords: readonly LogRecord[],
 ): number {
   const [firstRecord, ...laterRecords] = sortByDepth(records)
     .filter((record) => record.top !== null)
     .sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
-  const opensShift = firstRecord?.tableKey === TABLE_KEYS.progress && laterRecords.length > 0;
+  // A lone entry made after the start gives the depth at the end of the shift.
+  const opensShift =
+    firstRecord?.tableKey === TABLE_KEYS.progress &&
+    (laterRecords.length > 0 || Date.parse(firstRecord.createdAt) === startedAt.getTime());
   return getLoggedDepth(opensShift ? [firstRecord] : earlierRecords);
 }
 

@@ -58,6 +58,15 @@ test("the progress entry that opens a shift gives its start depth", () => {
   expect(summarizeShift(SHIFT, records).drilledLength).toBe(8);
 });
 
+test.each([
+  ["08:00", 0],
+  ["16:30", 12],
+])("a lone progress entry of 12 m at %s means that %d m were drilled", (time, expectedLength) => {
+  const records = [buildTableRecord(time, "progress", { top: 12 })];
+
+  expect(summarizeShift(SHIFT, records).drilledLength).toBe(expectedLength);
+});
+
 test("a shift that was never ended excludes the next shift's records", () => {
   const openShift = buildShift("08:00");
   const records = [
