@@ -5,9 +5,8 @@ import * as SplashScreen from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-import { describeError } from "../presentation/error-messages";
-import { useSessionManager, useSessionState } from "../services/app-context";
-import { FailureScreen } from "./failure-screen";
+import { useSessionState } from "../services/app-context";
+import { SessionFailureScreen } from "./failure-screen";
 import { NavigationTheme } from "./navigation-theme";
 
 void SplashScreen.preventAutoHideAsync();
@@ -33,13 +32,7 @@ export function RootLayout(): ReactElement {
 
 function RootStack(): ReactElement {
   const state = useSessionState();
-  const sessionManager = useSessionManager();
-
-  if (state.status === "failed") {
-    return (
-      <FailureScreen message={describeError(state.error)} onRetry={sessionManager.restoreSession} />
-    );
-  }
+  if (state.status === "failed") return <SessionFailureScreen error={state.error} />;
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={state.status === "signedIn"}>
