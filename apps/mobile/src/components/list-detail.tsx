@@ -84,16 +84,22 @@ export function DetailFrame({
   children,
 }: DetailFrameProps): ReactElement {
   const isInPane = use(IsInPaneContext);
+  const hasDetailPane = useHasDetailPane();
   const content = (
     <>
       <View className="flex-1">{children}</View>
-      {actions ? <ActionBar isInPane={isInPane}>{actions}</ActionBar> : null}
+      {actions ? <ActionBar isInPane={hasDetailPane}>{actions}</ActionBar> : null}
     </>
   );
   if (!isInPane) {
     return (
       <Screen title={title} subtitle={subtitle} onBack={navigateBack}>
-        {content}
+        {/* A link or a rotation can show this screen on a wide window, where it keeps a pane's shape. */}
+        <View className="flex-1 md:items-center md:px-4 md:pb-safe-offset-4">
+          <View className="w-full flex-1 overflow-hidden border-border md:max-w-3xl md:rounded-2xl md:border md:pt-4">
+            {content}
+          </View>
+        </View>
       </Screen>
     );
   }
