@@ -12,7 +12,7 @@ use crate::sync::types::Conflict;
 
 pub struct Changeset {
     pub project_id: Uuid,
-    /// The project's counter before the push. A row with a higher version has to be written.
+    /// The project's counter before the push.
     pub initial_cursor: i64,
     pub latest_cursor: i64,
     pub received_at: DateTime<Utc>,
@@ -66,6 +66,18 @@ impl Changeset {
         self.rows
             .get(&id)
             .filter(|row| row.project_id == self.project_id && row.row_type == row_type)
+    }
+
+    /// Returns the rows that have to be written, by version. Another project's versions come from
+    /// another counter, so its rows may be above `initial_cursor` without having changed.
+    pub fn list_changed_rows(&self) -> Vec<&StoredRow> {
+        let mut rows: Vec<&StoredRow> = self
+            .rows
+            .values()
+            .filter(|row| row.project_id == self.project_id && row.version > self.initial_cursor)
+            .collect();
+        rows.sort_unstable_by_key(|row| row.version);
+        rows
     }
 
     /// Gives `row` the next version, and logs the `mutation` that produced it.

@@ -11,12 +11,7 @@ pub async fn write_changeset(
     connection: &mut PgConnection,
     changeset: &Changeset,
 ) -> ApiResult<()> {
-    let mut changed_rows: Vec<&StoredRow> = changeset
-        .rows
-        .values()
-        .filter(|row| row.version > changeset.initial_cursor)
-        .collect();
-    changed_rows.sort_unstable_by_key(|row| row.version);
+    let changed_rows = changeset.list_changed_rows();
     let replaced_ids: Vec<Uuid> = changed_rows
         .iter()
         .filter(|row| row.created_version <= changeset.initial_cursor)

@@ -143,6 +143,30 @@ async fn rejects_the_id_of_another_projects_row() {
 }
 
 #[tokio::test]
+async fn a_push_that_writes_rows_leaves_a_rejected_foreign_row_in_its_project() {
+    let project = TestProject::start().await;
+    let other_project = project.create_other_project().await;
+    let foreign_location = other_project.create_location().await;
+    // The edit puts the foreign row's version above the cursor of the driller's project.
+    let foreign_edit = build_edit(&foreign_location, json!({ "locId": "BH2" }));
+    other_project.push_mutations(&[foreign_edit]).await;
+    let location = project.driller.create_location().await;
+    let expected_page = other_project.pull_page(0).await;
+    let patch = json!({ "projectId": project.driller.project_id });
+
+    let response = project
+        .driller
+        .push_mutations(&[
+            build_edit(&foreign_location, patch),
+            build_creation(&build_record(&location)),
+        ])
+        .await;
+
+    assert_eq!(response["acceptedCount"], 1);
+    assert_eq!(other_project.pull_page(0).await, expected_page);
+}
+
+#[tokio::test]
 async fn rejects_a_parent_in_another_project() {
     let project = TestProject::start().await;
     let foreign_location = project.create_other_project().await.create_location().await;
