@@ -52,4 +52,7 @@ pub struct SignatureValue {
     pub signed_at: String,
     /// SVG path data in a box 600 wide and 200 high.
     pub path: String,
+    /// A checksum of the document that was signed. Absent if the app did not record one.
+    #[schema(nullable = false)]
+    pub content_checksum: Option<String>,
 }

@@ -36,6 +36,7 @@ pub struct RawMutation {
     #[serde(default)]
     pub is_replay: bool,
     pub resolved_conflict_id: Option<Uuid>,
+    pub observed_cursor: Option<i64>,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -50,6 +51,10 @@ pub struct LocationMutation {
     /// The open position conflict that this mutation closes with the position of `after`.
     #[schema(nullable = false)]
     pub resolved_conflict_id: Option<Uuid>,
+    /// The device's cursor when `reviewedAt` was set. The mark is ignored if another user changed
+    /// the location, its records or its photos at a higher version.
+    #[schema(nullable = false)]
+    pub observed_cursor: Option<i64>,
 }
 
 #[derive(Deserialize, ToSchema)]

@@ -2,12 +2,11 @@
 
 use std::collections::{BTreeSet, HashMap};
 
-use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::mutation::{Mutation, select_row_ids};
-use super::read_queries::{self, TableDepthKeys};
+use super::read_queries::{self, LatestChange, TableDepthKeys};
 use super::stored_row::StoredRow;
 use crate::auth::current_user::CurrentUser;
 use crate::photos::files::{PhotoFile, load_photo_files};
@@ -22,8 +21,8 @@ pub struct PushContext {
     pub project_ids_by_mutation_id: HashMap<Uuid, Uuid>,
     depth_keys: Vec<TableDepthKeys>,
     photo_files: Vec<PhotoFile>,
-    /// By location id: when another user last edited the location, its records or its photos.
-    other_user_edit_times: HashMap<Uuid, DateTime<Utc>>,
+    /// By location id: other users' changes to the location, its records and its photos.
+    other_user_changes: HashMap<Uuid, LatestChange>,
 }
 
 impl PushContext {
@@ -47,7 +46,7 @@ impl PushContext {
             depth_keys: read_queries::load_depth_keys(connection, project_id, &pack_versions)
                 .await?,
             photo_files: load_photo_files(connection, &photo_ids).await?,
-            other_user_edit_times: read_queries::load_other_user_edit_times(
+            other_user_changes: read_queries::load_other_user_changes(
                 connection,
                 project_id,
                 user.id,
@@ -57,11 +56,17 @@ impl PushContext {
         })
     }
 
-    /// True for an admin, unless another user's later edit has already outdated the review.
+    /// True for an admin, unless another user made a change that the review cannot have covered:
+    /// one that is later than the review, or that the admin's device had not pulled.
     pub fn may_review(&self, mutation: &Mutation) -> bool {
-        let latest_edit_time = self.other_user_edit_times.get(&mutation.header.id);
-        self.user.role == Role::Admin
-            && latest_edit_time.is_none_or(|&edited_at| edited_at <= mutation.edit.edited_at)
+        let is_covered = |change: &LatestChange| {
+            change.edited_at <= mutation.edit.edited_at
+                && mutation
+                    .observed_cursor
+                    .is_none_or(|cursor| change.version <= cursor)
+        };
+        let latest_change = self.other_user_changes.get(&mutation.header.id);
+        self.user.role == Role::Admin && latest_change.is_none_or(is_covered)
     }
 
     pub fn find_remote_id(&self, photo: &Photo) -> Option<String> {

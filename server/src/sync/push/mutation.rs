@@ -24,6 +24,8 @@ pub struct Mutation {
     pub edit: Edit,
     pub is_replay: bool,
     pub resolved_conflict_id: Option<Uuid>,
+    /// `None` for a replay, because a restore renumbers the versions that the cursor referred to.
+    pub observed_cursor: Option<i64>,
 }
 
 /// What the mutations of one request have in common.
@@ -140,6 +142,7 @@ fn parse_mutation(
         },
         is_replay: raw.is_replay,
         resolved_conflict_id: raw.resolved_conflict_id,
+        observed_cursor: raw.observed_cursor.filter(|_| !raw.is_replay),
     })
 }
 

@@ -20,6 +20,12 @@ pub struct TableDepthKeys {
     pub base_key: Option<String>,
 }
 
+/// The latest edit time and the highest version among some mutations.
+pub struct LatestChange {
+    pub edited_at: DateTime<Utc>,
+    pub version: i64,
+}
+
 /// Returns the project id of each of `mutations` that is already in the log, by mutation id.
 pub async fn load_accepted_mutations(
     connection: &mut PgConnection,
@@ -123,37 +129,45 @@ pub async fn load_depth_keys(
     .await
 }
 
-/// Returns, by location id, the time of the latest edit of the location or a descendant that
-/// `user_id` did not make.
-pub async fn load_other_user_edit_times(
+/// Returns, by location id, the latest change to the location or a descendant that `user_id` did
+/// not make. The location's own creation does not count.
+pub async fn load_other_user_changes(
     connection: &mut PgConnection,
     project_id: Uuid,
     user_id: Uuid,
     location_ids: &[Uuid],
-) -> sqlx::Result<HashMap<Uuid, DateTime<Utc>>> {
+) -> sqlx::Result<HashMap<Uuid, LatestChange>> {
     if location_ids.is_empty() {
         return Ok(HashMap::new());
     }
     // OFFSET 0 keeps the subquery a lookup per parent, instead of a join over the whole project.
-    let rows = sqlx::query!(
-        r#"WITH RECURSIVE subtree (location_id, row_id, created_at) AS (
-             SELECT id, id, NULL::timestamptz FROM unnest($3::uuid[]) AS id
+    let changes = sqlx::query!(
+        r#"WITH RECURSIVE subtree (location_id, row_id, created_by, created_at, created_version) AS (
+             SELECT id, id, NULL::uuid, NULL::timestamptz, NULL::bigint FROM unnest($3::uuid[]) AS id
              UNION
              SELECT location_id, child.* FROM subtree, LATERAL (
-               SELECT id, CASE WHEN created_by <> $2 THEN project_rows.created_at END
+               SELECT id, created_by, created_at, created_version
                FROM project_rows WHERE parent_id = row_id AND project_id = $1 OFFSET 0) AS child)
-           SELECT location_id, max(greatest(created_at, (
-             SELECT max(edited_at) FROM mutations
-             WHERE row_id = subtree.row_id AND NOT is_creation AND user_id <> $2))) AS edited_at
-           FROM subtree GROUP BY location_id"#,
+           SELECT location_id AS "location_id!", max(edited_at) AS "edited_at!",
+                  max(version) AS "version!"
+           FROM subtree, LATERAL (
+             SELECT created_at AS edited_at, created_version AS version WHERE created_by <> $2
+             UNION ALL
+             SELECT edited_at, version FROM mutations
+             WHERE row_id = subtree.row_id AND NOT is_creation AND user_id <> $2) AS change
+           GROUP BY location_id"#,
         project_id,
         user_id,
         location_ids,
     )
+    .map(|row| {
+        let change = LatestChange {
+            edited_at: row.edited_at,
+            version: row.version,
+        };
+        (row.location_id, change)
+    })
     .fetch_all(connection)
     .await?;
-    Ok(rows
-        .into_iter()
-        .filter_map(|row| row.location_id.zip(row.edited_at))
-        .collect())
+    Ok(changes.into_iter().collect())
 }
