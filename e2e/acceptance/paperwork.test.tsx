@@ -16,6 +16,8 @@ import { scanBarcode } from "../support/app/camera-actions";
 import { signField, waitForSharedFile } from "../support/app/handover-actions";
 import { expectServerRecords, startAtLocation } from "../support/app/record-actions";
 
+const CHANGE_WARNING = /^Changed after Tom Hartley signed/;
+
 async function startNewDispatch() {
   const context = await startAtLocation({
     records: [1, 2, 3].map((top) => ({
@@ -37,8 +39,8 @@ async function readSharedPdf(device: AppDevice, namePattern: RegExp) {
   return (await readPageTexts(bytes)).flat();
 }
 
-test("a daily record is signed on screen and shared offline with its standing time", async () => {
-  const { device } = await startAtLocation({
+async function startAtDailyRecord() {
+  const context = await startAtLocation({
     records: [
       {
         tableKey: "shifts",
@@ -48,15 +50,48 @@ test("a daily record is signed on screen and shared offline with its standing ti
     ],
   });
   await screen.findByRole("heading", { name: "BH1" });
-  await setOnline(device, false);
   await chooseMenuItem("Daily record");
-  expect(await screen.findByLabelText("Standing time: 1 h 15 min")).toBeOnTheScreen();
+  return context;
+}
 
+test("a daily record is signed on screen and shared offline with its standing time", async () => {
+  const { device } = await startAtDailyRecord();
+  await setOnline(device, false);
+
+  expect(await screen.findByLabelText("Standing time: 1 h 15 min")).toBeOnTheScreen();
   await signField("Driller", "Tom Hartley");
 
   expect(await readSharedPdf(device, /^P01 BH1 daily record/)).toEqual(
     expect.arrayContaining(["1 h 15 min", "Tom Hartley"]),
   );
+});
+
+test("a shift that is edited after signing says so on screen and in the PDF", async () => {
+  const { device } = await startAtDailyRecord();
+  await signField("Driller", "Tom Hartley");
+
+  await pressButton("Edit shift");
+  await enterText("Rig", "Dando 3000");
+  await pressButton("Save");
+
+  expect(await screen.findByText(CHANGE_WARNING)).toBeOnTheScreen();
+  expect(await readSharedPdf(device, /^P01 BH1 daily record/)).toContainEqual(
+    expect.stringMatching(CHANGE_WARNING),
+  );
+});
+
+test("a signature made in the shift's form stores a checksum too", async () => {
+  const context = await startAtDailyRecord();
+
+  await pressButton("Edit shift");
+  await signField("Driller’s signature", "Tom Hartley");
+  await pressButton("Save");
+
+  const drillerSignature = expect.objectContaining({ contentChecksum: expect.any(String) });
+  await expectServerRecords(context, [
+    { values: expect.objectContaining({ drillerSignature }) },
+    { tableKey: "standingTime" },
+  ]);
 });
 
 test("a dispatch of scanned and picked samples reprints, signed, on another device", async () => {

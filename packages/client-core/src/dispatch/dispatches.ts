@@ -1,6 +1,11 @@
 /** A signed form does not change when a sample is deleted, so these queries include deleted rows. */
 import type { SignatureValue } from "@rockhead/api-client";
-import { type DispatchHeader, HANDOVER_KEYS, type LocatedSample } from "@rockhead/domain/dispatch";
+import {
+  type DispatchHeader,
+  getHandoverWarning,
+  HANDOVER_KEYS,
+  type LocatedSample,
+} from "@rockhead/domain/dispatch";
 import { FIELD_KEYS, getSignatureValue } from "@rockhead/domain/tables";
 
 import type { SqlValue } from "../database";
@@ -19,6 +24,8 @@ export interface DispatchSummary extends DispatchHeader {
 
 export interface StoredDispatch extends DispatchHeader {
   readonly signature: SignatureValue | null;
+  /** Null unless the form changed after `signature`. */
+  readonly changeWarning: string | null;
   readonly samples: readonly LocatedSample[];
 }
 
@@ -55,8 +62,13 @@ export async function findDispatch(
   const signedSample =
     samples.find(({ record }) => record.values[HANDOVER_KEYS.ref] === dispatchRef) ??
     (await querySamplesByRef(HANDOVER_KEYS.ref))[0];
-  const signature = getSignatureValue(signedSample?.record.values ?? {}, HANDOVER_KEYS.signature);
-  return { ...summary, samples, signature: signature ?? null };
+  const signature =
+    getSignatureValue(signedSample?.record.values ?? {}, HANDOVER_KEYS.signature) ?? null;
+  const changeWarning = getHandoverWarning(
+    signature,
+    samples.map(({ record }) => record),
+  );
+  return { ...summary, samples, signature, changeWarning };
 }
 
 function querySummaries(

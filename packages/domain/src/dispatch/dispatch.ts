@@ -2,6 +2,7 @@ import type { LogRecord, SignatureValue } from "@rockhead/api-client";
 
 import { FIELD_KEYS, getSignatureValue, getTextValue, mergeValues } from "../tables";
 import { HANDOVER_KEYS } from "./dispatch-fields";
+import { calculateHandoverChecksum } from "./handover";
 
 const { samples: sampleKeys } = FIELD_KEYS;
 
@@ -35,13 +36,7 @@ export function getDispatchRef({ values }: Pick<LogRecord, "values">): string | 
  * it, beside its form number: it then outlives that sample's removal from the dispatch.
  */
 export function applyDispatch(samples: readonly LogRecord[], dispatch: NewDispatch): LogRecord[] {
-  const signedSample =
-    samples.find(({ values }) => !getSignatureValue(values, HANDOVER_KEYS.signature)) ?? samples[0];
-  const handoverValues = {
-    [HANDOVER_KEYS.signature]: dispatch.signature,
-    [HANDOVER_KEYS.ref]: dispatch.dispatchRef,
-  };
-  return samples.map((sample) => ({
+  const sentSamples = samples.map((sample) => ({
     ...sample,
     values: mergeValues(sample.values, {
       [sampleKeys.dispatchRef]: dispatch.dispatchRef,
@@ -49,9 +44,21 @@ export function applyDispatch(samples: readonly LogRecord[], dispatch: NewDispat
       [sampleKeys.laboratory]: dispatch.laboratory.trim(),
       [sampleKeys.carrier]: dispatch.carrier.trim(),
       [sampleKeys.requestedTests]: getRequestedTests(dispatch, sample.id),
-      ...(sample === signedSample && handoverValues),
     }),
   }));
+  const signedSample =
+    sentSamples.find(({ values }) => !getSignatureValue(values, HANDOVER_KEYS.signature)) ??
+    sentSamples[0];
+  const contentChecksum = calculateHandoverChecksum(sentSamples);
+  const handoverValues = {
+    [HANDOVER_KEYS.signature]: dispatch.signature && { ...dispatch.signature, contentChecksum },
+    [HANDOVER_KEYS.ref]: dispatch.dispatchRef,
+  };
+  return sentSamples.map((sample) =>
+    sample === signedSample
+      ? { ...sample, values: mergeValues(sample.values, handoverValues) }
+      : sample,
+  );
 }
 
 export function getRequestedTests(

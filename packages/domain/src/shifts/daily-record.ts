@@ -1,9 +1,8 @@
-import type { LogRecord, SignatureValue } from "@rockhead/api-client";
+import type { LogRecord } from "@rockhead/api-client";
 import { minutesInHour } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 
-import { DISPATCH_FIELDS } from "../dispatch";
 import { formatDateValue, parseDateValue } from "../records";
 import {
   formatRecordDetails,
@@ -11,14 +10,14 @@ import {
   selectTableRecords,
   type LogSource,
 } from "../strip-log";
-import {
-  FIELD_KEYS,
-  findRecordTable,
-  getSignatureValue,
-  getTextValue,
-  TABLE_KEYS,
-} from "../tables";
+import { FIELD_KEYS, findRecordTable, getTextValue, TABLE_KEYS } from "../tables";
 import { formatDepth, formatDepthRange, type DepthUnit } from "../units";
+import { getOmittedKeys } from "./omitted-keys";
+import {
+  calculateShiftChecksum,
+  listShiftSignatures,
+  type ShiftSignature,
+} from "./shift-signatures";
 import { summarizeShift, type ShiftSummary } from "./shift-summary";
 
 export interface LabeledText {
@@ -33,11 +32,6 @@ export interface DailyRecordSection {
   readonly rows: readonly (LabeledText & { readonly recordId: string })[];
 }
 
-export interface SignatureEntry {
-  readonly label: string;
-  readonly signature: SignatureValue | null;
-}
-
 /** The text of a driller's daily record, shared by its screen and its PDF. */
 export interface DailyRecord {
   readonly date: string;
@@ -46,25 +40,14 @@ export interface DailyRecord {
   readonly details: readonly LabeledText[];
   readonly totals: readonly LabeledText[];
   readonly sections: readonly DailyRecordSection[];
-  readonly signatures: readonly (SignatureEntry & { readonly fieldKey: string })[];
+  readonly signatures: readonly ShiftSignature[];
+  /** For the `contentChecksum` of a new signature. */
+  readonly checksum: string;
 }
 
-const { shifts, samples, standingTime, strata } = FIELD_KEYS;
+const { shifts, standingTime } = FIELD_KEYS;
 
 const TIME_PATTERN = "HH:mm";
-const SIGNATURE_FIELDS = [
-  { fieldKey: shifts.drillerSignature, label: "Driller" },
-  { fieldKey: shifts.supervisorSignature, label: "Supervisor" },
-];
-/** Fields that say nothing about the shift's work, or that a row's label already shows. */
-const EXCLUDED_KEYS_BY_TABLE = new Map<string, readonly string[]>([
-  [TABLE_KEYS.strata, [strata.legendCode, strata.geologyUnit, strata.thickness]],
-  [TABLE_KEYS.standingTime, [standingTime.startedAt]],
-  [
-    TABLE_KEYS.samples,
-    [samples.takenAt, samples.sampler, samples.sampleId, ...DISPATCH_FIELDS.map(({ key }) => key)],
-  ],
-]);
 
 export function buildDailyRecord(shift: LogRecord, source: LogSource): DailyRecord {
   const summary = summarizeShift(shift, source.records);
@@ -75,10 +58,8 @@ export function buildDailyRecord(shift: LogRecord, source: LogSource): DailyReco
     details: listShiftFields(shift, source),
     totals: listTotals(summary, source.depthUnit),
     sections: [...new Set(tableKeys)].flatMap((key) => buildSection(key, summary, source) ?? []),
-    signatures: SIGNATURE_FIELDS.map((field) => ({
-      ...field,
-      signature: getSignatureValue(shift.values, field.fieldKey) ?? null,
-    })),
+    signatures: listShiftSignatures(shift, summary),
+    checksum: calculateShiftChecksum(shift, summary),
   };
 }
 
@@ -90,10 +71,11 @@ function formatHours({ startedAt, endedAt, durationMinutes }: ShiftSummary): str
 }
 
 function listShiftFields(shift: LogRecord, source: LogSource): LabeledText[] {
-  const signatureKeys = SIGNATURE_FIELDS.map(({ fieldKey }) => fieldKey);
-  return listFilledFields(source, shift, [shifts.startedAt, shifts.endedAt, ...signatureKeys]).map(
-    ({ field, text }) => ({ label: field.label, text }),
-  );
+  const excludedKeys = [shifts.startedAt, shifts.endedAt, ...getOmittedKeys(shift.tableKey)];
+  return listFilledFields(source, shift, excludedKeys).map(({ field, text }) => ({
+    label: field.label,
+    text,
+  }));
 }
 
 function listTotals(summary: ShiftSummary, depthUnit: DepthUnit): LabeledText[] {
@@ -116,10 +98,13 @@ function buildSection(
 ): DailyRecordSection | null {
   const records = selectTableRecords(summary.records, tableKey);
   if (!records[0]) return null;
+  // The label of a standing time row already shows its start.
+  const excludedKeys =
+    tableKey === TABLE_KEYS.standingTime ? [standingTime.startedAt] : getOmittedKeys(tableKey);
   const rows = records.map((record) => ({
     recordId: record.id,
     label: formatDepthRange(record.top, record.base, source.depthUnit) || formatStartTime(record),
-    text: formatRecordDetails(source, record, EXCLUDED_KEYS_BY_TABLE.get(tableKey)),
+    text: formatRecordDetails(source, record, excludedKeys),
   }));
   return { tableKey, title: findRecordTable(source, records[0])?.label ?? "Other records", rows };
 }

@@ -12,11 +12,13 @@ import { createSignatureSection } from "./signature-section";
 import { createTableSection, type TableColumn } from "./table-section";
 import type { TextMeasurer } from "./text-layout";
 import { layOutTitleBlock, type PdfProject } from "./title-block";
+import { createWarningBlock } from "./warning-block";
 
 export interface ChainOfCustodyInput extends DispatchHeader {
   readonly project: PdfProject;
   /** Of the person who hands the samples over. */
   readonly signature: SignatureValue | null;
+  readonly changeWarning: string | null;
   readonly samples: readonly LocatedSample[];
   readonly depthUnit: DepthUnit;
 }
@@ -53,17 +55,21 @@ function layOutPages(input: ChainOfCustodyInput, measureText: TextMeasurer): Pag
     createTableSection("Samples", COLUMNS, rows, measureText),
     createSignatureSection("Handover", handovers, measureText),
   ];
-  return layOutFlow(sections, (pageLabel) => {
-    const cells = [
-      { label: "Laboratory", text: input.laboratory, weight: 8 },
-      { label: "Carrier", text: input.carrier, weight: 4 },
-      { label: "Dispatched", text: formatDateValue("datetime", input.dispatchedAt), weight: 3.3 },
-      { label: "Samples", text: String(samples.length), weight: 1.7 },
-      { label: "Containers", text: String(containerCount), weight: 2.5 },
-      { label: "Page", text: pageLabel, weight: 2.5 },
-    ];
-    return layOutTitleBlock(project, { label: TITLE, text: dispatchRef }, cells, measureText);
-  });
+  return layOutFlow(
+    createWarningBlock([input.changeWarning], measureText),
+    sections,
+    (pageLabel) => {
+      const cells = [
+        { label: "Laboratory", text: input.laboratory, weight: 8 },
+        { label: "Carrier", text: input.carrier, weight: 4 },
+        { label: "Dispatched", text: formatDateValue("datetime", input.dispatchedAt), weight: 3.3 },
+        { label: "Samples", text: String(samples.length), weight: 1.7 },
+        { label: "Containers", text: String(containerCount), weight: 2.5 },
+        { label: "Page", text: pageLabel, weight: 2.5 },
+      ];
+      return layOutTitleBlock(project, { label: TITLE, text: dispatchRef }, cells, measureText);
+    },
+  );
 }
 
 function formatSampleRow({ locId, record }: LocatedSample, depthUnit: DepthUnit): string[] {

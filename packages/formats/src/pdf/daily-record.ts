@@ -7,6 +7,7 @@ import { createSignatureSection } from "./signature-section";
 import { createTableSection, type TableColumn } from "./table-section";
 import type { TextMeasurer } from "./text-layout";
 import { FIELD_ROW_HEIGHT, layOutFieldRow, layOutTitleBlock, type PdfProject } from "./title-block";
+import { createWarningBlock } from "./warning-block";
 
 export interface DailyRecordPdfInput {
   readonly project: PdfProject;
@@ -40,7 +41,8 @@ function layOutPages(input: DailyRecordPdfInput, measureText: TextMeasurer): Pag
     ...sections.map(({ title, rows }) => createList(title, rows)),
     createSignatureSection("Signatures", signatures, measureText),
   ];
-  return layOutFlow(flowSections, (pageLabel) => {
+  const warnings = signatures.map(({ changeWarning }) => changeWarning);
+  return layOutFlow(createWarningBlock(warnings, measureText), flowSections, (pageLabel) => {
     const cells = [
       { label: "Date", text: date, weight: 8 },
       { label: "Hours", text: hours, weight: 9 },

@@ -17,19 +17,24 @@ export interface FlowSection {
 
 const HEADING_HEIGHT = 26;
 
-/** Fills pages below their title block. `layOutPageHead` receives a page label such as "1 of 2". */
+/**
+ * Fills pages below their title block and `banner`, which every page repeats. `layOutPageHead`
+ * receives a page label such as "1 of 2".
+ */
 export function layOutFlow(
+  banner: Block,
   sections: readonly FlowSection[],
   layOutPageHead: (pageLabel: string) => PageShape[],
 ): PageShape[][] {
   const pages: PageShape[][] = [[]];
-  let y = TITLE_BLOCK_END_Y;
+  const startY = TITLE_BLOCK_END_Y + banner.height;
+  let y = startY;
   for (const { header, rows } of sections) {
     rows.forEach((row, index) => {
       let block = index === 0 ? stackBlocks(header, row) : row;
       if (y + block.height > PAGE_HEIGHT - MARGIN) {
         pages.push([]);
-        y = TITLE_BLOCK_END_Y;
+        y = startY;
         block = stackBlocks(header, row);
       }
       pages[pages.length - 1]?.push(...block.layOut(y));
@@ -38,6 +43,7 @@ export function layOutFlow(
   }
   return pages.map((shapes, index) => [
     ...layOutPageHead(`${index + 1} of ${pages.length}`),
+    ...banner.layOut(TITLE_BLOCK_END_Y),
     ...shapes,
   ]);
 }

@@ -5,6 +5,7 @@ import { Button } from "@rockhead/ui/button";
 import { Columns } from "@rockhead/ui/columns";
 import { EmptyState } from "@rockhead/ui/empty-state";
 import { IconButton } from "@rockhead/ui/icon-button";
+import { Notice } from "@rockhead/ui/notice";
 import { Screen } from "@rockhead/ui/screen";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { router, useLocalSearchParams } from "expo-router";
@@ -77,6 +78,11 @@ function DailyRecordView({ scope, shift }: DailyRecordViewProps): ReactElement {
   return (
     <>
       <ScrollBody>
+        {dailyRecord.signatures.map(({ fieldKey, changeWarning }) =>
+          changeWarning === null ? null : (
+            <Notice key={fieldKey} tone="warning" message={changeWarning} />
+          ),
+        )}
         <Columns
           start={
             <>

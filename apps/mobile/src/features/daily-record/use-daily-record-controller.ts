@@ -76,11 +76,16 @@ export function useDailyRecordController(
     dailyRecord,
     isBusy: saving.isPending || sharing.isPending,
     saveError: saving.error,
-    saveSignature: (change) =>
-      saving.mutate(change, {
-        onSuccess: () =>
-          change.signature ? showToast({ message: "Signature saved" }) : offerUndo(change.fieldKey),
-      }),
+    saveSignature({ fieldKey, signature }) {
+      const contentChecksum = dailyRecord.checksum;
+      saving.mutate(
+        { fieldKey, signature: signature && { ...signature, contentChecksum } },
+        {
+          onSuccess: () =>
+            signature ? showToast({ message: "Signature saved" }) : offerUndo(fieldKey),
+        },
+      );
+    },
     retrySave() {
       if (saving.variables) saving.mutate(saving.variables);
     },

@@ -1,6 +1,6 @@
-import type { Location } from "@rockhead/api-client";
+import type { Location, LogRecord } from "@rockhead/api-client";
 import { buildDispatch, HANDOVER_SIGNATURE } from "@rockhead/dev/fixtures/dispatches";
-import { openMemoryStore, saveNewRows } from "@rockhead/dev/fixtures/memory-store";
+import { openMemoryStore, saveNewRows, saveRecordEdit } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildProject, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { mergeValues } from "@rockhead/domain/tables";
 
@@ -115,9 +115,26 @@ describe("after a dispatch of BH2's samples", () => {
 
     expect(await findDispatch(store, projectId, "D1")).toMatchObject({
       carrier: "Dales Couriers",
+      changeWarning: null,
       signature: HANDOVER_SIGNATURE,
       samples: [{ record: { id: shallowSample.id } }, { record: { id: deepSample.id } }],
     });
+  });
+
+  test.each<[string, LogRecord["values"]]>([
+    ["changing a sample's tests", { requestedTests: "TPH" }],
+    ["taking a sample off the form", { dispatchRef: "" }],
+  ])("%s is a change after signing", async (_, changes) => {
+    const before = (await store.records.findRecord(deepSample.id))!;
+    await saveRecordEdit(store, before, { values: mergeValues(before.values, changes) });
+
+    expect((await findDispatch(store, projectId, "D1"))?.changeWarning).toMatch(/^Changed after/);
+  });
+
+  test("printing a label is no change to the form", async () => {
+    await saveRecordEdit(store, deepSample, { labelPrintedAt: new Date().toISOString() });
+
+    expect((await findDispatch(store, projectId, "D1"))?.changeWarning).toBeNull();
   });
 
   test("the signature outlives taking its sample off the form", async () => {

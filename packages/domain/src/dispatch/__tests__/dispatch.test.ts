@@ -24,7 +24,13 @@ test("only one sample stores the signature", () => {
   const signatures = applyDispatch(samples, buildDispatch()).map(
     ({ values }) => values.handoverSignature,
   );
-  expect(signatures).toEqual([HANDOVER_SIGNATURE, undefined]);
+  expect(signatures).toEqual([expect.objectContaining(HANDOVER_SIGNATURE), undefined]);
+});
+
+test("the checksum that signatures have stored does not change", () => {
+  const [signedSample] = applyDispatch(samples, buildDispatch());
+
+  expect(signedSample?.values.handoverSignature).toMatchObject({ contentChecksum: "3cdbe715" });
 });
 
 test("a sample that is sent again keeps the signature of its earlier form", () => {

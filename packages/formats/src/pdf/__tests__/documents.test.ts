@@ -54,6 +54,21 @@ test("a daily record shows the total standing time and the signer", async () => 
   ]);
 });
 
+test("a daily record that changed after signing says so", async () => {
+  const values = {
+    startedAt: location.updatedAt,
+    drillerSignature: { ...signature, contentChecksum: "0" },
+  };
+  const shift = buildRecord(location, { tableKey: "shifts", values });
+  const dailyRecord = buildDailyRecord(shift, { records: [], pack, depthUnit: "m" });
+
+  const bytes = await writeDailyRecordPdf({ project, locId: "BH1", dailyRecord }, { fonts });
+
+  expect((await readPageTexts(bytes)).flat()).toContainEqual(
+    expect.stringMatching(/^Changed after Tom Hartley signed/),
+  );
+});
+
 test.each(["not a path", "M9", "M9 9L90", "L1 1", "M1e999 0L5 5", ""])(
   "a signature with the malformed path %j still shows its signer",
   async (path) => {
@@ -83,6 +98,7 @@ describe("a chain of custody longer than a page", () => {
       dispatchedAt: location.updatedAt,
       laboratory: "Lab",
       carrier: "",
+      changeWarning: "Changed after signing.",
     };
     const input = { ...dispatch, project, signature, samples, depthUnit: "m" } as const;
     pages = await readPageTexts(await writeChainOfCustodyPdf(input, { fonts }));
@@ -90,6 +106,10 @@ describe("a chain of custody longer than a page", () => {
 
   test("lists every sample once", () => {
     expect(pages.flat().filter((text) => text.startsWith("P01-"))).toEqual(barcodes);
+  });
+
+  test("repeats its warning on each page", () => {
+    expect(pages).toEqual(Array(2).fill(expect.arrayContaining(["Changed after signing."])));
   });
 
   test("repeats the column headings and the container total on each page", () => {

@@ -1,6 +1,8 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
 import type { LocalStore, RowChange } from "@rockhead/client-core/storage";
 import { createRecord, getSampleBarcode, updateRecord } from "@rockhead/domain/records";
+import { addSignatureChecksums } from "@rockhead/domain/shifts";
+import { TABLE_KEYS } from "@rockhead/domain/tables";
 import { buildOverriddenWarnings } from "@rockhead/domain/validation";
 
 import type { EvaluatedForm } from "../state/edit-entries";
@@ -28,7 +30,15 @@ export async function saveForm(
   if (!form.validateForSave()) return null;
 
   const state = form.state.getState();
-  const record = buildFormRecord(loadedForm, state, authorship);
+  const formRecord = buildFormRecord(loadedForm, state, authorship);
+  const record =
+    formRecord.tableKey === TABLE_KEYS.shifts
+      ? addSignatureChecksums(
+          formRecord,
+          storedRecord,
+          await store.records.listLocationRecords(location.id),
+        )
+      : formRecord;
   await store.saveChanges([
     ...listLocationChanges(location, !storedRecord),
     { rowType: "record", before: storedRecord ?? null, after: record },

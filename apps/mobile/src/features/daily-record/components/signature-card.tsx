@@ -1,6 +1,7 @@
 import { Card } from "@rockhead/ui/card";
 import { ListTitle } from "@rockhead/ui/list-group";
 import { Notice } from "@rockhead/ui/notice";
+import { Text } from "@rockhead/ui/text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -25,13 +26,19 @@ export function SignatureCard({
             actions={[{ label: "Try again", onPress: retrySave }]}
           />
         )}
-        {dailyRecord.signatures.map(({ fieldKey, label, signature }) => (
-          <SignatureField
-            key={fieldKey}
-            label={label}
-            value={signature ?? undefined}
-            onChange={(value) => saveSignature({ fieldKey, signature: value })}
-          />
+        {dailyRecord.signatures.map(({ fieldKey, label, signature, changeWarning }) => (
+          <View key={fieldKey} className="gap-1">
+            <SignatureField
+              label={label}
+              value={signature ?? undefined}
+              onChange={(value) => saveSignature({ fieldKey, signature: value })}
+            />
+            {changeWarning !== null && (
+              <Text variant="label" color="warning">
+                Out of date. Check the record, clear this and sign again.
+              </Text>
+            )}
+          </View>
         ))}
       </Card>
     </View>

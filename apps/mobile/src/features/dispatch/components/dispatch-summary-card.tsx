@@ -3,6 +3,7 @@ import { formatCount } from "@rockhead/domain/numbers";
 import { formatDateValue } from "@rockhead/domain/records";
 import { Card } from "@rockhead/ui/card";
 import { ListTitle } from "@rockhead/ui/list-group";
+import { Notice } from "@rockhead/ui/notice";
 import { Text } from "@rockhead/ui/text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -16,9 +17,10 @@ export function DispatchSummaryCard({
 }: {
   readonly dispatch: StoredDispatch;
 }): ReactElement {
-  const { laboratory, dispatchedAt, carrier, signature, samples } = dispatch;
+  const { laboratory, dispatchedAt, carrier, signature, changeWarning, samples } = dispatch;
   return (
     <View className="gap-4 pb-2">
+      {changeWarning !== null && <Notice tone="warning" message={changeWarning} />}
       <Card className="gap-3">
         <View>
           <Text variant="heading">{laboratory || "Laboratory not stated"}</Text>

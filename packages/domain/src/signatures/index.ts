@@ -1,0 +1,2 @@
+export * from "./change-warning";
+export * from "./checksum";
