@@ -44,7 +44,7 @@ export function addInvitationRoutes(app: Hono, state: State): void {
 
   app.post("/invitations/:id/resend", async (context) => {
     const { organization, invitation } = requireInvitation(state, context);
-    const storedInvitation = storeInvitation(state, organization, invitation, invitation.id);
+    const storedInvitation = storeInvitation(state, organization, invitation);
     return context.json(await mailInvitation(state, context, storedInvitation));
   });
 
@@ -64,14 +64,19 @@ export function addInvitationRoutes(app: Hono, state: State): void {
   });
 }
 
-/** Stores the invitation `id` with a new code. */
+/** Stores an invitation with a new code, replacing the organization's earlier one for `email`. */
 export function storeInvitation(
   state: State,
   organization: StoredInvitation["organization"],
   { email, role, projectIds = [] }: CreateInvitationRequest,
-  id: string = randomUUID(),
 ): StoredInvitation {
   requireUnusedEmail(state, email);
+  const earlierInvitation = [...state.invitations.values()].find(
+    (stored) =>
+      stored.organization.orgId === organization.orgId &&
+      stored.invitation.email === normalizeEmail(email),
+  );
+  const id = earlierInvitation?.invitation.id ?? randomUUID();
   const now = new Date();
   const invitation: Invitation = {
     id,

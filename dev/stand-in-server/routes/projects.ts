@@ -37,7 +37,11 @@ export function addProjectRoutes(app: Hono, state: State): void {
       context.req.param("id"),
     );
     const changes = await readJsonBody<UpdateProjectRequest>(context);
-    requireUnusedCode(state, { ...project, code: changes.code ?? project.code });
+    const code = changes.code ?? project.code;
+    if (code !== project.code && project.latestCursor > 0) {
+      throw createHttpError(409, "project_code_locked", "code is fixed once the project has data");
+    }
+    requireUnusedCode(state, { ...project, code });
     return context.json(buildProjectResponse(state, Object.assign(project, changes)));
   });
 

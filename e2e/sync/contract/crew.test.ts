@@ -78,6 +78,16 @@ describeContract((getServer) => {
     expect(user.email).toBe(email);
   });
 
+  test("inviting an address again replaces its invitation", async () => {
+    const { email } = await inviteDriller();
+
+    await unwrapResponse(api.POST("/invitations", { body: { email, role: "engineer" } }));
+
+    expect(await unwrapResponse(api.GET("/invitations"))).toMatchObject([
+      { email, role: "engineer" },
+    ]);
+  });
+
   test("an address that has an account cannot be invited", async () => {
     const { email } = organization.admin;
 

@@ -1,7 +1,8 @@
 import { fetchPack, unwrapResponse, type Project } from "@rockhead/api-client";
+import { buildLocation } from "@rockhead/dev/fixtures/synced-rows";
 
 import { createTestOrganization, type TestOrganization } from "../../support/server";
-import { describeContract } from "./describe-contract";
+import { describeContract, getFailure } from "./describe-contract";
 
 describeContract((getServer) => {
   let organization: TestOrganization;
@@ -60,6 +61,17 @@ describeContract((getServer) => {
     );
 
     expect(updatedProject).toEqual({ ...project, ...body });
+  });
+
+  test("the code cannot change once the project has data", async () => {
+    await organization.pushRows(project.id, { locations: [buildLocation(project.id)] });
+
+    const request = organization.admin.api.PATCH("/projects/{id}", {
+      params: { path: { id: project.id } },
+      body: { code: "P02" },
+    });
+
+    expect(await getFailure(request)).toBe("409 project_code_locked");
   });
 
   test("a newly published pack version is offered but not applied", async () => {
