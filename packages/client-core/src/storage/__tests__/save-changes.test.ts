@@ -91,6 +91,25 @@ test("listeners are notified of saves and pulls, but not of drafts", async () =>
   expect(listener.mock.calls).toEqual([["user"], ["sync"]]);
 });
 
+test.each([
+  ["sets a review mark", { reviewedAt: null }, { reviewedAt: NOW }, 7],
+  ["clears a review mark", { reviewedAt: NOW }, { reviewedAt: null }, undefined],
+  ["keeps a review mark", { reviewedAt: NOW }, { plannedDepth: 10 }, undefined],
+])(
+  "the observedCursor of a mutation that %s",
+  async (_, pulledFields, editedFields, expectedCursor) => {
+    const before = { ...location, ...pulledFields };
+    await applyNextPage(store, { locations: [before], cursor: 7 });
+
+    await store.saveChanges([
+      { rowType: "location", before, after: { ...before, ...editedFields } },
+    ]);
+
+    const [mutation] = await readQueuedMutations(store);
+    expect(mutation.observedCursor).toBe(expectedCursor);
+  },
+);
+
 describe("when a pull changed the row while its form was open", () => {
   async function saveAfterPull(pulledFields: Partial<LogRecord>, editedFields: Partial<LogRecord>) {
     await applyNextPage(store, { records: [{ ...stratum, ...pulledFields }] });

@@ -4,7 +4,7 @@ import type { Transaction } from "../../database";
 import { readSyncedRows, ROW_TYPES, upsertSyncedRows } from "../row-tables";
 import type { GenericRowChange, SyncedRow } from "../row-types";
 import type { StoreContext } from "../store-context";
-import { type EditStamp, planMutation, type RowState } from "./plan-mutation";
+import { type EditStamp, type MutationPlan, planMutation, type RowState } from "./plan-mutation";
 
 /** Bounds the size of one SQL parameter, and the time between two turns of the event loop. */
 const CHANGES_PER_CHUNK = 500;
@@ -12,7 +12,11 @@ const CHANGES_PER_CHUNK = 500;
 interface OutboxEntry {
   readonly rowType: RowType;
   readonly isRebased: boolean;
-  readonly payload: Omit<GenericRowChange, "rowType"> & { readonly mutationId: string };
+  readonly payload: Omit<GenericRowChange, "rowType"> & {
+    readonly mutationId: string;
+    /** The cursor of the project when a review mark was saved: what the reviewer could have seen. */
+    readonly observedCursor?: number;
+  };
 }
 
 /** The only writer of a user's edits: stores each row together with its outbox mutation. */
@@ -47,7 +51,10 @@ async function writeChunk(
     if (!plan) continue;
 
     const { before, after, row } = plan;
-    const payload = { mutationId: generateId(), before, after, resolvedConflictId };
+    const observedCursor = setsReviewMark(plan)
+      ? await readCursor(transaction, after.projectId)
+      : undefined;
+    const payload = { mutationId: generateId(), before, after, resolvedConflictId, observedCursor };
     entries.push({ rowType, isRebased: row !== after, payload });
     changedRows[rowType].push(row);
     currentRows.set(id, row);
@@ -58,6 +65,23 @@ async function writeChunk(
     await upsertSyncedRows(transaction, rowType, changedRows[rowType]);
   await attachPhotoFiles(transaction, changes);
   await appendToOutbox(transaction, entries);
+}
+
+function setsReviewMark({ before, after }: MutationPlan): boolean {
+  const getReviewTime = (row: SyncedRow | null): string | null =>
+    row && "reviewedAt" in row ? row.reviewedAt : null;
+  return getReviewTime(after) !== null && getReviewTime(after) !== getReviewTime(before);
+}
+
+async function readCursor(
+  transaction: Transaction,
+  projectId: string,
+): Promise<number | undefined> {
+  const [project] = await transaction.queryRows<{ cursor: number }>(
+    "SELECT cursor FROM projects WHERE id = ?",
+    [projectId],
+  );
+  return project?.cursor;
 }
 
 async function readCurrentRows(
