@@ -152,6 +152,17 @@ test("a user whose database cannot be read can still sign out", async () => {
   expect(rig.state.status).toBe("signedOut");
 });
 
+test("a user whose refresh token cannot be read can still sign out", async () => {
+  const { rig } = scenario;
+  jest.spyOn(rig.secureStore, "getItem").mockRejectedValue(new Error("Could not decrypt"));
+  await rig.restartApp();
+
+  await rig.manager.signOut();
+  await rig.restartApp();
+
+  expect(rig.state.status).toBe("signedOut");
+});
+
 test("signing out aborts a request that has no response", async () => {
   const { rig } = scenario;
   rig.network.interceptOnce("/projects", async () => {

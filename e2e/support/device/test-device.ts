@@ -35,6 +35,7 @@ export class TestDevice {
   readonly directory = mkdtempSync(path.join(tmpdir(), "rockhead-device-"));
   readonly disk = createTestDisk(this.directory);
   readonly network = createTestNetwork();
+  readonly secureStore = createMemoryKeyValueStore();
   readonly foregroundMonitor = createFakeMonitor();
   /** How far the device's clock is ahead of the real time. */
   clockOffsetMs = 0;
@@ -46,7 +47,7 @@ export class TestDevice {
     this.sessionOptions = {
       apiUrl,
       transport: network.transport,
-      secureStore: createMemoryKeyValueStore(),
+      secureStore: this.secureStore,
       settingsStore: createMemoryKeyValueStore(),
       openSqlConnection: this.disk.openSqlConnection,
       clock: { getCurrentTime: () => new Date(Date.now() + this.clockOffsetMs) },

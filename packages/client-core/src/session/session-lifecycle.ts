@@ -59,14 +59,14 @@ export class SessionLifecycle {
     });
   }
 
-  /** Resolves to the refresh token of the session that ended, even one that failed to open. */
+  /** Resolves to the refresh token of the session that ended, even one that failed to open, if it is readable. */
   endSession(): Promise<string | undefined> {
     return this.enqueueTransition(async () => {
-      const saved = await loadSession(this.options);
+      const saved = await loadSession(this.options).catch(() => null);
       if (this.current) {
         await this.endCurrentSession(null);
       } else {
-        if (saved) await deleteSession(this.options, saved.user.id);
+        await deleteSession(this.options, saved?.user.id);
         await this.publishSignedOut(null);
       }
       return saved?.refreshToken;

@@ -34,12 +34,13 @@ export async function saveSession(
   await settingsStore.setItem(SESSION_KEY, JSON.stringify({ user, lastContactAt }));
 }
 
+/** Without `userId`, the token stays in `secureStore`, where no later launch looks for it. */
 export async function deleteSession(
   { secureStore, settingsStore }: Stores,
-  userId: string,
+  userId: string | undefined,
 ): Promise<void> {
   await settingsStore.removeItem(SESSION_KEY);
-  await secureStore.removeItem(getTokenKey(userId));
+  if (userId) await secureStore.removeItem(getTokenKey(userId));
 }
 
 export async function loadLock({ settingsStore }: Stores): Promise<SessionLock | null> {
