@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { Page } from "@playwright/test";
 import { buildField, STANDARD_PACK } from "@rockhead/dev/fixtures/pack-definitions";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
@@ -148,6 +150,9 @@ test("Sync, its entries and History", async ({ page, context }) => {
 
   await pressButton(page, /^UK standard v2 is available/);
   await inspectWhenVisible(page, "Accept v2", "sync-pack-update");
+  await context.setOffline(true);
+  await inspectWhenVisible(page, /^Accepting needs a connection/, "sync-pack-update-offline");
+  await context.setOffline(false);
   await pressButton(page, "Accept v2");
 
   await pressButton(page, /1 value replaced/);
@@ -160,6 +165,32 @@ test("Sync, its entries and History", async ({ page, context }) => {
   await pressButton(page, "Restore");
   await page.getByText("Restored").nth(1).waitFor();
   await inspectWhenVisible(page, "Everything is synced", "sync-finished");
+});
+
+test("Sync before its first transfer, after a failure and during a pull", async ({ page }) => {
+  const organization = await createTestOrganization();
+  const project = await organization.createProject();
+  await signIn(page, organization.admin);
+  await page.getByText("Up to date").waitFor();
+  await selectTab(page, /^Sync/);
+  await inspectWhenVisible(page, "Everything is synced", "sync-empty");
+
+  const json = { code: "unavailable", message: "" };
+  await page.route("**/projects", (route) => route.fulfill({ status: 503, json }));
+  await pressButton(page, "Sync now");
+  await inspectWhenVisible(page, /^The server has a problem/, "sync-failed");
+
+  // The request is never answered. Retries would otherwise replace the entry that is opened below.
+  await page.route("**/sync/pull?*", () => undefined);
+  await page.unroute("**/projects");
+  const { locations, records } = buildRows(project.id);
+  await organization.pushRows(project.id, { locations, records });
+  await inspectWhenVisible(page, "Receiving records", "sync-in-progress");
+  await pressButton(page, /Didn’t finish/);
+  await inspectWhenVisible(page, "Sync log", "sync-log-failed");
+
+  await page.goto(`/conflicts/${randomUUID()}`);
+  await inspectWhenVisible(page, "Nothing to choose", "sync-detail-empty");
 });
 
 test("Review", async ({ page }) => {

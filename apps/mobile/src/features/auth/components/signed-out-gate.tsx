@@ -1,7 +1,9 @@
 import { Button } from "@rockhead/ui/button";
+import { Notice } from "@rockhead/ui/notice";
 import { Text } from "@rockhead/ui/text";
 import { useMutation } from "@tanstack/react-query";
 import { Redirect, router } from "expo-router";
+import UserRound from "lucide-react-native/icons/user-round";
 import type { PropsWithChildren, ReactElement } from "react";
 
 import { ErrorNotice } from "../../../components/error-notice";
@@ -39,8 +41,10 @@ export function SignedOutGate({ title, redemption, children }: SignedOutGateProp
   const { displayName, email } = state.session.user;
   return (
     <AuthPage title={title}>
+      <Notice icon={UserRound} message={`${displayName} is signed in here as ${email}.`} />
       <Text>
-        {`${displayName} (${email}) is signed in here. Sign out to use this link. Their work stays on this device, and anything unsent goes when they next sign in.`}
+        Sign out to use this link. Their work stays on this device, and anything unsent goes when
+        they next sign in.
       </Text>
       <ErrorNotice error={signOut.error} />
       <Button label="Sign out and continue" isBusy={signOut.isPending} onPress={signOut.mutate} />
