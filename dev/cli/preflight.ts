@@ -1,7 +1,7 @@
 import { URL } from "node:url";
 
-import { probePort } from "../node/system/ports";
 import { createDatabaseIfMissing } from "../node/server/postgres";
+import { probePort } from "../node/system/ports";
 
 export async function requireFreePort(port: number, host?: string): Promise<void> {
   await probePort(port, host).catch((cause: NodeJS.ErrnoException) => {

@@ -1,8 +1,6 @@
 import path from "node:path";
 
 import type { Backend } from "../node/server/backend";
-import { stopProcess } from "../node/system/child-process";
-import type { CleanupStack } from "../node/system/cleanup-stack";
 import { openMailbox } from "../node/server/mailbox";
 import { getDatabaseUrl } from "../node/server/postgres";
 import { resolveServerBinary } from "../node/server/server-binary";
@@ -12,6 +10,8 @@ import {
   type ServerConfig,
 } from "../node/server/server-process";
 import { startSmtpSink } from "../node/server/smtp-sink";
+import { stopProcess } from "../node/system/child-process";
+import type { CleanupStack } from "../node/system/cleanup-stack";
 import { createTemporaryDirectory } from "../node/system/temporary-directory";
 import type { ServerAddresses } from "./addresses";
 import { printMail } from "./console-output";

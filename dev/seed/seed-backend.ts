@@ -13,8 +13,8 @@ import {
   type Account,
   type Login,
 } from "../node/api/accounts";
-import type { Backend } from "../node/server/backend";
 import { pullRows, pushRows } from "../node/api/project-rows";
+import type { Backend } from "../node/server/backend";
 import { buildProjectRows } from "./build-project-rows";
 import type { ProjectSpec } from "./project-spec";
 import { SEED_PROJECTS } from "./projects";

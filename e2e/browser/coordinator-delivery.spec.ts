@@ -2,9 +2,9 @@ import { expect } from "@playwright/test";
 import { unwrapResponse } from "@rockhead/api-client";
 import { buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { acceptInvitation } from "@rockhead/dev/node/api/accounts";
-import { extractOneTimeCode } from "@rockhead/dev/node/server/mailbox";
-import { readPageTexts } from "@rockhead/dev/node/documents/pdf";
 import { pullRows, pushRows } from "@rockhead/dev/node/api/project-rows";
+import { readPageTexts } from "@rockhead/dev/node/documents/pdf";
+import { extractOneTimeCode } from "@rockhead/dev/node/server/mailbox";
 
 import {
   chooseMenuItem,

@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { createServer } from "node:net";
 
 import { bindServer } from "../../node/system/ports";
@@ -10,17 +11,23 @@ beforeAll(async () => {
   port = await bindServer(disconnectingServer);
 });
 
-afterAll(() => {
-  disconnectingServer.close();
-});
+afterAll(() => once(disconnectingServer.close(), "close"));
 
 test("a port in use is named in the error", async () => {
   await expect(requireFreePort(port)).rejects.toThrow(`Port ${port} is in use`);
 });
 
-test("an unreachable database is named without its password", async () => {
-  const result = requireDatabase(`postgres://user:hunter2@127.0.0.1:${port}/rockhead`);
+describe("the error for an unreachable database", () => {
+  const connectToDatabase = () =>
+    requireDatabase(`postgres://user:hunter2@127.0.0.1:${port}/rockhead`);
 
-  await expect(result).rejects.toThrow(`Cannot use PostgreSQL at 127.0.0.1:${port}/rockhead`);
-  await expect(result).rejects.not.toThrow("hunter2");
+  test("names its address", async () => {
+    await expect(connectToDatabase()).rejects.toThrow(
+      `Cannot use PostgreSQL at 127.0.0.1:${port}/rockhead`,
+    );
+  });
+
+  test("omits its password", async () => {
+    await expect(connectToDatabase()).rejects.not.toThrow("hunter2");
+  });
 });

@@ -3,11 +3,11 @@ import { once } from "node:events";
 import { mkdir } from "node:fs/promises";
 import { pathToFileURL } from "node:url";
 
-import type { Backend } from "./backend";
 import { hasExited, runProgram, stopProcess } from "../system/child-process";
-import { openMailbox } from "./mailbox";
 import { getLocalUrl } from "../system/ports";
 import { waitUntil } from "../system/wait-until";
+import type { Backend } from "./backend";
+import { openMailbox } from "./mailbox";
 
 /** Plain data, so that it can be passed to another process as JSON. */
 export interface ServerConfig {

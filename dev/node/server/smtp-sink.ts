@@ -1,8 +1,8 @@
 import { simpleParser } from "mailparser";
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from "smtp-server";
 
-import type { Mail } from "./mailbox";
 import { bindServer, LOOPBACK_HOST } from "../system/ports";
+import type { Mail } from "./mailbox";
 
 interface SmtpSink {
   readonly url: string;

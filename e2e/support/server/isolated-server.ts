@@ -1,10 +1,7 @@
 import path from "node:path";
 
 import type { Backend } from "@rockhead/dev/node/server/backend";
-import { runProgram, stopProcess } from "@rockhead/dev/node/system/child-process";
-import { createCleanupStack, type CleanupStack } from "@rockhead/dev/node/system/cleanup-stack";
 import { openMailbox } from "@rockhead/dev/node/server/mailbox";
-import { findFreePort, getLocalUrl, LOOPBACK_HOST } from "@rockhead/dev/node/system/ports";
 import {
   createDatabaseIfMissing,
   createScratchDatabase,
@@ -17,18 +14,18 @@ import {
   type ServerConfig,
 } from "@rockhead/dev/node/server/server-process";
 import { startSmtpSink } from "@rockhead/dev/node/server/smtp-sink";
+import { runProgram, stopProcess } from "@rockhead/dev/node/system/child-process";
+import { createCleanupStack, type CleanupStack } from "@rockhead/dev/node/system/cleanup-stack";
+import { findFreePort, getLocalUrl, LOOPBACK_HOST } from "@rockhead/dev/node/system/ports";
 import { createTemporaryDirectory } from "@rockhead/dev/node/system/temporary-directory";
 
-export interface ServerOptions extends Partial<Pick<ServerConfig, "binaryPath" | "environment">> {
-  /** A free port by default. */
-  readonly port?: number;
-}
+export type ServerOptions = Partial<Pick<ServerConfig, "binaryPath" | "environment">>;
 
 /** The Rust server with a database, SMTP sink and photo directory of its own. */
 export interface IsolatedServer extends Backend {
   readonly config: ServerConfig;
   getProcessId(): number | undefined;
-  killProcess(signal?: NodeJS.Signals): Promise<void>;
+  killProcess(): Promise<void>;
   /** Kills the process if it is running, then starts a new one on the same port and database. */
   restartProcess(): Promise<void>;
   /** Takes a backup with pg_dump, replacing the previous one. */
@@ -59,7 +56,7 @@ async function provisionServer(
   const mailDirectory = await createTemporaryDirectory(cleanupStack);
   const smtpSink = await startSmtpSink(openMailbox(mailDirectory).storeMail);
   cleanupStack.addCleanup(smtpSink.stop);
-  const bindAddress = `${LOOPBACK_HOST}:${options.port ?? (await findFreePort())}`;
+  const bindAddress = `${LOOPBACK_HOST}:${await findFreePort()}`;
   return {
     binaryPath,
     databaseUrl,
@@ -79,8 +76,7 @@ async function launchServer(
   const { databaseUrl } = config;
   const dumpPath = path.join(await createTemporaryDirectory(cleanupStack), "database.dump");
   let child = await startServerProcess(config);
-  const killProcess = (signal: NodeJS.Signals = "SIGKILL"): Promise<void> =>
-    stopProcess(child, signal);
+  const killProcess = (): Promise<void> => stopProcess(child, "SIGKILL");
   cleanupStack.addCleanup(killProcess);
 
   async function restartProcess(): Promise<void> {

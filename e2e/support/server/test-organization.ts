@@ -15,10 +15,10 @@ import {
   type Account,
   type Login,
 } from "@rockhead/dev/node/api/accounts";
-import type { Backend } from "@rockhead/dev/node/server/backend";
-import { extractOneTimeCode } from "@rockhead/dev/node/server/mailbox";
 import { publishNewPack, publishPackVersion } from "@rockhead/dev/node/api/packs";
 import { pullRows, pushRows, type ProjectRows } from "@rockhead/dev/node/api/project-rows";
+import type { Backend } from "@rockhead/dev/node/server/backend";
+import { extractOneTimeCode } from "@rockhead/dev/node/server/mailbox";
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
 
 import { getSharedServer } from "./shared-server";
