@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 
-/** Runs the Expo CLI, without network access, on the production app or a copy of it. */
+/** Runs the Expo CLI, without network access, in `projectDirectory`. */
 export function runExpo(expoArguments: readonly string[], projectDirectory = "apps/mobile"): void {
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
     cwd: projectDirectory,

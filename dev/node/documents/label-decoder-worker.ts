@@ -36,13 +36,13 @@ async function decodeLabel(zpl: string, size: LabelSize): Promise<DecodedLabel> 
 
 /** The image's whole row or column through the barcode's centre, with "1" for each dark pixel. */
 function readScanLine(image: PNG, { position, orientation }: ReadResult): string {
-  const centreX = Math.round((position.topLeft.x + position.bottomRight.x) / 2);
-  const centreY = Math.round((position.topLeft.y + position.bottomRight.y) / 2);
+  const centerX = Math.round((position.topLeft.x + position.bottomRight.x) / 2);
+  const centerY = Math.round((position.topLeft.y + position.bottomRight.y) / 2);
   const isHorizontal = orientation % 180 === 0;
   return Array.from({ length: isHorizontal ? image.width : image.height }, (_, offset) => {
     const pixelIndex = isHorizontal
-      ? centreY * image.width + offset
-      : offset * image.width + centreX;
+      ? centerY * image.width + offset
+      : offset * image.width + centerX;
     return image.data.readUInt8(pixelIndex * BYTES_PER_PIXEL) < 128 ? "1" : "0";
   }).join("");
 }
