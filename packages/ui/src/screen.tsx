@@ -32,7 +32,13 @@ export function Screen({
       >
         {onBack && <IconButton label="Back" icon={isForm ? X : ChevronLeft} onPress={onBack} />}
         <View className="flex-1">
-          <Text role="heading" variant={onBack ? "heading" : "title"} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={onBack ? "heading" : "title"}
+            numberOfLines={2}
+            // The large title is one word, which would break beside the header's button if it grew.
+            maxFontSizeMultiplier={onBack ? undefined : 1}
+          >
             {title}
           </Text>
           {subtitle ? (

@@ -1,12 +1,17 @@
 import { usePaneCount } from "@rockhead/ui/pane-count";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useIsAdmin } from "../services/session-context";
 import { TabBar } from "./tab-bar";
 
+const TABLET_MIN_HEIGHT = 500;
+
 export function TabsLayout(): ReactElement {
-  const isRail = usePaneCount() === 3;
+  const { width, height } = useWindowDimensions();
+  const isLandscapePhone = width > height && height < TABLET_MIN_HEIGHT;
+  const isRail = usePaneCount() === 3 || isLandscapePhone;
   const isAdmin = useIsAdmin();
   return (
     <Tabs
