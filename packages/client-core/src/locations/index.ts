@@ -1,3 +1,4 @@
 export * from "./location-outlines";
 export * from "./merge-locations";
 export * from "./save-location";
+export * from "./surviving-location";
