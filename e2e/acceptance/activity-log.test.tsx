@@ -1,5 +1,5 @@
-import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { act, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
+import { DeviceEventEmitter, Dimensions, Platform, StyleSheet } from "react-native";
 
 import {
   chooseMenuItem,
@@ -167,4 +167,38 @@ test("the checklist leads to each fix and returns, until the location is complet
     },
     { interval: 300 },
   );
+});
+
+describe("on a tablet", () => {
+  const testOnAndroid = Platform.OS === "android" ? test : test.skip;
+  const phoneWindow = Dimensions.get("window");
+  const setWindowWidth = (width: number) =>
+    act(async () => Dimensions.set({ window: { ...phoneWindow, width } }));
+
+  afterEach(() => setWindowWidth(phoneWindow.width));
+
+  testOnAndroid("the back button closes the form in its pane and stays on the log", async () => {
+    await startAtLocation();
+    await setWindowWidth(820);
+    await openNewRecord("Strata", "stratum");
+    await screen.findByRole("button", { name: "Close form" });
+
+    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+
+    expect(screen.getByRole("button", { name: "Add stratum from 0.00 m" })).toBeOnTheScreen();
+  });
+
+  test("Add opens a new form after the camera button has saved the previous one", async () => {
+    await startAtLocation({ location: { activityCode: "RC" } });
+    await setWindowWidth(1280);
+    await openNewRecord("Core runs", "core run");
+    await fillFields({ Base: "1.5" });
+    await pressButton("Take photo");
+    await screen.findByRole("heading", { name: "Camera" });
+    await pressButton("Back");
+
+    await pressButton("Add core run from 1.50 m");
+
+    expect(await screen.findByRole("heading", { name: "New core run" })).toBeOnTheScreen();
+  });
 });

@@ -15,6 +15,7 @@ import {
 } from "../../components/record-form/open-record-form";
 import { useSettings } from "../../services/app-context";
 import { type ActivityLog, toLogSource } from "./read-activity-log";
+import { useAndroidBack } from "./use-android-back";
 
 /** No table has this key, since a table key cannot contain a hyphen. */
 export const LOG_TAB_KEY = "strip-log";
@@ -29,6 +30,8 @@ export interface ActivityLogController {
   readonly selectedTable: TableDef | undefined;
   /** The form that is open in a pane. */
   readonly editorRequest: RecordFormRequest | null;
+  /** Differs for each opening: the pane can have advanced to another form under the same request. */
+  readonly editorKey: number;
   readonly sheetName: SheetName | null;
   /** Start shift or End shift. Null if the location's tables do not support them. */
   readonly shiftAction: Action | null;
@@ -52,7 +55,10 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
   const { depthUnit } = useSettings();
   const paneCount = usePaneCount();
   const [editorRequest, setEditorRequest] = useState<RecordFormRequest | null>(null);
+  const [editorKey, setEditorKey] = useState(0);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const closeEditor = (): void => setEditorRequest(null);
+  useAndroidBack(editorRequest !== null, closeEditor);
   const findTab = (key?: string): TableDef | undefined =>
     log.tables.find((table) => table.key === key);
   const selectTab = (tableKey: string): void => router.setParams({ tableKey });
@@ -62,6 +68,7 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
     if (paneCount === 1) return openRecordForm(request);
     selectTab(request.tableKey);
     setEditorRequest(request);
+    setEditorKey((key) => key + 1);
   };
 
   const shiftAction = {
@@ -77,6 +84,7 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
     selectedTable:
       tabKey === LOG_TAB_KEY && paneCount === 1 ? undefined : (findTab(tabKey) ?? log.tables[0]),
     editorRequest,
+    editorKey,
     sheetName,
     shiftAction: hasShiftAction(log) ? shiftAction : null,
     selectTab,
@@ -89,10 +97,10 @@ export function useActivityLogController(log: ActivityLog): ActivityLogControlle
       const table = findTab(tableKey);
       openForm({ tableKey, prefill: table && toDepthValues(table, gap) });
     },
-    closeEditor: () => setEditorRequest(null),
+    closeEditor,
     editLocation: () => router.push(`/locations/${log.location.id}/edit`),
     openSheet(name) {
-      setEditorRequest(null);
+      closeEditor();
       setSheetName(name);
     },
     closeSheet: () => setSheetName(null),

@@ -12,7 +12,7 @@ import { StripLogCard } from "./strip-log-card";
 
 /** The strip log, the records and the form. Where only two fit, an open form replaces the records. */
 export function LogPanes({ controller }: ControllerProps): ReactElement {
-  const { paneCount, editorRequest, closeEditor } = controller;
+  const { paneCount, editorRequest, editorKey, closeEditor } = controller;
   const draftStore = useDraftStore();
   const readingsTable = findTimedReadingsTable(controller.log.tables);
 
@@ -31,6 +31,7 @@ export function LogPanes({ controller }: ControllerProps): ReactElement {
           {editorRequest && (
             <View className="flex-6 overflow-hidden rounded-t-2xl bg-card pb-safe md:rounded-2xl md:pb-0">
               <RecordEditor
+                key={editorKey}
                 request={editorRequest}
                 isInPane
                 onClose={closeEditor}
