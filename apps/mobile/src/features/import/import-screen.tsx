@@ -32,8 +32,8 @@ function ImportView({ project, pack }: ProjectScope): ReactElement {
   const { request, plan, progress, failureMessage, isSaved, saveError } = controller;
   return (
     <Screen title={TITLE} subtitle={request?.file.name ?? project.name} onBack={navigateBack}>
-      {/* The key returns to the top, where the result of a save is shown. */}
-      <ScrollBody key={String(isSaved || saveError !== null)}>
+      {/* The key returns to the top, where the result of a read or a save is shown. */}
+      <ScrollBody key={[plan !== null, failureMessage, isSaved, saveError !== null].join()}>
         {failureMessage !== null && (
           <Notice tone="critical" message={`${failureMessage} Nothing was imported.`} />
         )}

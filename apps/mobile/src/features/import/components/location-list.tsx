@@ -14,7 +14,7 @@ interface LocationListProps {
 export function LocationList({ changes }: LocationListProps): ReactElement {
   return (
     <PagedGroup
-      title="Positions"
+      title="New and changed locations"
       items={changes.filter((change) => change.rowType === "location")}
       renderRow={({ before, after }) => (
         <ListRow
