@@ -11,7 +11,6 @@ const MAX_PHRASE_LENGTH = 40;
 /** A phrase is extended while the whole of it is more probable than not, given its first word. */
 const MIN_PHRASE_PROBABILITY = 0.5;
 const PHRASE_COUNT = 2;
-/** Words that need a following word, so a phrase never ends with one. */
 // prettier-ignore
 const NON_FINAL_WORDS = new Set([
   "a", "an", "and", "are", "as", "at", "by", "from", "in", "including", "is", "of", "on", "or",
@@ -55,8 +54,13 @@ function extendPhrase(
     if (probability < MIN_PHRASE_PROBABILITY) break;
     tokens.push(next.token);
   }
-  while (tokens.length > 1 && NON_FINAL_WORDS.has(tokens.at(-1)?.toLowerCase() ?? "")) tokens.pop();
+  while (tokens.length > 1 && needsFollowingWord(tokens.at(-1) ?? "")) tokens.pop();
   return joinTokens(tokens);
+}
+
+/** A tint such as "bluish" needs its colour. */
+function needsFollowingWord(token: string): boolean {
+  return NON_FINAL_WORDS.has(token.toLowerCase()) || token.endsWith("ish");
 }
 
 function fitPhoneRows(suggestions: readonly string[]): string[] {

@@ -28,11 +28,12 @@ test("a repeated phrase is offered beside its first word", () => {
   ]);
 });
 
-test("a phrase does not end with a word that needs another", () => {
-  const descriptions = ["flint", "chalk", "brick"].map((rock) => `Dense fine GRAVEL of ${rock}.`);
-  expect(suggestText(createModel(...descriptions, ...descriptions), "Dense ")[0]).toBe(
-    "fine GRAVEL",
-  );
+test.each([
+  ["fine GRAVEL of", "fine GRAVEL"],
+  ["laminated brown mottled bluish", "laminated brown"],
+])("the phrase %j needs another word, so it is offered as %j", (phrase, expected) => {
+  const descriptions = [..."abcdef"].map((lastWord) => `Dense ${phrase} ${lastWord}`);
+  expect(suggestText(createModel(...descriptions), "Dense ")[0]).toBe(expected);
 });
 
 test("a word is suggested as soon as its description is added", () => {
