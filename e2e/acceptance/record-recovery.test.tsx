@@ -2,7 +2,7 @@ import type { TableDef } from "@rockhead/api-client";
 import type { SqlConnection } from "@rockhead/client-core/database";
 import { buildField, buildPack, getStandardTable } from "@rockhead/dev/fixtures/pack-definitions";
 import type { Services } from "@rockhead/mobile/src/services/services";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { launchApp, openProject, pressButton, signInOnNewDevice } from "../support/app";
 import {
@@ -12,6 +12,8 @@ import {
   saveRecord,
   startAtLocation,
 } from "../support/app/record-actions";
+import { startWithSharedHole } from "../support/app/shared-hole-setup";
+import { syncConcurrentEdits } from "../support/device/concurrent-edits";
 
 async function restartAtNewStratum(services: Services) {
   await launchApp(services);
@@ -20,21 +22,63 @@ async function restartAtNewStratum(services: Services) {
   await openNewRecord("Strata", "stratum");
 }
 
-test("a half-filled form is restored after the app is killed, and can be discarded", async () => {
+async function startWithRestoredDraft() {
   const { device } = await startAtLocation();
   await openNewRecord("Strata", "stratum");
   await fillFields({ Base: "1.", Description: "Firm brown" });
-
   await restartAtNewStratum(device);
+}
+
+test("a half-filled form is restored after the app is killed", async () => {
+  await startWithRestoredDraft();
 
   expect(screen.getByText(/^Unsaved entry restored/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Base")).toHaveDisplayValue("1.");
   expect(screen.getByLabelText("Description")).toHaveDisplayValue("Firm brown");
+});
+
+test("discarding a restored form leaves a blank one", async () => {
+  await startWithRestoredDraft();
 
   await pressButton("Discard it");
   await pressButton("Discard");
+
   await screen.findByRole("button", { name: "Copy…" });
   expect(screen.getByLabelText("Base")).toHaveDisplayValue("");
+});
+
+describe("a half-filled form whose location another device deletes", () => {
+  async function openOrphanedDraft() {
+    const context = await startWithSharedHole();
+    const { driller, location, device } = context;
+    await pressButton("BH1");
+    await openNewRecord("Strata", "stratum");
+    await fillFields({ Base: "2" });
+    await syncConcurrentEdits([driller, ({ store }) => store.deleteRow("location", location.id)]);
+    await launchApp(device);
+    await openProject();
+    await pressButton("Open it");
+    await screen.findByText(/^BH1 has been deleted/);
+    return context;
+  }
+
+  test("is saved from Project home", async () => {
+    const context = await openOrphanedDraft();
+
+    await saveRecord();
+
+    await expectServerRecords(context, [{ top: 1.2, base: 2 }]);
+  });
+
+  test("is no longer offered once it is discarded", async () => {
+    await openOrphanedDraft();
+
+    await pressButton("Discard it");
+    await pressButton("Discard");
+
+    await screen.findByRole("button", { name: "Add location" });
+    await waitFor(() => expect(screen.queryAllByText("Open it").length).toBe(0));
+  });
 });
 
 test("a save that the storage refuses is shown, keeps the values and can be repeated", async () => {
