@@ -1,9 +1,12 @@
+import { randomUUID } from "node:crypto";
+
 import { expect, type Page } from "@playwright/test";
 import type { Location, LogRecord } from "@rockhead/api-client";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { createSptValue } from "@rockhead/domain/spt";
 
 import {
+  chooseMenuItem,
   enterText,
   inspectScreen,
   openProject,
@@ -167,4 +170,38 @@ test("Activity log of empty, shallow and deep holes", async ({ page, context }) 
   await pressButton(page, "End shift");
   await page.getByRole("button", { name: "Save & end shift" }).waitFor();
   await inspectScreen(page, "activity-log-end-shift");
+});
+
+test("A location without tables, and one deleted under a draft", async ({ page }) => {
+  const organization = await createTestOrganization();
+  const { id } = await organization.createProject();
+  await organization.pushRows(id, {
+    locations: [buildLocation(id), buildLocation(id, { locId: "XX1", activityCode: "XX" })],
+  });
+  await signIn(page, organization.admin);
+  await openProject(page);
+
+  await page.getByText("XX1", { exact: true }).click();
+  await page.getByText("Nothing to log for this activity").waitFor();
+  await inspectScreen(page, "activity-log-no-tables");
+  await pressButton(page, "Back");
+
+  await openLocation(page, "BH1");
+  await pressButton(page, /^Add stratum/);
+  await enterText(page, "Base", "1.2");
+  await pressButton(page, "Copy…");
+  await page.getByText(/^Nothing to copy yet/).waitFor();
+  await inspectScreen(page, "record-form-copy-empty");
+  await pressButton(page, "Close");
+  await pressButton(page, "Back");
+  await chooseMenuItem(page, "Delete location");
+  await page.getByText(/^You have an unsaved stratum/).waitFor();
+  await inspectScreen(page, "project-home-orphaned-draft");
+  await pressButton(page, "Open it");
+  await page.getByText(/^BH1 has been deleted/).waitFor();
+  await inspectScreen(page, "record-form-orphaned");
+
+  await page.goto(`/locations/${randomUUID()}/record?tableKey=strata`);
+  await page.getByText("Can’t open this form").waitFor();
+  await inspectScreen(page, "record-form-missing");
 });

@@ -44,6 +44,10 @@ test("Stratum form", async ({ page }) => {
   await enterText(page, "Description", "");
   await selectTerms(page, ["CLAY", "Firm", "Dark", "Brown", "Slightly sandy"]);
   await inspectScreen(page, "record-form-composer");
+  await pressButton(page, /^Legend/);
+  await page.getByText("Matches the description").waitFor();
+  await inspectScreen(page, "record-form-picklist");
+  await pressButton(page, "Close");
 
   await enterText(page, "Base", "16.00");
   await pressButton(page, "Save");
@@ -59,6 +63,7 @@ test("Stratum form", async ({ page }) => {
   await pressButton(page, /^0\.00 – /);
   await enterText(page, "Base", "0.45");
   await pressButton(page, "Save");
+  await page.getByText(/^Overlaps the stratum/).waitFor();
   await inspectScreen(page, "record-form-boundary");
   await page.getByText("Delete stratum").scrollIntoViewIfNeeded();
   await inspectScreen(page, "record-form-existing");
@@ -87,7 +92,7 @@ test("SPT, sample and shift forms", async ({ page }) => {
   await page.getByText("SPT saved at 7.50 m").waitFor();
   await inspectScreen(page, "record-form-offer");
   await pressButton(page, "Add its sample");
-  await page.getByRole("heading", { name: "New sample" }).waitFor();
+  await expect(page.getByRole("textbox", { name: "Base" })).toHaveValue("7.76");
   await inspectScreen(page, "record-form-sample");
   await pressButton(page, "Back");
   await pressButton(page, "Back");

@@ -71,7 +71,7 @@ function LogPane({ request, draftStore }: LogPaneProps): ReactElement {
   }
 
   return (
-    <View className="flex-1 bg-card pt-safe-or-2 pb-safe pl-safe-or-2">
+    <View className="flex-1 bg-card pt-safe-or-2 pr-3 pb-safe pl-safe-or-2">
       {log === null && (
         <EmptyState
           icon={Layers}

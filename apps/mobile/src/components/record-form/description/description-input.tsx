@@ -41,7 +41,7 @@ export function DescriptionInput({ field }: FieldProps): ReactElement {
         multiline
         label={field.label}
         severity={severity}
-        placeholder="Tap the words below, or type"
+        placeholder="Tap words or type"
         enterKeyHint="next"
         autoCorrect={false}
         value={text}

@@ -11,7 +11,10 @@ export function PinnedDescription({ field }: FieldProps): ReactElement | null {
   const text = useFormSlice((state) => getInputText(state, field));
   if (text === "") return null;
   return (
-    <View aria-hidden className="absolute top-0 right-0 left-0 bg-primary-soft px-4 py-2.5">
+    <View
+      aria-hidden
+      className="absolute top-0 right-0 left-0 border-b border-primary bg-primary-soft px-4 py-2.5"
+    >
       <Text variant="strong" numberOfLines={4}>
         {text}
       </Text>

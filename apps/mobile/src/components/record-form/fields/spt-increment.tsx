@@ -41,7 +41,7 @@ export function SptIncrement({ field, index, showsPenetration }: SptIncrementPro
           aria-label={`${label} penetration in mm`}
           inputMode="numeric"
           isLarge={false}
-          placeholder={String(SPT_INCREMENT_MM)}
+          placeholder={text?.blows ? String(SPT_INCREMENT_MM) : undefined}
           value={text?.penetration ?? ""}
           onChangeText={(nextText) => form.setText(penetrationInputId, nextText)}
         />

@@ -51,12 +51,14 @@ export function RecordsPane({ controller }: ControllerProps): ReactElement {
 
 function NoTablesState({ controller }: ControllerProps): ReactElement {
   return (
-    <EmptyState
-      icon={Layers}
-      title="Nothing to log for this activity"
-      message="The project’s pack has no tables for it. Choose another activity."
-      action={{ label: "Edit location", onPress: controller.editLocation }}
-    />
+    <View className="flex-5">
+      <EmptyState
+        icon={Layers}
+        title="Nothing to log for this activity"
+        message="The project’s pack has no tables for it. Choose another activity."
+        action={{ label: "Edit location", onPress: controller.editLocation }}
+      />
+    </View>
   );
 }
 
