@@ -1,5 +1,5 @@
 import type { DescriptionTerms } from "../descriptions";
-import { splitTokens } from "./tokens";
+import { splitTokens, startsWithPunctuation } from "./tokens";
 
 /** Only this many of the newest descriptions are counted, so cost does not grow with a project. */
 export const RECENT_DESCRIPTION_LIMIT = 300;
@@ -44,10 +44,15 @@ export class SuggestionModel {
   /**
    * The tokens that start with `prefix` in any case, most probable after `precedingTokens` first.
    * Contexts of each length are mixed by Witten-Bell interpolation, which has no parameter to tune.
+   * Punctuation is predicted only where it has occurred before.
    */
   predictTokens(precedingTokens: readonly string[], prefix: string): TokenPrediction[] {
-    const predictions = mixCounts(this.findContexts(precedingTokens), prefix.toLowerCase());
-    return predictions.filter(({ token }) => token !== BOUNDARY_TOKEN);
+    const contexts = this.findContexts(precedingTokens);
+    const hasFollowedContext = (token: string): boolean =>
+      contexts.some((node) => node !== this.root && node.counts.has(token));
+    return mixCounts(contexts, prefix.toLowerCase())
+      .filter(({ token }) => token !== BOUNDARY_TOKEN)
+      .filter(({ token }) => !startsWithPunctuation(token) || hasFollowedContext(token));
   }
 
   /** The most probable token after `precedingTokens`, unless the description probably ends there. */

@@ -36,6 +36,10 @@ test.each([
   expect(suggestText(createModel(...descriptions), "Dense ")[0]).toBe(expected);
 });
 
+test("a full stop is not offered after a word that never ended a sentence", () => {
+  expect(suggestText(createModel("Firm CLAY. Wet. Cold."), "Firm ")).not.toContain(".");
+});
+
 test("a word is suggested as soon as its description is added", () => {
   const model = createModel();
   model.addDescription("Weak grey PSAMMITE");
