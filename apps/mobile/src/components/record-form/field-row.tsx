@@ -9,6 +9,7 @@ import { BoundaryOffer } from "./findings/boundary-offer";
 import { FindingList } from "./findings/finding-list";
 import type { FieldRowFields } from "./form-presentation";
 import { useFormSlice } from "./state/form-context";
+import { isNumericField } from "./state/form-inputs";
 
 export interface RowCallbacks {
   readonly scrollToRow: (row: View) => void;
@@ -27,6 +28,8 @@ export function FieldRow({
 }: FieldRowProps): ReactElement {
   const rowRef = useRef<View>(null);
   const descriptionField = fields.find(({ type }) => type === "description");
+  // Keeps two inputs level when only one label wraps. Chips are shorter, so they align by label.
+  const alignmentClass = fields.every(isNumericField) ? "items-end" : "";
   const hasBase = useFormSlice(({ source }) =>
     fields.some(({ key }) => key === source.table.depthKeys?.base),
   );
@@ -50,7 +53,7 @@ export function FieldRow({
       }
       className="gap-3"
     >
-      <View className="flex-row gap-2">
+      <View className={`flex-row gap-2 ${alignmentClass}`}>
         {fields.map((field) => (
           <View key={field.key} className={field.type === "picklist" ? "flex-6" : "flex-5"}>
             <FieldControl field={field} />
