@@ -18,12 +18,15 @@ import { useProjectEditorController } from "./use-project-editor-controller";
 interface ProjectEditorProps {
   readonly organization: Organization;
   readonly project?: Project;
+  /** The pack that a new project starts with. */
+  readonly packId?: string;
 }
 
 export function NewProjectScreen(): ReactElement {
+  const { packId } = useLocalSearchParams<{ packId?: string }>();
   return (
     <ScreenLoader title="New project" query={useOrganization()}>
-      {(organization) => <ProjectEditor organization={organization} />}
+      {(organization) => <ProjectEditor organization={organization} packId={packId} />}
     </ScreenLoader>
   );
 }
@@ -41,8 +44,8 @@ export function EditProjectScreen(): ReactElement {
   );
 }
 
-function ProjectEditor({ organization, project }: ProjectEditorProps): ReactElement {
-  const { form, saveMutation } = useProjectEditorController(organization, project);
+function ProjectEditor({ organization, project, packId }: ProjectEditorProps): ReactElement {
+  const { form, saveMutation } = useProjectEditorController(organization, project, packId);
   const members = organization.members.filter(
     ({ id, isActive }) => isActive || project?.memberIds.includes(id),
   );

@@ -25,19 +25,29 @@ export interface ProjectDraft {
   readonly memberIds: string[];
 }
 
-/** Starts with the pack and coordinates of the newest project, and `userId` as the only member. */
+/**
+ * Starts with the pack and coordinates of the newest project, and `userId` as the only member.
+ * `preferredPackId` takes precedence if it is a published pack.
+ */
 export function createProjectDraft(
   { packs, projects }: Pick<Organization, "packs" | "projects">,
   userId: string,
+  preferredPackId?: string,
 ): ProjectDraft {
   const [newestProject] = sortNewestFirst(projects);
-  const blankDetails = { code: "", name: "", clientName: "", memberIds: [userId] };
-  if (newestProject) return { ...toProjectDraft(newestProject), ...blankDetails };
+  const publishedPackIds = packs.filter(isPackPublished).map(({ id }) => id);
   return {
-    ...blankDetails,
-    packId: packs.find(isPackPublished)?.id ?? "",
-    coordinateKind: "nationalGrid",
-    epsgCode: BRITISH_NATIONAL_GRID_EPSG_CODE,
+    code: "",
+    name: "",
+    clientName: "",
+    memberIds: [userId],
+    packId:
+      publishedPackIds.find((id) => id === preferredPackId) ??
+      newestProject?.packId ??
+      publishedPackIds[0] ??
+      "",
+    coordinateKind: newestProject ? getCoordinateKind(newestProject) : "nationalGrid",
+    epsgCode: newestProject?.epsgCode ?? BRITISH_NATIONAL_GRID_EPSG_CODE,
   };
 }
 

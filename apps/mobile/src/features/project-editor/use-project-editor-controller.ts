@@ -19,17 +19,18 @@ interface ProjectEditorController {
   readonly saveMutation: UseMutationResult<void, Error, void>;
 }
 
-/** Without `project`, saving creates one. */
+/** Without `project`, saving creates one, and the form starts on `packId` if it is given. */
 export function useProjectEditorController(
   organization: Organization,
   project?: Project,
+  packId?: string,
 ): ProjectEditorController {
   const { api, store, sync, user } = useSession();
   const { haptics } = useServices();
   const showToast = useToast();
   const otherProjects = organization.projects.filter(({ id }) => id !== project?.id);
   const form = useValidatedForm(
-    project ? toProjectDraft(project) : createProjectDraft(organization, user.id),
+    project ? toProjectDraft(project) : createProjectDraft(organization, user.id, packId),
     (draft) => validateProjectDraft(draft, otherProjects),
   );
 

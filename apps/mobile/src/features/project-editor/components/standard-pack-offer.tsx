@@ -43,7 +43,7 @@ export function StandardPackOffer({
       <View className="gap-3 p-4">
         <Text variant="secondary">
           A project takes its forms from a published pack, and you have none yet. UK standard covers
-          boreholes and pits, and you can change it later.
+          boreholes and pits, and you can edit it later.
         </Text>
         {error !== undefined && <Notice tone="critical" message={error} />}
         <ErrorNotice error={publication.error} />

@@ -1,3 +1,4 @@
+import type { ConfigPack } from "@rockhead/api-client";
 import { ActionBar } from "@rockhead/ui/action-bar";
 import { Button } from "@rockhead/ui/button";
 import { Columns } from "@rockhead/ui/columns";
@@ -32,37 +33,33 @@ export function PublishScreen(): ReactElement {
   const isStale = isDraftStale(draft);
 
   if (previousPack && changeCount === 0 && !isStale) {
-    return <PublishedScreen packName={pack.name} version={previousPack.version} />;
+    return <PublishedScreen pack={previousPack} />;
   }
   return (
     <Screen title={`Publish v${version}`} subtitle={pack.name} onBack={navigateBack}>
       <ScrollBody>
         <PackDraftNotices />
         <Columns
-          start={problems.length > 0 ? <ProblemList /> : <Consequences version={version} />}
-          end={
-            <>
-              <VersionSummary version={version} pack={pack} previousPack={previousPack} />
-              <Button label="Keep editing" variant="plain" size="compact" onPress={navigateBack} />
-            </>
-          }
+          start={problems.length > 0 ? <ProblemList /> : <PublicationNotes version={version} />}
+          end={<VersionSummary version={version} pack={pack} previousPack={previousPack} />}
         />
       </ScrollBody>
       <ActionBar>
+        <Button label="Keep editing" variant="soft" onPress={navigateBack} className="shrink" />
         <Button
           label="Publish"
           icon={Upload}
           isBusy={publication.isPending}
           isDisabled={problems.length > 0 || isStale}
           onPress={publication.mutate}
-          className="flex-1"
+          className="grow"
         />
       </ActionBar>
     </Screen>
   );
 }
 
-function Consequences({ version }: { readonly version: number }): ReactElement {
+function PublicationNotes({ version }: { readonly version: number }): ReactElement {
   return (
     <ListGroup title="Ready to publish">
       <ListRow
@@ -84,15 +81,10 @@ function Consequences({ version }: { readonly version: number }): ReactElement {
   );
 }
 
-function PublishedScreen({
-  packName,
-  version,
-}: {
-  readonly packName: string;
-  readonly version: number;
-}): ReactElement {
+function PublishedScreen({ pack }: { readonly pack: ConfigPack }): ReactElement {
+  const { id: packId, name, version } = pack;
   return (
-    <Screen title={packName} onBack={navigateBack}>
+    <Screen title={name} onBack={navigateBack}>
       <EmptyState
         icon={CircleCheck}
         title={`Version ${version} is published`}
@@ -103,7 +95,7 @@ function PublishedScreen({
           label="New project"
           icon={Plus}
           variant="soft"
-          onPress={() => router.replace("/new-project")}
+          onPress={() => router.replace({ pathname: "/new-project", params: { packId } })}
           className="shrink"
         />
         <Button label="Done" onPress={() => router.dismissTo("/packs")} className="grow" />
