@@ -32,10 +32,15 @@ async function startInPackEditor() {
   return { organization, pack, device };
 }
 
-async function startAtStaleDraftChoice() {
+async function startAtStaleDraft() {
   const { organization, pack } = await startInPackEditor();
   await addStrataField("Moisture");
   await organization.publishPackVersion(pack.id, { ...pack, locationTypes: ["BH"] });
+  return { organization, pack };
+}
+
+async function startAtStaleDraftChoice() {
+  const { organization, pack } = await startAtStaleDraft();
   await pressButton("Save draft");
   await pressButton("Compare and choose");
   await screen.findByText("Changes the location types");
@@ -78,6 +83,19 @@ test("the template becomes a published pack and a project in at most 10 taps", a
 
   expect(await screen.findByText("P01 · UK standard v1")).toBeOnTheScreen();
   expect(counter.getTapCount()).toBeLessThanOrEqual(10);
+});
+
+test("New project after publishing starts on that pack, not on the newest project's", async () => {
+  const organization = await createTestOrganization();
+  await organization.createProject();
+  await createPack(organization.admin.api, { ...STANDARD_PACK, name: "Highways" });
+  await signInOnNewDevice(organization.admin);
+  await pressControl("tab", "Admin");
+  for (const name of ["Packs", "Highways", "Publish v1", "Publish"]) await pressButton(name);
+
+  await pressButton("New project");
+
+  expect(await screen.findByRole("radio", { name: "Highways" })).toBeChecked();
 });
 
 test("check 12: a field device accepts v2 and new forms show the new field", async () => {
@@ -183,6 +201,14 @@ test("an unsaved draft survives a restart", async () => {
 
   expect(await screen.findByText(/Restored your unsaved changes/)).toBeOnTheScreen();
   expect(screen.getByText("1 change since v1")).toBeOnTheScreen();
+});
+
+test("saving a stale draft says that it was not saved", async () => {
+  await startAtStaleDraft();
+
+  await pressButton("Save draft");
+
+  expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
 });
 
 test("a stale draft is saved only once the admin has chosen to keep it", async () => {

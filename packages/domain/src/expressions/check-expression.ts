@@ -8,7 +8,9 @@ export function checkExpression(source: string, fieldKeys: readonly string[]): s
   const unknownKey = result.references.find((reference) => !fieldKeys.includes(reference));
   if (unknownKey === undefined) return null;
   const similarKey = fieldKeys.find((key) => key.toLowerCase() === unknownKey.toLowerCase());
-  const advice = similarKey ? `Did you mean “${similarKey}”?` : "If it is text, put it in quotes.";
+  const advice = similarKey
+    ? `Did you mean “${similarKey}”?`
+    : "Check the spelling, or put text in quotes.";
   return `There is no field “${unknownKey}” in this table. ${advice}`;
 }
 

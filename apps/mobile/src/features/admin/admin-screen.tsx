@@ -66,7 +66,7 @@ function AreaCards({ organization }: { readonly organization: Organization }): R
         icon={Users}
         title="Crew"
         summary={summarizeCrew(organization)}
-        description="Who can sign in, their roles and the projects they work on."
+        description="Who can sign in, their roles and their projects."
         onPress={() => router.push("/crew")}
         action={{ label: "Invite", icon: UserPlus, onPress: () => router.push("/crew/invite") }}
       />

@@ -15,6 +15,15 @@ export interface TextSelection {
 
 const ARITHMETIC_OPERATORS = ["+", "-", "*", "/", "(", ")", ","];
 const LOGIC_OPERATORS = ["<", "<=", ">", ">=", "==", "!=", "and", "or", "not"];
+const OPERATOR_LABELS: Readonly<Record<string, string>> = {
+  "-": "−",
+  "*": "×",
+  "/": "÷",
+  "<=": "≤",
+  ">=": "≥",
+  "==": "=",
+  "!=": "≠",
+};
 
 export const FUNCTION_TOKENS: readonly ExpressionToken[] = FUNCTION_NAMES.map((name) => ({
   label: name,
@@ -25,7 +34,7 @@ export function listOperatorTokens(isCondition: boolean): ExpressionToken[] {
   const operators = isCondition
     ? [...LOGIC_OPERATORS, ...ARITHMETIC_OPERATORS]
     : [...ARITHMETIC_OPERATORS, ...LOGIC_OPERATORS];
-  return operators.map((text) => ({ label: text, text }));
+  return operators.map((text) => ({ label: OPERATOR_LABELS[text] ?? text, text }));
 }
 
 export function listFieldTokens(fields: readonly FieldDef[]): ExpressionToken[] {

@@ -16,7 +16,7 @@ const FIELD_TYPE_DESCRIPTIONS: Record<FieldType, string> = {
   date: "A day from the calendar",
   datetime: "A day and a time",
   reading: "A number, or text such as Dry or <0.1",
-  description: "Soil or rock, built up from chips",
+  description: "Soil or rock, built by tapping words",
   spt: "Six increments and the N value",
   signature: "Signed with a finger",
 };

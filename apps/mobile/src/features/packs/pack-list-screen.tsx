@@ -32,7 +32,7 @@ function PackList({ packs }: { readonly packs: readonly ListedPack[] }): ReactEl
       <EmptyState
         icon={Layers}
         title="No packs yet"
-        message="A pack holds the forms and checks that your crews log with."
+        message="A pack holds your crews’ forms and checks."
         action={NEW_PACK_ACTION}
       />
     );

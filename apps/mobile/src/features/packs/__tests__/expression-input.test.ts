@@ -1,6 +1,6 @@
 import { buildField } from "@rockhead/dev/fixtures/pack-definitions";
 
-import { insertToken, listOptionTokens } from "../expression-input";
+import { insertToken, listOperatorTokens, listOptionTokens } from "../expression-input";
 
 test("chips alone build a readable formula", () => {
   const tokens = ["round(", "recovered", "/", "(", "base", "-", "top", ")", ",", "top", ")"];
@@ -30,4 +30,8 @@ test("an incomplete expression is offered the quoted codes of its last picklist"
   const tokens = listOptionTokens('type == "D" and size ==', fields);
 
   expect(tokens.map(({ text }) => text)).toEqual(['"PQ"', `'6"'`]);
+});
+
+test("an operator's chip shows its mathematical sign and inserts its syntax", () => {
+  expect(listOperatorTokens(true)).toContainEqual({ label: "≠", text: "!=" });
 });

@@ -6,7 +6,7 @@ import { useServices } from "../../../services/app-context";
 import { isDraftStale } from "../pack-draft";
 import { usePackEditor } from "./editor-context";
 
-/** Saves or publishes. A failure is shown as a toast, unless `StaleDraftNotice` explains it. */
+/** Saves or publishes. Every failure gets a toast, since `StaleDraftNotice` can be scrolled away. */
 export function useDraftRequest<Result>(
   sendRequest: () => Promise<Result>,
 ): UseMutationResult<Result, Error, void> {
@@ -18,8 +18,11 @@ export function useDraftRequest<Result>(
     onSuccess: () => haptics.signalSuccess(),
     onError(error) {
       haptics.signalFailure();
-      if (!isDraftStale(draftStore.getState()))
-        showToast({ message: describeError(error), isLong: true });
+      showToast(
+        isDraftStale(draftStore.getState())
+          ? { message: "Not saved. Compare the changes first." }
+          : { message: describeError(error), isLong: true },
+      );
     },
   });
 }

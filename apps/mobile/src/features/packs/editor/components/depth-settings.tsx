@@ -12,7 +12,7 @@ import { PackProblemNotice } from "./draft/pack-problem-notice";
 
 const OVERLAP_WORDING = {
   title: "No overlaps",
-  subtitle: "Blocks a record that runs into another",
+  subtitle: "Records can’t share a depth range",
 };
 
 interface DepthSettingsProps {

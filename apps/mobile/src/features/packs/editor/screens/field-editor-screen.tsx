@@ -54,7 +54,7 @@ function FieldEditor({ scope, field }: FieldEditorProps): ReactElement {
           <SharingSwitch scope={scope} />
           <TextField
             label="Label"
-            hint={`Called ${field.key} in formulas.`}
+            hint={`Name in formulas: ${field.key}`}
             value={field.label}
             error={errors.label ?? errors.key}
             onChangeText={(label) => changeField({ label })}

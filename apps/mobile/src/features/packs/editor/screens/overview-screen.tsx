@@ -32,7 +32,7 @@ import {
 } from "../editor-context";
 
 const FIRST_PROFILE_MESSAGE =
-  "Add a profile for each way you make a hole, such as cable percussion. It holds the tables that the crew fills in.";
+  "Add a profile for each way you make a hole, such as cable percussion. It holds the crew’s tables.";
 
 export function OverviewScreen(): ReactElement {
   const { pack, draft, problems, changeCount, restoredAt } = usePackEditor();

@@ -32,7 +32,7 @@ export function TermsScreen(): ReactElement {
   return (
     <EditorFormPage
       title="Description terms"
-      subtitle="The chips that build a description"
+      subtitle="The words that crews tap"
       preview={
         previewTable && {
           profileCode: listProfileCodesWithTable(pack, previewTable.key)[0],
