@@ -57,7 +57,7 @@ function CrewOverview({ organization, onRefresh }: CrewOverviewProps): ReactElem
 
   function openInvitation(id: string): void {
     setInvitationId(id);
-    // The list is usually fetched before the server has sent a new invitation's mail.
+    // The server may have sent the invitation's mail since the list was fetched.
     onRefresh();
   }
 

@@ -28,7 +28,7 @@ export function MemberPane({ controller, projects }: MemberPaneProps): ReactElem
 
   return (
     <View className="flex-1">
-      <ScrollBody key={member.id} className="pl-0">
+      <View className="gap-2 pr-4 pb-4">
         <Card className="flex-row items-center gap-3 py-3">
           <View className="flex-1">
             <Text role="heading" variant="heading">
@@ -46,6 +46,8 @@ export function MemberPane({ controller, projects }: MemberPaneProps): ReactElem
           />
         </Card>
         <ErrorNotice error={controller.saveError} />
+      </View>
+      <ScrollBody key={member.id} className="pl-0">
         <View className={hasTwoColumns ? "flex-row gap-4" : "gap-4"}>
           <View className={columnClass}>
             <RoleGroup value={draft.role} onChange={(role) => updateDraft({ role })} />

@@ -15,14 +15,13 @@ export function ProjectGroup({
   isAdmin,
   ...groupProps
 }: ProjectGroupProps): ReactElement {
+  const footnote = isAdmin
+    ? "Admins can open any project. The ticked ones download automatically."
+    : "They see only these projects.";
   return (
     <CheckboxGroup
       title="Projects"
-      footnote={
-        isAdmin
-          ? "Admins can open any project. These ones download without being asked for."
-          : "They see only these projects."
-      }
+      footnote={projects.length > 0 ? footnote : undefined}
       emptyMessage="No projects yet. You can add people when you create one."
       options={projects.map(({ id, code, name }) => ({
         value: id,
