@@ -26,6 +26,12 @@ export function canFitBarcode(canvas: Canvas, barcode: string): boolean {
   return calculateModuleDots(canvas, encodeBarcode(barcode)) >= MIN_MODULE_DOTS;
 }
 
+/** The length of the longest barcode that fits whatever its characters are. */
+export function countFittingCharacters(canvas: Canvas): number {
+  const fixedModules = START_CHECK_AND_STOP_MODULES + 2 * QUIET_ZONE_MODULES;
+  return Math.floor((canvas.width / MIN_MODULE_DOTS - fixedModules) / MODULES_PER_SYMBOL);
+}
+
 /** Centres `barcode` with the widest bars that fit. `canFitBarcode` must be true. */
 export function buildBarcodeField(
   canvas: Canvas,

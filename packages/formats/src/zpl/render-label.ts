@@ -7,7 +7,7 @@ import {
   type LabelSize,
 } from "@rockhead/domain/labels";
 
-import { canFitBarcode } from "./barcode-field";
+import { canFitBarcode, countFittingCharacters } from "./barcode-field";
 import { createCanvas } from "./canvas";
 import { buildLabelZpl } from "./label-layout";
 
@@ -25,9 +25,13 @@ export function renderLabel(content: LabelContent, size: LabelSize): LabelRender
   return { status: "rendered", zpl: buildLabelZpl(canvas, content) };
 }
 
-/** Has text in all four corners, so that a wrong `size` is visible. */
 export function renderTestLabel(size: LabelSize): string {
-  return buildLabelZpl(createCanvas(size), {
+  return buildLabelZpl(createCanvas(size), buildTestLabelContent(size));
+}
+
+/** Has text in all four corners, so that a wrong `size` is visible. */
+export function buildTestLabelContent(size: LabelSize): LabelContent {
+  return {
     title: "Test label",
     depthRange: "Rockhead",
     project: "Label size",
@@ -35,7 +39,12 @@ export function renderTestLabel(size: LabelSize): string {
     sampler: "Any text cut off?",
     container: "Check the label size.",
     barcode: "TEST-LABEL",
-  });
+  };
+}
+
+/** In characters. A barcode that starts with digits can be longer. */
+export function getBarcodeCapacity(size: LabelSize): number {
+  return countFittingCharacters(createCanvas(size));
 }
 
 /** Prefers the width of `currentSize`, which is known to fit the printer. */

@@ -30,7 +30,7 @@ import { navigateBack } from "../../services/navigate-back";
 import { ContainerSheet } from "./components/container-sheet";
 import { DetailGroup } from "./components/detail-group";
 import { LabelNotice } from "./components/label-notice";
-import { LabelPreview } from "./components/label-preview";
+import { LabelPreview } from "../../components/label-preview";
 import { groupSampleDetails } from "./sample-presentation";
 import { readSampleScope, type SampleScope } from "./sample-scope";
 import { useSampleController } from "./use-sample-controller";

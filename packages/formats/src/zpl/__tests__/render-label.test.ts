@@ -1,7 +1,7 @@
-import { decodeLabels } from "@rockhead/dev/node/documents/label-decoder";
+import { type DecodedLabel, decodeLabels } from "@rockhead/dev/node/documents/label-decoder";
 import { DEFAULT_LABEL_SIZE, LABEL_SIZES, type LabelContent } from "@rockhead/domain/labels";
 
-import { renderLabel, renderTestLabel } from "..";
+import { getBarcodeCapacity, renderLabel, renderTestLabel } from "..";
 
 const CONTENT: LabelContent = {
   title: "BH1 · S3 · U100",
@@ -28,20 +28,30 @@ function buildLongBarcode(length: number) {
 describe.each(LABEL_SIZES)("on $widthMm × $heightMm mm", (size) => {
   const capacity = Number(CAPACITY_BY_LONGER_SIDE_MM[Math.max(size.widthMm, size.heightMm)]);
 
-  test("barcodes decode from the rendered image and keep their quiet zones", () => {
-    const barcodes = [
-      "P01-BH1-S3",
-      "P-/_^~>\\-S3",
-      "P-_5E>5^XZ-1",
-      "2370645-BH1-S3",
-      buildLongBarcode(capacity),
-    ];
+  const barcodes = [
+    "P01-BH1-S3",
+    "P-/_^~>\\-S3",
+    "P-_5E>5^XZ-1",
+    "2370645-BH1-S3",
+    buildLongBarcode(capacity),
+  ];
+  let labels: DecodedLabel[];
+
+  beforeAll(() => {
     const zplLabels = barcodes.map((barcode) => renderZpl({ barcode }, size));
+    labels = decodeLabels([...zplLabels, renderTestLabel(size)], size);
+  });
 
-    const labels = decodeLabels([...zplLabels, renderTestLabel(size)], size);
-
+  test("barcodes decode from the rendered image", () => {
     expect(labels.map((label) => label.barcode)).toEqual([...barcodes, "TEST-LABEL"]);
+  });
+
+  test("barcodes keep their quiet zones", () => {
     expect(Math.min(...labels.map((label) => label.quietZoneModules))).toBeGreaterThanOrEqual(10);
+  });
+
+  test("the stated capacity is the real one", () => {
+    expect(getBarcodeCapacity(size)).toBe(capacity);
   });
 
   test("a barcode one character over capacity is refused", () => {

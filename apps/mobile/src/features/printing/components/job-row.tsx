@@ -10,6 +10,8 @@ import { View } from "react-native";
 import { joinDetails } from "../../../presentation/details";
 import { useSettings } from "../../../services/app-context";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 interface JobRowProps {
   readonly job: PrintJob;
   readonly hasFailed?: boolean;
@@ -21,7 +23,11 @@ export function JobRow({ job, hasFailed, action }: JobRowProps): ReactElement {
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(job.project.code, depthRange, container)}
+      subtitle={joinDetails(
+        job.project.code,
+        depthRange,
+        container.replaceAll(" ", NO_BREAK_SPACE),
+      )}
       trailing={
         <View className="-mr-2 flex-row items-center">
           {hasFailed && <Badge label="Failed" tone="critical" />}

@@ -3,6 +3,7 @@ import { formatCount } from "@rockhead/domain/numbers";
 import { ConfirmDialog } from "@rockhead/ui/confirm-dialog";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
+import { usePaneCount } from "@rockhead/ui/pane-count";
 import { useToast } from "@rockhead/ui/toast";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import X from "lucide-react-native/icons/x";
@@ -16,11 +17,13 @@ import { useSettings } from "../../../services/app-context";
 import { useSessionServices } from "../../../services/session-services";
 import { useRequeueJob } from "../use-requeue-job";
 import { JobRow } from "./job-row";
+import { NextLabel } from "./next-label";
 
 const MAX_ROW_COUNT = 50;
 
 export function QueueGroup({ jobCount }: { readonly jobCount: number }): ReactElement {
   const { printQueue } = useSessionServices();
+  const isTablet = usePaneCount() > 1;
   const showToast = useToast();
   const query = usePrintQueueQuery(["jobs"], (queue) => queue.listJobs(MAX_ROW_COUNT));
   const restoreJob = useRequeueJob();
@@ -36,23 +39,26 @@ export function QueueGroup({ jobCount }: { readonly jobCount: number }): ReactEl
   return (
     <QueryBoundary query={query}>
       {(jobs) => (
-        <ListGroup
-          title={joinDetails("Print queue", jobCount > 0 && formatCount(jobCount, "label"))}
-        >
-          {jobs.map((job) => (
-            <JobRow
-              key={job.id}
-              job={job}
-              hasFailed={job.error !== null}
-              action={{ label: "Remove", icon: X, onPress: () => removeJob.mutate(job) }}
-            />
-          ))}
-          {hiddenCount > 0 && (
-            <ListRow title={`and ${hiddenCount} more`} color="muted-foreground" />
-          )}
-          {jobs.length > 1 && <ClearQueueRow jobCount={jobCount} />}
-          {jobs.length === 0 && <EmptyQueueRow />}
-        </ListGroup>
+        <>
+          {isTablet && <NextLabel job={jobs[0]} />}
+          <ListGroup
+            title={joinDetails("Print queue", jobCount > 0 && formatCount(jobCount, "label"))}
+          >
+            {jobs.map((job) => (
+              <JobRow
+                key={job.id}
+                job={job}
+                hasFailed={job.error !== null}
+                action={{ label: "Remove", icon: X, onPress: () => removeJob.mutate(job) }}
+              />
+            ))}
+            {hiddenCount > 0 && (
+              <ListRow title={`and ${hiddenCount} more`} color="muted-foreground" />
+            )}
+            {jobs.length > 1 && <ClearQueueRow jobCount={jobCount} />}
+            {jobs.length === 0 && <EmptyQueueRow />}
+          </ListGroup>
+        </>
       )}
     </QueryBoundary>
   );
