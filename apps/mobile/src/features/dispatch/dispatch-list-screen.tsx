@@ -12,9 +12,9 @@ import History from "lucide-react-native/icons/history";
 import Plus from "lucide-react-native/icons/plus";
 import Truck from "lucide-react-native/icons/truck";
 import { type ReactElement, useState } from "react";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
-import { ListDetailLayout, useHasDetailPane, useSelectedId } from "../../components/list-detail";
+import { ListDetailLayout, useHasDetailPane } from "../../components/list-detail";
 import { ScreenLoader } from "../../components/screen-loader";
 import { joinDetails } from "../../presentation/details";
 import { readDraft } from "../../queries/use-draft";
@@ -70,17 +70,21 @@ function DispatchList({
   onEndReached,
 }: DispatchListProps): ReactElement {
   const hasDetailPane = useHasDetailPane();
-  const [selectedRef, selectRef] = useSelectedId(dispatches.map(({ dispatchRef }) => dispatchRef));
+  const [requestedRef, setRequestedRef] = useState<string | null>(null);
+  // Until the user selects one, the pane follows the newest, which is the one that was just made.
+  const selectedRef = (
+    dispatches.find(({ dispatchRef }) => dispatchRef === requestedRef) ?? dispatches[0]
+  )?.dispatchRef;
 
   function openDispatch(dispatchRef: string): void {
-    if (hasDetailPane) return selectRef(dispatchRef);
+    if (hasDetailPane) return setRequestedRef(dispatchRef);
     router.push({
       pathname: "/projects/[projectId]/dispatch/detail",
       params: { projectId: project.id, dispatchRef },
     });
   }
 
-  if (dispatches.length === 0) {
+  if (selectedRef === undefined) {
     return (
       <EmptyState
         icon={Truck}
@@ -91,36 +95,36 @@ function DispatchList({
     );
   }
   return (
-    <ListDetailLayout
-      detail={
-        selectedRef !== undefined && (
+    <View className="flex-1 md:pb-safe">
+      <ListDetailLayout
+        detail={
           <DispatchDetail key={selectedRef} projectId={project.id} dispatchRef={selectedRef} />
-        )
-      }
-    >
-      <FlatList
-        data={dispatches}
-        keyExtractor={({ dispatchRef }) => dispatchRef}
-        contentContainerClassName="px-4 pb-4"
-        onEndReached={onEndReached}
-        renderItem={({ item, index }) => (
-          <ListCell index={index} rowCount={dispatches.length}>
-            <ListRow
-              title={item.laboratory || item.dispatchRef}
-              subtitle={`${joinDetails(formatDateValue("date", item.dispatchedAt), formatCount(item.sampleCount, "sample"))}\n${item.dispatchRef}`}
-              icon={Truck}
-              isSelected={item.dispatchRef === selectedRef}
-              onPress={() => openDispatch(item.dispatchRef)}
-            />
-          </ListCell>
+        }
+      >
+        <FlatList
+          data={dispatches}
+          keyExtractor={({ dispatchRef }) => dispatchRef}
+          contentContainerClassName="px-4 pb-4"
+          onEndReached={onEndReached}
+          renderItem={({ item, index }) => (
+            <ListCell index={index} rowCount={dispatches.length}>
+              <ListRow
+                title={item.laboratory || item.dispatchRef}
+                subtitle={`${joinDetails(formatDateValue("date", item.dispatchedAt), formatCount(item.sampleCount, "sample"))}\n${item.dispatchRef}`}
+                icon={Truck}
+                isSelected={hasDetailPane && item.dispatchRef === selectedRef}
+                onPress={() => openDispatch(item.dispatchRef)}
+              />
+            </ListCell>
+          )}
+        />
+        {!hasDetailPane && (
+          <ActionBar>
+            <Button {...action} className="flex-1" />
+          </ActionBar>
         )}
-      />
-      {!hasDetailPane && (
-        <ActionBar>
-          <Button {...action} className="flex-1" />
-        </ActionBar>
-      )}
-    </ListDetailLayout>
+      </ListDetailLayout>
+    </View>
   );
 }
 
