@@ -19,6 +19,11 @@ test("Scanner and Sample detail", async ({ page }) => {
 
   await page.evaluate(() => automationFakes.camera.setPermission("granted"));
   await pressButton(page, "Scan");
+  await page.waitForFunction(() => automationFakes.camera.isScanning());
+  await page.evaluate(() => automationFakes.camera.failViewfinders());
+  await page.getByText("The camera didn’t start").waitFor();
+  await inspectScreen(page, "scanner-failed");
+  await pressButton(page, "Try again");
   await scanBarcode(page, "P01-BH1-S3");
   await page.getByText(/No sample on this device/).waitFor();
   await inspectScreen(page, "scanner-unknown-code");

@@ -35,7 +35,7 @@ export function SignatureCard({
             />
             {changeWarning !== null && (
               <Text variant="label" color="warning">
-                Out of date. Check the record, clear this and sign again.
+                Check the record, then clear this and sign again.
               </Text>
             )}
           </View>
