@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { Location } from "@rockhead/api-client";
-import { mergeLocations } from "@rockhead/client-core/locations";
+import { mergeLocations, undoMerge } from "@rockhead/client-core/locations";
 import { saveNewRows } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildPhoto, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 
@@ -101,3 +101,44 @@ test.each(["before", "after"])(
     ]);
   },
 );
+
+test.each([
+  ["before", false],
+  ["after", true],
+])(
+  "an undo %s the merge is synced restores both locations on every device",
+  async (_, isSynced) => {
+    const scenario = await createDuplicates();
+    const { rig, office, target, source, listMatches, mergeOn } = scenario;
+    const merge = await mergeOn(office, source, target);
+    if (isSynced) await syncInOrder(office, rig);
+
+    await undoMerge(office.store, merge);
+    await syncInOrder(office, rig);
+
+    expect(await listMatches(rig)).toMatchObject([
+      { id: target.id, groundLevel: 12.1, plannedDepth: 3, lat: null, syncState: "synced" },
+      { id: source.id, groundLevel: 12.4, plannedDepth: null, lat: 53.8, syncState: "synced" },
+    ]);
+    expect(await rig.store.records.listLocationRecords(source.id)).toHaveLength(1);
+    expect(await rig.store.photos.listLocationPhotos(source.id)).toHaveLength(2);
+    await expectConvergence(scenario, [rig, office]);
+  },
+);
+
+test("an undo keeps an edit that was made after the merge", async () => {
+  const { office, target, source, mergeOn } = await createDuplicates();
+  const merge = await mergeOn(office, source, target);
+  const before = merge.remainingLocation;
+  await office.store.saveChanges([
+    { rowType: "location", before, after: { ...before, finalDepth: 2.8 } },
+  ]);
+
+  await undoMerge(office.store, merge);
+  await office.completeSync();
+
+  expect(await office.store.locations.findLocation(target.id)).toMatchObject({
+    groundLevel: 12.1,
+    finalDepth: 2.8,
+  });
+});

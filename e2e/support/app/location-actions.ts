@@ -1,6 +1,8 @@
+import type { Location } from "@rockhead/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import type { AppDevice } from "./app-device";
+import type { startAtProjectHome } from "./project-setup";
 import { fillFields } from "./record-actions";
 import { chooseMenuItem, pressButton } from "./user-actions";
 
@@ -29,4 +31,18 @@ export async function finishGpsMeasurement({ clock }: AppDevice) {
   await screen.findByText(AVERAGING_TITLE);
   clock.advanceTime(10_000);
   await waitFor(() => expect(screen.queryAllByText(AVERAGING_TITLE).length).toBe(0));
+}
+
+/** Waits until the server holds exactly one undeleted location, and it matches `expected`. */
+export async function expectServerLocation(
+  { organization, project }: Awaited<ReturnType<typeof startAtProjectHome>>,
+  expected: Partial<Location>,
+) {
+  await waitFor(
+    async () => {
+      const { locations } = await organization.pullRows(project.id);
+      expect(locations.filter(({ deleted }) => !deleted)).toMatchObject([expected]);
+    },
+    { interval: 300 },
+  );
 }

@@ -4,30 +4,44 @@ import { assignBarcode } from "@rockhead/domain/records";
 
 import type { LocalStore, RowChange } from "../storage";
 
+export interface LocationMerge {
+  readonly remainingLocation: Location;
+  readonly changes: readonly RowChange[];
+}
+
 /**
- * Moves the records and photos of two locations under one of them, deletes the other, and returns
- * the remaining one. Where both have a value for a field, that of `preferred` is kept.
+ * Moves the records and photos of two locations under one of them, and deletes the other. Where both
+ * have a value for a field, that of `preferred` is kept.
  */
 export async function mergeLocations(
   store: LocalStore,
   projectCode: string,
   preferred: Location,
   other: Location,
-): Promise<Location> {
+): Promise<LocationMerge> {
   // Chosen by id, so that two devices that merge the same pair offline delete the same row.
   const [target, source] = preferred.id < other.id ? [preferred, other] : [other, preferred];
   // Saving the values of `other` first puts them in the history of the remaining location.
   const intermediate = { ...target, ...mergeLocationDetails(other, preferred) };
   const merged = { ...target, ...mergeLocationDetails(preferred, other) };
 
-  await store.saveChanges([
+  const changes: RowChange[] = [
     { rowType: "location", before: target, after: intermediate },
     { rowType: "location", before: intermediate, after: merged },
     ...(await planChildMoves(store, projectCode, source, merged)),
     // Last, because the server restores a deleted location that still has a live child.
     { rowType: "location", before: source, after: { ...source, deleted: true } },
-  ]);
-  return merged;
+  ];
+  await store.saveChanges(changes);
+  return { remainingLocation: merged, changes };
+}
+
+/** Reverts only what the merge changed, so later edits of other fields are kept. */
+export function undoMerge(store: LocalStore, { changes }: LocationMerge): Promise<void> {
+  const inverseChanges = changes.map(
+    ({ rowType, before, after }) => ({ rowType, before: after, after: before }) as RowChange,
+  );
+  return store.saveChanges(inverseChanges.reverse());
 }
 
 async function planChildMoves(

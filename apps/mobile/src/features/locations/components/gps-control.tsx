@@ -30,7 +30,7 @@ export function GpsControl({ controller }: ControllerProps): ReactElement {
       {gps.problem && <GpsProblemNotice problem={gps.problem} />}
       {gps.step === "confirming" && (
         <ConfirmDialog
-          title="Replace the surveyed position?"
+          title="Replace the survey?"
           message="These coordinates came from a survey. This device’s GPS can be several metres out."
           confirmLabel="Replace with GPS"
           cancelLabel="Keep the survey"

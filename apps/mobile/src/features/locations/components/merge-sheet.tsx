@@ -1,19 +1,20 @@
 import type { Location } from "@rockhead/api-client";
-import { mergeLocations } from "@rockhead/client-core/locations";
+import { type LocationMerge, mergeLocations, undoMerge } from "@rockhead/client-core/locations";
 import { ConfirmDialog } from "@rockhead/ui/confirm-dialog";
 import { Notice } from "@rockhead/ui/notice";
 import { Text } from "@rockhead/ui/text";
 import { useToast } from "@rockhead/ui/toast";
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { ErrorNotice } from "../../../components/error-notice";
 import { RadioGroup } from "../../../components/forms/radio-group";
 import type { LocationScope } from "../../../queries/scopes";
+import { useCommand } from "../../../queries/use-command";
 import { useServices, useSettings } from "../../../services/app-context";
 import { useSession } from "../../../services/session-context";
 import { describeLargeSeparation, summarizeDetails } from "../merge-presentation";
+import { openMergedLog } from "../open-merged-log";
 
 export interface MergeSubject {
   readonly scope: LocationScope;
@@ -33,25 +34,27 @@ export function MergeSheet({ scope, duplicate, onClose }: MergeSheetProps): Reac
   const [preferredId, setPreferredId] = useState(location.id);
   const separationWarning = describeLargeSeparation(location, duplicate);
 
+  const undo = useCommand((savedMerge: LocationMerge) => undoMerge(store, savedMerge));
   const merge = useMutation({
     mutationFn: () =>
       preferredId === location.id
         ? mergeLocations(store, project.code, location, duplicate)
         : mergeLocations(store, project.code, duplicate, location),
-    onSuccess(merged) {
+    onSuccess(savedMerge) {
       haptics.signalSuccess();
       onClose();
-      showToast({ message: `Merged into one ${merged.locId}` });
-      // The screens beneath may show the location that was removed.
-      router.dismissTo(`/projects/${project.id}`);
-      router.push(`/locations/${merged.id}`);
+      showToast({
+        message: `Merged into one ${savedMerge.remainingLocation.locId}`,
+        action: { label: "Undo", onPress: () => undo.mutate(savedMerge) },
+      });
+      openMergedLog(savedMerge.remainingLocation);
     },
   });
 
   return (
     <ConfirmDialog
       title={`Merge into one ${location.locId}?`}
-      message="Every record and photo of both goes into one log. They can’t be separated again."
+      message="Every record and photo of both goes into one log. You can undo it straight away."
       confirmLabel="Merge"
       isBusy={merge.isPending}
       onConfirm={() => merge.mutate()}
