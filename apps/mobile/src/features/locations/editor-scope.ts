@@ -1,11 +1,17 @@
-import { listLocationOutlines, type LocationOutline } from "@rockhead/client-core/locations";
+import {
+  findSurvivingLocation,
+  listLocationOutlines,
+  type LocationOutline,
+} from "@rockhead/client-core/locations";
 import type { LocalStore, StoredLocation } from "@rockhead/client-core/storage";
 
-import { type ProjectScope, readLocationScope, readProjectScope } from "../../queries/scopes";
+import { type ProjectScope, readProjectScope } from "../../queries/scopes";
 
 export interface EditorScope extends ProjectScope {
-  /** Null for a new location. */
+  /** Null for a new location. It can be deleted. */
   readonly location: StoredLocation | null;
+  /** The requested location is deleted, and `location` is the remaining one with its ID. */
+  readonly isMerged?: boolean;
   /** Another location with the same ID, which arrived by sync. */
   readonly duplicate?: StoredLocation;
   readonly outlines: readonly LocationOutline[];
@@ -24,13 +30,18 @@ export async function readStoredLocationScope(
   store: LocalStore,
   locationId: string,
 ): Promise<EditorScope | null> {
-  const scope = await readLocationScope(store, locationId);
+  const requestedLocation = await store.locations.findLocation(locationId);
+  if (!requestedLocation) return null;
+  const { projectId, locId } = requestedLocation;
+  const scope = await readProjectScope(store, projectId);
   if (!scope) return null;
-  const { projectId, locId } = scope.location;
+  const location = await findSurvivingLocation(store, requestedLocation);
   const matches = await store.locations.listLocationsByLocId(projectId, locId);
   return {
     ...scope,
-    duplicate: matches.find(({ id }) => id !== locationId),
+    location,
+    isMerged: location.id !== locationId,
+    duplicate: matches.find(({ id }) => id !== location.id),
     outlines: await listLocationOutlines(store, projectId),
   };
 }

@@ -2,6 +2,7 @@ import type { LocalStore } from "@rockhead/client-core/storage";
 import { ActionBar } from "@rockhead/ui/action-bar";
 import { Button } from "@rockhead/ui/button";
 import { Columns } from "@rockhead/ui/columns";
+import { Notice } from "@rockhead/ui/notice";
 import { Screen } from "@rockhead/ui/screen";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { useLocalSearchParams } from "expo-router";
@@ -13,6 +14,7 @@ import { ErrorNotice } from "../../components/error-notice";
 import { RestoredDraftNotice } from "../../components/forms/restored-draft-notice";
 import { ScreenLoader } from "../../components/screen-loader";
 import { joinDetails } from "../../presentation/details";
+import { getLocationDraftKey } from "../../queries/location-drafts";
 import { readDraft } from "../../queries/use-draft";
 import { useLocalQuery } from "../../queries/use-local-query";
 import { navigateBack } from "../../services/navigate-back";
@@ -22,6 +24,7 @@ import { ReprintDialog } from "./components/reprint-dialog";
 import { StoredLocationActions } from "./components/stored-location-actions";
 import { type EditorScope, readNewLocationScope, readStoredLocationScope } from "./editor-scope";
 import type { LocationDraft } from "./form-types";
+import { describeRemoval } from "./location-presentation";
 import {
   type LocationEditorProps,
   useLocationEditorController,
@@ -43,7 +46,7 @@ export function EditLocationScreen(): ReactElement {
   return (
     <EditorLoader
       title="Edit location"
-      draftKey={`location/${locationId}`}
+      draftKey={getLocationDraftKey(locationId)}
       readScope={(store) => readStoredLocationScope(store, locationId)}
     />
   );
@@ -59,7 +62,9 @@ function EditorLoader({ title, draftKey, readScope }: EditorLoaderProps): ReactE
   // With `useId` in the key, no editor starts from a draft that an earlier one has cached.
   const query = useLocalQuery(["locationEditor", draftKey, useId()], async (store) => {
     const scope = await readScope(store);
-    return scope && { scope, storedDraft: await readDraft<LocationDraft>(store, draftKey) };
+    const storedDraft = await readDraft<LocationDraft>(store, draftKey);
+    // A deleted location opens only so that its draft is not lost.
+    return scope && (storedDraft || !scope.location?.deleted) ? { scope, storedDraft } : null;
   });
   return (
     <ScreenLoader title={title} query={query}>
@@ -75,6 +80,7 @@ function LocationEditor({
   const controller = useLocationEditorController(props);
   const { draftSavedAt, saveError, outdatedSamples } = controller;
   const { project, location } = props.scope;
+  const removalMessage = describeRemoval(props.scope);
   return (
     <Screen
       isForm
@@ -88,6 +94,7 @@ function LocationEditor({
         </View>
       )}
       <ScrollBody>
+        {removalMessage && <Notice tone="warning" message={removalMessage} />}
         {draftSavedAt && (
           <RestoredDraftNotice savedAt={draftSavedAt} onDiscard={controller.discardDraft} />
         )}
@@ -97,7 +104,9 @@ function LocationEditor({
           end={
             <>
               <PositionSection controller={controller} />
-              {location && <StoredLocationActions location={location} />}
+              {location && !location.deleted && (
+                <StoredLocationActions location={location} onDelete={controller.discardDraft} />
+              )}
             </>
           }
         />

@@ -1,9 +1,10 @@
 import type { LocationStatus, PackDefinition, Project } from "@rockhead/api-client";
 import { findNationalGrid } from "@rockhead/domain/coordinates";
-import { findProfile } from "@rockhead/domain/tables";
+import { findLocationTypeName } from "@rockhead/domain/packs";
 import type { Option } from "@rockhead/ui/option-sheet";
 
 import { getActivityName, LOCATION_STATUS_BADGES } from "../../presentation/locations";
+import type { EditorScope } from "./editor-scope";
 import type { FieldErrors } from "./form-types";
 import { listLocationTypes } from "./location-form";
 import { NUMBER_FIELDS, NUMBER_KEYS } from "./number-fields";
@@ -27,7 +28,7 @@ export function listTypeOptions(pack: PackDefinition, storedType?: string): Opti
   return includeValue(listLocationTypes(pack), storedType).map((type) => ({
     value: type,
     label: type,
-    description: findProfile(pack, type)?.name,
+    description: findLocationTypeName(pack, type),
   }));
 }
 
@@ -43,6 +44,15 @@ export function getCoordinateSystemName({
 export function describeBlockedSave(errors: FieldErrors): string {
   const labels = NUMBER_KEYS.filter((key) => errors[key]).map((key) => NUMBER_FIELDS[key].label);
   return `Not saved. Check ${(errors.locId ? [LOC_ID_LABEL, ...labels] : labels).join(", ")}.`;
+}
+
+/** Undefined unless the location that the editor was opened for has been deleted. */
+export function describeRemoval({ location, isMerged }: EditorScope): string | undefined {
+  if (!location) return undefined;
+  if (isMerged)
+    return `This has been merged with another ${location.locId}. Saving changes that one.`;
+  if (!location.deleted) return undefined;
+  return `${location.locId} has been deleted. Saving brings it back, without its records and photos.`;
 }
 
 function includeValue(values: string[], value: string | undefined): string[] {

@@ -14,6 +14,7 @@ import type { EditorScope } from "./editor-scope";
 import type { FormEdits, LocationDraft } from "./form-types";
 import { evaluateDraft, getInitialLocation, type LocationForm, rebaseDraft } from "./location-form";
 import { describeBlockedSave } from "./location-presentation";
+import { openMergedLog } from "./open-merged-log";
 
 export interface LocationEditorProps {
   readonly scope: EditorScope;
@@ -62,6 +63,7 @@ export function useLocationEditorController(props: LocationEditorProps): Locatio
       const samples = await saveLocation(store, scope.project.code, before, {
         ...form.location,
         id,
+        deleted: false,
       });
       await deleteDraft();
       return samples;
@@ -69,6 +71,7 @@ export function useLocationEditorController(props: LocationEditorProps): Locatio
     onSuccess(outdatedSamples, id) {
       haptics.signalSuccess();
       if (!before) router.replace(`/locations/${id}`);
+      else if (scope.isMerged) openMergedLog(before);
       else if (outdatedSamples.length === 0) navigateBack();
     },
     onError: () => haptics.signalFailure(),

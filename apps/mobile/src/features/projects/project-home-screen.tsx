@@ -11,10 +11,12 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { FilterChips } from "../../components/filter-chips";
+import { OrphanedDraftNotices } from "../../components/record-form/orphaned-draft-notices";
 import { ScreenLoader } from "../../components/screen-loader";
 import { joinDetails } from "../../presentation/details";
 import { type ProjectScope, readProjectScope } from "../../queries/scopes";
 import { useLocalQuery } from "../../queries/use-local-query";
+import { LocationDraftNotices } from "./components/location-draft-notices";
 import { LocationList } from "./components/location-list";
 import { ProjectDownload } from "./components/project-download";
 import { ProjectMenu } from "./components/project-menu";
@@ -66,6 +68,8 @@ function ProjectHome({ scope }: { readonly scope: ProjectScope }): ReactElement 
       }
     >
       <View className="gap-2 px-4 pb-1">
+        <OrphanedDraftNotices projectId={project.id} />
+        <LocationDraftNotices projectId={project.id} />
         {isSearching ? (
           <SearchField
             label="Search by ID"

@@ -9,11 +9,20 @@ import type { ReactElement } from "react";
 import { PhotoStrip } from "../../../components/photos/photo-strip";
 import { useDeleteRow } from "../../../queries/use-delete-row";
 
-export function StoredLocationActions({ location }: { readonly location: Location }): ReactElement {
+interface StoredLocationActionsProps {
+  readonly location: Location;
+  readonly onDelete: () => void;
+}
+
+export function StoredLocationActions({
+  location,
+  onDelete,
+}: StoredLocationActionsProps): ReactElement {
   const { id, locId, projectId } = location;
   const deleteRow = useDeleteRow();
 
   function deleteLocation(): void {
+    onDelete();
     deleteRow.mutate({ rowType: "location", rowId: id, name: locId });
     router.dismissTo(`/projects/${projectId}`);
   }
