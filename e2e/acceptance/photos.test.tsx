@@ -59,18 +59,39 @@ test("check 11: a core run's photo is uploaded and appears under it on another d
   ]);
 });
 
-test("a denied camera explains how to allow it, and opens on return from the settings", async () => {
+async function openDeniedCamera() {
   const { device } = await startAtLocation();
   device.camera.setPermission("denied");
   await openLocationCamera();
-
   await screen.findByText(/allow Camera for Rockhead/);
+  return device;
+}
+
+test("a denied camera leads to the device's settings", async () => {
+  const device = await openDeniedCamera();
+
   await pressButton("Open settings");
+
+  expect(device.openSystemSettings).toHaveBeenCalled();
+});
+
+test("a camera that was allowed in the settings opens on return to the app", async () => {
+  const device = await openDeniedCamera();
+
   device.camera.setPermission("granted");
   await act(async () => device.foregroundMonitor.setState(true));
 
-  expect(device.openSystemSettings).toHaveBeenCalled();
   expect(await screen.findByLabelText("Caption")).toHaveDisplayValue("BH1");
+});
+
+test("the camera does not use a fix that the receiver marks as invalid", async () => {
+  const { device } = await startAtLocation();
+  await openLocationCamera();
+  await screen.findByText("GPS ±3.5 m");
+
+  await act(async () => device.positionProvider.setPosition({ lat: 0, lon: 0, accuracyM: -1 }));
+
+  expect(screen.getByText("No GPS position")).toBeOnTheScreen();
 });
 
 test("a photo that could not be stored is saved again without retaking it", async () => {

@@ -1,10 +1,10 @@
-import type { GpsFix } from "@rockhead/domain/coordinates";
+import { type GpsFix, isValidFix } from "@rockhead/domain/coordinates";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { useServices } from "../../services/app-context";
 
-/** The newest fix, kept ready so that a shot never waits for GPS. Null without precise permission. */
+/** The newest fix, so that a shot never waits for GPS. Null if invalid or without precise permission. */
 export function usePhotoPosition(): GpsFix | null {
   const { positionProvider } = useServices();
   const [fix, setFix] = useState<GpsFix | null>(null);
@@ -22,5 +22,5 @@ export function usePhotoPosition(): GpsFix | null {
     return positionProvider.watchFixes(setFix, () => setFix(null));
   }, [permission, positionProvider]);
 
-  return fix;
+  return fix && isValidFix(fix) ? fix : null;
 }
