@@ -12,7 +12,7 @@ export type LocationFilters = Pick<LocationQuery, FilterKey | "searchText">;
 
 export type LocationFilterMenu = FilterMenu<FilterKey>;
 
-/** Offers only the values that some location has. */
+/** Offers only the values that some location has, in alphabetical order. */
 export function buildFilterMenus(
   counts: readonly LocationCount[],
   pack: PackDefinition,
@@ -42,9 +42,10 @@ function listOptions<Key extends FilterKey>(
     if (count[key] !== "")
       totals.set(count[key], (totals.get(count[key]) ?? 0) + count.locationCount);
   }
-  return [...totals].map(([value, total]) => ({
+  const options = [...totals].map(([value, total]) => ({
     value,
     label: getLabel(value),
     description: formatCount(total, "location"),
   }));
+  return options.sort((left, right) => left.label.localeCompare(right.label));
 }
