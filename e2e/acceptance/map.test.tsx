@@ -33,12 +33,22 @@ test("the map's list orders by distance and includes a location without a positi
   expect(texts).toEqual(["BH3", "56 m S", "BH1", "222 m N", "BH2", "No position"]);
 });
 
-test("a selected location opens its log, where the map no longer uses GPS", async () => {
-  const { device } = await openMapList();
-
+async function openSelectedLog() {
   await pressButton("BH3");
   await pressButton("Open BH3");
+  return screen.findByRole("heading", { name: "BH3" });
+}
 
-  expect(await screen.findByRole("heading", { name: "BH3" })).toBeOnTheScreen();
+test("a selected location opens its log", async () => {
+  await openMapList();
+
+  expect(await openSelectedLog()).toBeOnTheScreen();
+});
+
+test("a covered map stops using GPS", async () => {
+  const { device } = await openMapList();
+
+  await openSelectedLog();
+
   expect(device.positionProvider.getWatchCount()).toBe(0);
 });

@@ -14,7 +14,7 @@ export function MapScale({ lengthM, width }: MapLayout["scaleBar"]): ReactElemen
       accessible
       role="img"
       aria-label={`North is up. The scale bar is ${formatDistance(lengthM)} long.`}
-      className="pointer-events-none absolute bottom-3 left-2 flex-row items-end gap-1.5"
+      className="pointer-events-none absolute bottom-2 left-1 flex-row items-end gap-1.5 rounded-lg bg-card/80 p-1"
     >
       <View className="items-center">
         <Text variant="caption" color="foreground">
