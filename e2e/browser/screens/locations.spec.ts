@@ -9,6 +9,7 @@ import {
   signIn,
   test,
 } from "../../support/browser";
+import { syncConcurrentEdits } from "../../support/device/concurrent-edits";
 import { createTestOrganization } from "../../support/server";
 
 async function getMapCenter(page: Page) {
@@ -121,4 +122,48 @@ test("A duplicate ID, denied GPS and a rename", async ({ page }) => {
   await pressButton(page, "Save location");
   await page.getByRole("button", { name: "Reprint labels" }).waitFor();
   await inspectScreen(page, "location-reprint");
+});
+
+test("Field errors, a poor fix and the draft of a deleted location", async ({ page }) => {
+  const organization = await createTestOrganization();
+  const { id } = await organization.createProject();
+  const location = buildLocation(id, { type: "CP" });
+  await organization.pushRows(id, { locations: [location] });
+  await signIn(page, organization.admin);
+  await openProject(page);
+
+  await pressButton(page, "Map list");
+  await pressButton(page, /^BH1.*No position/);
+  await inspectScreen(page, "map-no-positions");
+
+  await pressButton(page, "Edit the position of BH1");
+  await enterText(page, "Location ID", "");
+  await enterText(page, "Planned depth", "0");
+  await pressButton(page, "Save location");
+  await inspectScreen(page, "location-errors");
+
+  await enterText(page, "Location ID", "BH1");
+  await enterText(page, "Planned depth", "12");
+  await page.evaluate(() =>
+    automationFakes.positionProvider.setPosition({ lat: 53.8, lon: -1.5, accuracyM: 18 }),
+  );
+  await pressButton(page, "Use GPS");
+  await page.getByText("Poor fix").waitFor();
+  await page.evaluate(() => automationFakes.clock.advanceTime(10_000));
+  await page.getByText(/worse than 10 m/).scrollIntoViewIfNeeded();
+  await page.getByText(/^Not saved/).waitFor({ state: "hidden" });
+  await inspectScreen(page, "location-gps-poor");
+
+  await syncConcurrentEdits([
+    organization.admin,
+    ({ store }) => store.deleteRow("location", location.id),
+  ]);
+  await page.getByText(/^BH1 has been deleted/).scrollIntoViewIfNeeded();
+  await inspectScreen(page, "location-deleted");
+
+  await pressButton(page, "Back");
+  await page.getByText("Nothing to map yet").waitFor();
+  await pressButton(page, "Back");
+  await page.getByRole("button", { name: "Open it" }).waitFor();
+  await inspectScreen(page, "project-home-draft");
 });

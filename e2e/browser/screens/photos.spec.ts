@@ -27,10 +27,13 @@ test("Camera, Photo viewer and the photo strip", async ({ page }) => {
   await page.route("**/photos", (route) => route.abort());
   await pressButton(page, "Take photo");
   await page.getByRole("button", { name: /Upload failed$/ }).waitFor();
+  await page.evaluate(() => automationFakes.camera.failViewfinders());
+  await page.getByText("The camera didn’t start").waitFor();
+  await inspectScreen(page, "camera-failed");
   await pressButton(page, "Back");
   const photos = [buildPhoto(records[0]!, { takenAt: new Date().toISOString() })];
   await organization.pushRows(project.id, { photos });
-  await page.getByRole("button", { name: /On another device$/ }).waitFor();
+  await page.getByRole("button", { name: /On another device$/ }).scrollIntoViewIfNeeded();
   await inspectScreen(page, "sample-photos");
 
   await pressButton(page, /Uploaded$/);

@@ -58,3 +58,16 @@ test("The empty states of Projects and of a project", async ({ page }) => {
   await page.getByText("Nothing to export yet").waitFor();
   await inspectScreen(page, "export-empty");
 });
+
+test("A project that has not been downloaded", async ({ page, context }) => {
+  const organization = await createTestOrganization();
+  await organization.createProject({ memberIds: [] });
+  await signIn(page, organization.admin);
+  await page.getByText("On the server").waitFor();
+  await inspectScreen(page, "projects-on-server");
+
+  await context.setOffline(true);
+  await pressButton(page, /Mill Lane Flood Wall/);
+  await page.getByText("Not downloaded yet").waitFor();
+  await inspectScreen(page, "project-not-downloaded");
+});
