@@ -1,3 +1,7 @@
+import { randomUUID } from "node:crypto";
+
+import { unwrapResponse } from "@rockhead/api-client";
+
 import {
   enterText,
   inspectScreen,
@@ -31,6 +35,10 @@ test("Admin, the project editor and Crew", async ({ page, context }) => {
   await pressButton(page, "Back");
   await inspectScreen(page, "project-discard");
   await pressButton(page, "Keep editing");
+  await enterText(page, "Project code", "");
+  await pressButton(page, "Create project");
+  await inspectScreen(page, "project-errors");
+  await enterText(page, "Project code", "P01");
   await pressButton(page, "Publish UK standard");
   await page.getByRole("radio", { name: "UK standard" }).waitFor();
   await page.getByRole("checkbox", { name: "Dan Pryce" }).click();
@@ -58,6 +66,32 @@ test("Admin, the project editor and Crew", async ({ page, context }) => {
   await pressButton(page, /Dan Pryce/);
   await page.getByRole("heading", { name: "Account" }).waitFor();
   await inspectScreen(page, "crew-member");
+});
+
+test("Crew when a search, a change or a link fails", async ({ page, context }) => {
+  const { admin } = await createTestOrganization();
+  for (const name of ["ali", "bea", "cal", "dev", "eve", "fay", "gus", "hal"]) {
+    const body = { email: createUniqueEmail(name), role: "driller" } as const;
+    await unwrapResponse(admin.api.POST("/invitations", { body }));
+  }
+  await signIn(page, admin);
+  await page.goto(`/crew/${randomUUID()}`);
+  await page.getByRole("heading", { name: "No longer here" }).waitFor();
+  await inspectScreen(page, "crew-member-missing");
+
+  await page.goto("/crew");
+  await pressButton(page, /Alex Morgan/);
+  await pressButton(page, /^Deactivate/);
+  await pressButton(page, "Yes, deactivate");
+  await page.getByText("needs at least one admin").waitFor();
+  await inspectScreen(page, "crew-last-admin");
+  await pressButton(page, "Cancel");
+  await pressButton(page, "Back");
+
+  await page.getByLabel("Search by name or e-mail").fill("zoe");
+  await context.setOffline(true);
+  await page.getByText("Admin work needs a connection").waitFor();
+  await inspectScreen(page, "crew-offline-no-match");
 });
 
 test("Accept invitation and Reset password", async ({ page }) => {
