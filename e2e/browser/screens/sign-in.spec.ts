@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import { enterText, inspectScreen, pressButton, test } from "../../support/browser";
 import { createUniqueEmail } from "../../support/server";
 
@@ -20,6 +22,13 @@ test("Sign in", async ({ page, context }) => {
   await pressButton(page, "Sign in");
   await page.getByText(/^Can’t reach the server/).waitFor();
   await inspectScreen(page, "sign-in-offline");
+});
+
+test("Sign in needs no scrolling on a phone in landscape", async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto("/");
+
+  await expect(page.getByRole("button", { name: "Sign in" })).toBeInViewport({ ratio: 1 });
 });
 
 test("A refused code", async ({ page }) => {

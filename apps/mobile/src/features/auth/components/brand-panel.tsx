@@ -19,15 +19,22 @@ const LAYERS = [
   { material: getMaterial("mudstone"), left: 0.84, right: 0.72 },
 ];
 
-export function BrandPanel(): ReactElement {
+/** Its text is part of the picture, so it does not scale into the rig. */
+export function BrandPanel({
+  isSpacious = false,
+}: {
+  readonly isSpacious?: boolean;
+}): ReactElement {
   const [size, setSize] = useState({ width: 0, height: 0 });
   return (
     <View className="grow overflow-hidden rounded-3xl bg-primary">
-      <View className="px-5 pt-4 md:px-8 md:pt-28 md:pb-24">
-        <Text variant="title" color="primary-foreground">
+      <View className={isSpacious ? "px-8 pt-28 pb-24" : "px-5 pt-4"}>
+        <Text variant="title" color="primary-foreground" maxFontSizeMultiplier={1}>
           Rockhead
         </Text>
-        <Text color="primary-foreground">Log the ground, signal or not.</Text>
+        <Text color="primary-foreground" maxFontSizeMultiplier={1}>
+          Log the ground, signal or not.
+        </Text>
       </View>
       <View
         aria-hidden
