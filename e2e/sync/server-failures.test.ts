@@ -12,6 +12,7 @@ import {
 } from "../support/device";
 import { type IsolatedServer, startIsolatedServer } from "../support/server/isolated-server";
 import {
+  assignNewProject,
   createCrew,
   createScenario,
   type Crew,
@@ -115,4 +116,25 @@ describe.each([
 
     expect(await rig.store.conflicts.listOpenConflicts()).toHaveLength(1);
   });
+});
+
+test("a project that is newer than the restored backup is hidden and keeps its rows", async () => {
+  const { rig } = await createScenario(crew);
+  await server.dumpDatabase();
+  const project = await assignNewProject(crew);
+  await rig.completeSync();
+  await saveNewRows(rig.store, [buildLocation(project.id, { locId: "BH1" })]);
+  await rig.completeSync();
+  await saveNewRows(rig.store, [buildLocation(project.id, { locId: "BH2" })]);
+
+  await server.restoreDatabase();
+  await rig.completeSync();
+
+  expect(await rig.store.projects.listHiddenProjects()).toMatchObject([
+    { id: project.id, pendingCount: 1 },
+  ]);
+  expect(await rig.store.locations.listLocations(project.id)).toMatchObject([
+    { locId: "BH1", syncState: "synced" },
+    { locId: "BH2", syncState: "local" },
+  ]);
 });
