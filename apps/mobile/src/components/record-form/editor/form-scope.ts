@@ -1,4 +1,5 @@
-import type { LocalStore, StoredLocation, StoredRecord } from "@rockhead/client-core/storage";
+import { findSurvivingLocation } from "@rockhead/client-core/locations";
+import type { LocalStore, StoredRecord } from "@rockhead/client-core/storage";
 import { findProfile, findTable } from "@rockhead/domain/tables";
 
 import { type LocationScope, readProjectScope, readRecordPack } from "../../../queries/scopes";
@@ -31,16 +32,6 @@ export async function readFormScope(
   return record
     ? readStoredRecordScope(store, scope, record)
     : readNewRecordScope(store, scope, tableKey, draft);
-}
-
-/** For a deleted `location`, the one that has its `locId` now, as after a merge. Otherwise itself. */
-export async function findSurvivingLocation(
-  store: LocalStore,
-  location: StoredLocation,
-): Promise<StoredLocation> {
-  if (!location.deleted) return location;
-  const [survivor] = await store.locations.listLocationsByLocId(location.projectId, location.locId);
-  return survivor ?? location;
 }
 
 async function readStoredRecordScope(

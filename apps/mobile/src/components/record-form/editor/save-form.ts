@@ -1,4 +1,5 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
+import { findSurvivingLocation } from "@rockhead/client-core/locations";
 import type { LocalStore, RowChange } from "@rockhead/client-core/storage";
 import { createRecord, getSampleBarcode, updateRecord } from "@rockhead/domain/records";
 import { addSignatureChecksums } from "@rockhead/domain/shifts";
@@ -7,7 +8,6 @@ import { buildOverriddenWarnings } from "@rockhead/domain/validation";
 
 import type { EvaluatedForm } from "../state/edit-entries";
 import type { FormStore } from "../state/form-store";
-import { findSurvivingLocation } from "./form-scope";
 import type { LoadedForm } from "./load-form";
 
 interface Authorship {
