@@ -49,6 +49,13 @@ export function describeError(error: unknown): string {
   return describeErrorCode(toSyncErrorCode(error));
 }
 
+/** For a form that saves straight to the server, whose entries are not stored on the device. */
+export function describeRemoteSaveError(error: unknown): string {
+  return error instanceof ConnectionError
+    ? "Can’t reach the server. Stay on this screen and try again when you have signal."
+    : describeError(error);
+}
+
 export function describeErrorCode(code: SyncErrorCode): string {
   // A newer server can send a code that this build does not know.
   return MESSAGES[code] ?? SERVER_FAULT_MESSAGE;

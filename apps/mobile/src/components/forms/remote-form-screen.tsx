@@ -1,4 +1,3 @@
-import { ConnectionError } from "@rockhead/api-client";
 import { ActionBar } from "@rockhead/ui/action-bar";
 import { type Action, Button } from "@rockhead/ui/button";
 import { Columns } from "@rockhead/ui/columns";
@@ -9,7 +8,7 @@ import type { UseMutationResult } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from "react";
 import { Keyboard, View } from "react-native";
 
-import { describeError } from "../../presentation/error-messages";
+import { describeRemoteSaveError } from "../../presentation/error-messages";
 import { navigateBack } from "../../services/navigate-back";
 import { ConnectionRequiredNotice } from "../connection-required-notice";
 import { DiscardGuard } from "./discard-guard";
@@ -34,7 +33,7 @@ export function RemoteFormScreen<Draft>(props: RemoteFormScreenProps<Draft>): Re
   const failureMessage =
     Object.keys(form.errors).length > 0
       ? "Check the details marked in red."
-      : describeFailure(mutation.error);
+      : mutation.error && describeRemoteSaveError(mutation.error);
 
   // An effect, so that the guard has been switched off before the navigation starts.
   const closeScreen = useEffectEvent(props.onSaved ?? navigateBack);
@@ -70,12 +69,4 @@ export function RemoteFormScreen<Draft>(props: RemoteFormScreenProps<Draft>): Re
       <DiscardGuard isActive={form.isDirty && !mutation.isPending && !mutation.isSuccess} />
     </Screen>
   );
-}
-
-function describeFailure(error: Error | null): string | null {
-  // The usual wording promises that the work is stored on the device, which this form's is not.
-  if (error instanceof ConnectionError) {
-    return "Can’t reach the server. Stay on this screen and try again when you have signal.";
-  }
-  return error && describeError(error);
 }

@@ -2,13 +2,14 @@ import type { Project } from "@rockhead/api-client";
 import { Button } from "@rockhead/ui/button";
 import { Card } from "@rockhead/ui/card";
 import { ConfirmDialog } from "@rockhead/ui/confirm-dialog";
+import { Notice } from "@rockhead/ui/notice";
 import { usePaneCount } from "@rockhead/ui/pane-count";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { Text } from "@rockhead/ui/text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ErrorNotice } from "../../../components/error-notice";
+import { describeRemoteSaveError } from "../../../presentation/error-messages";
 import { describeAccount } from "../crew-presentation";
 import type { MemberPaneController } from "../use-member-pane-controller";
 import { ActivationGroup } from "./activation-group";
@@ -45,7 +46,9 @@ export function MemberPane({ controller, projects }: MemberPaneProps): ReactElem
             className="px-8"
           />
         </Card>
-        <ErrorNotice error={controller.saveError} />
+        {controller.saveError && (
+          <Notice tone="critical" message={describeRemoteSaveError(controller.saveError)} />
+        )}
       </View>
       <ScrollBody key={member.id} className="pl-0">
         <View className={hasTwoColumns ? "flex-row gap-4" : "gap-4"}>
