@@ -1,3 +1,4 @@
+import { ConnectionError } from "@rockhead/api-client";
 import {
   RowTooLargeError,
   type SyncErrorCode,
