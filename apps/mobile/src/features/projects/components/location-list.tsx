@@ -3,7 +3,8 @@ import { EmptyState } from "@rockhead/ui/empty-state";
 import { router } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
 import SearchX from "lucide-react-native/icons/search-x";
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
+import { View } from "react-native";
 
 import { QueryBoundary } from "../../../components/query-boundary";
 import type { ProjectScope } from "../../../queries/scopes";
@@ -21,7 +22,7 @@ export function LocationList({
 }: LocationListProps): ReactElement {
   if (project.locationCount === 0) {
     return (
-      <EmptyState
+      <ListEmptyState
         icon={MapPin}
         title="No locations yet"
         message="Add the first hole, or bring in the planned ones from a CSV or AGS file."
@@ -43,7 +44,7 @@ export function LocationList({
             renderCard={(summary) => <LocationCard summary={summary} pack={pack} />}
           />
         ) : (
-          <EmptyState
+          <ListEmptyState
             icon={SearchX}
             title="No locations match"
             message="Try another ID or fewer filters."
@@ -52,5 +53,14 @@ export function LocationList({
         )
       }
     </QueryBoundary>
+  );
+}
+
+/** Ends above the floating Add location button, which would otherwise cover its action. */
+function ListEmptyState(props: ComponentProps<typeof EmptyState>): ReactElement {
+  return (
+    <View className="flex-1 pb-18">
+      <EmptyState {...props} />
+    </View>
   );
 }
