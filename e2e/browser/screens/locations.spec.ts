@@ -158,7 +158,7 @@ test("Field errors, a poor fix and the draft of a deleted location", async ({ pa
     organization.admin,
     ({ store }) => store.deleteRow("location", location.id),
   ]);
-  await page.getByText(/^BH1 has been deleted/).scrollIntoViewIfNeeded();
+  await page.getByText(/^BH1 has been deleted/).waitFor();
   await inspectScreen(page, "location-deleted");
 
   await pressButton(page, "Back");

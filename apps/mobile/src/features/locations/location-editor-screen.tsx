@@ -88,13 +88,13 @@ function LocationEditor({
       subtitle={joinDetails(location?.locId, project.name)}
       onBack={navigateBack}
     >
-      {saveError && (
-        <View className="px-4 pb-2">
+      {(removalMessage || saveError) && (
+        <View className="gap-2 px-4 pb-2">
+          {removalMessage && <Notice tone="warning" message={removalMessage} />}
           <ErrorNotice error={saveError} />
         </View>
       )}
       <ScrollBody>
-        {removalMessage && <Notice tone="warning" message={removalMessage} />}
         {draftSavedAt && (
           <RestoredDraftNotice savedAt={draftSavedAt} onDiscard={controller.discardDraft} />
         )}
