@@ -4,8 +4,8 @@ import { existsSync, readFileSync, rmSync } from "node:fs";
 import { createApiClient } from "@rockhead/api-client";
 import { openMemoryStore } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildProject } from "@rockhead/dev/fixtures/synced-rows";
-import { createCleanupStack } from "@rockhead/dev/node/system/cleanup-stack";
 import { createNodePhotoPlatform } from "@rockhead/dev/node/device/photo-platform";
+import { createCleanupStack } from "@rockhead/dev/node/system/cleanup-stack";
 import { createTemporaryDirectory } from "@rockhead/dev/node/system/temporary-directory";
 
 import { createPhotoLibrary, type PhotoCapture } from "..";
