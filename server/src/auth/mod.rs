@@ -1,10 +1,11 @@
 //! Passwords, sessions and throttling.
 
 pub mod client_network;
+pub mod code_attempt;
 pub mod current_user;
 mod handlers;
 pub mod one_time_code;
-pub mod password;
+mod password;
 pub mod secret;
 pub mod sessions;
 pub mod throttle;

@@ -5,11 +5,10 @@ use uuid::Uuid;
 use super::queries;
 use super::types::{AcceptInvitationRequest, CreateInvitationRequest, Invitation};
 use crate::auth::client_network::ClientNetwork;
+use crate::auth::code_attempt::CodeAttempt;
 use crate::auth::current_user::CurrentAdmin;
-use crate::auth::one_time_code::{OneTimeCode, build_invalid_code_error};
-use crate::auth::password::NewPassword;
+use crate::auth::one_time_code::build_invalid_code_error;
 use crate::auth::sessions::create_session;
-use crate::auth::throttle::Throttle;
 use crate::auth::types::Session;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::mail::{MailWorker, queue::enqueue_invitation};
@@ -120,15 +119,10 @@ pub async fn accept_invitation(
     body: web::Json<AcceptInvitationRequest>,
 ) -> ApiResult<web::Json<Session>> {
     let display_name = parse_name("displayName", &body.display_name)?;
-    let password = NewPassword::parse(&body.password)?;
-    let code = OneTimeCode::parse(&body.code)?;
-    Throttle::for_code(&code)
-        .record_attempt(&pool, client)
-        .await?;
-    let password_hash = password.into_hash().await?;
+    let attempt = CodeAttempt::begin(&pool, client, &body.code, &body.password).await?;
 
     let mut transaction = pool.begin().await?;
-    let invitation = queries::redeem_invitation_code(&mut *transaction, &code)
+    let invitation = queries::redeem_invitation_code(&mut *transaction, &attempt.code)
         .await?
         .ok_or_else(build_invalid_code_error)?;
     let new_user = NewUser {
@@ -136,7 +130,7 @@ pub async fn accept_invitation(
         email: &invitation.email,
         display_name,
         role: invitation.role,
-        password_hash: &password_hash,
+        password_hash: &attempt.password_hash,
     };
     let user_id = insert_user(&mut *transaction, &new_user)
         .await?

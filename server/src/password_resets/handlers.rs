@@ -4,8 +4,8 @@ use sqlx::PgPool;
 use super::queries::redeem_reset_code;
 use super::types::{ConfirmPasswordResetRequest, PasswordResetRequest};
 use crate::auth::client_network::ClientNetwork;
-use crate::auth::one_time_code::{OneTimeCode, build_invalid_code_error};
-use crate::auth::password::NewPassword;
+use crate::auth::code_attempt::CodeAttempt;
+use crate::auth::one_time_code::build_invalid_code_error;
 use crate::auth::sessions::{create_session, revoke_user_sessions};
 use crate::auth::throttle::Throttle;
 use crate::auth::types::Session;
@@ -47,15 +47,10 @@ pub async fn confirm_password_reset(
     client: ClientNetwork,
     body: web::Json<ConfirmPasswordResetRequest>,
 ) -> ApiResult<web::Json<Session>> {
-    let password = NewPassword::parse(&body.password)?;
-    let code = OneTimeCode::parse(&body.code)?;
-    Throttle::for_code(&code)
-        .record_attempt(&pool, client)
-        .await?;
-    let password_hash = password.into_hash().await?;
+    let attempt = CodeAttempt::begin(&pool, client, &body.code, &body.password).await?;
 
     let mut transaction = pool.begin().await?;
-    let user_id = redeem_reset_code(&mut *transaction, &code, &password_hash)
+    let user_id = redeem_reset_code(&mut *transaction, &attempt.code, &attempt.password_hash)
         .await?
         .ok_or_else(build_invalid_code_error)?;
     revoke_user_sessions(&mut *transaction, user_id).await?;
