@@ -1,4 +1,4 @@
-use sqlx::{Postgres, migrate::MigrateDatabase};
+use sqlx::{AssertSqlSafe, Connection, PgConnection};
 use url::Url;
 use uuid::Uuid;
 
@@ -24,11 +24,25 @@ impl Drop for TestDatabase {
         // The test's own runtime cannot block on a future, so another thread does.
         std::thread::scope(|scope| {
             scope.spawn(|| {
-                let deletion = Postgres::force_drop_database(&self.url);
+                let deletion = drop_database(&self.url);
                 if let Err(error) = tokio::runtime::Runtime::new().unwrap().block_on(deletion) {
                     eprintln!("cannot drop the test database: {error}");
                 }
             });
         });
     }
+}
+
+/// SQLx's `force_drop_database` ends the connections in a separate statement, and fails if the
+/// server reconnects before the next one.
+async fn drop_database(database_url: &str) -> sqlx::Result<()> {
+    let mut url = Url::parse(database_url).unwrap();
+    let name = url.path().trim_start_matches('/');
+    let statement = format!("DROP DATABASE IF EXISTS {name} WITH (FORCE)");
+    url.set_path("postgres");
+    let mut connection = PgConnection::connect(url.as_str()).await?;
+    sqlx::query(AssertSqlSafe(statement))
+        .execute(&mut connection)
+        .await?;
+    connection.close().await
 }
