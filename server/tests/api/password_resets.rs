@@ -1,52 +1,40 @@
 use serde_json::json;
 
-use crate::support::{ApiResponse, PASSWORD, TestApp};
+use crate::support::{ApiResponse, PASSWORD, TestApp, TestUser};
 
 const NEW_PASSWORD: &str = "dense grey gravel";
 
 #[tokio::test]
-async fn the_mailed_code_replaces_the_password_and_signs_in() {
+async fn the_mailed_code_replaces_the_password() {
     let app = TestApp::start().await;
     let admin = app.create_organization().await;
-    let code = request_code(&app, &admin.email).await;
 
-    let response = confirm_reset(&app, &code, NEW_PASSWORD).await;
+    reset_password(&app, &admin.email).await;
 
-    assert_eq!(
-        app.parse_session(response).get("/projects").await.status,
-        200
-    );
-    assert_eq!(
-        app.anonymous
-            .sign_in(&admin.email, NEW_PASSWORD)
-            .await
-            .status,
-        200
-    );
-    assert_eq!(
-        app.anonymous.sign_in(&admin.email, PASSWORD).await.status,
-        401
-    );
+    for (password, expected_status) in [(NEW_PASSWORD, 200), (PASSWORD, 401)] {
+        let response = app.anonymous.sign_in(&admin.email, password).await;
+        assert_eq!(response.status, expected_status);
+    }
+}
+
+#[tokio::test]
+async fn a_reset_signs_the_user_in() {
+    let app = TestApp::start().await;
+    let admin = app.create_organization().await;
+
+    let user = reset_password(&app, &admin.email).await;
+
+    assert_eq!(user.get("/projects").await.status, 200);
 }
 
 #[tokio::test]
 async fn a_reset_revokes_existing_sessions() {
     let app = TestApp::start().await;
     let admin = app.create_organization().await;
-    let code = request_code(&app, &admin.email).await;
 
-    confirm_reset(&app, &code, NEW_PASSWORD)
-        .await
-        .into_success();
+    reset_password(&app, &admin.email).await;
 
-    assert_eq!(admin.get("/projects").await.status, 401);
-    assert_eq!(
-        app.anonymous
-            .refresh_session(&admin.refresh_token)
-            .await
-            .status,
-        401
-    );
+    admin.assert_session_revoked().await;
 }
 
 #[tokio::test]
@@ -98,10 +86,7 @@ async fn a_deactivated_user_cannot_use_an_earlier_code() {
     let code = request_code(&app, &driller.email).await;
 
     admin
-        .patch(
-            &format!("/users/{}", driller.id),
-            json!({ "isActive": false }),
-        )
+        .update_user(&driller, json!({ "isActive": false }))
         .await
         .into_success();
 
@@ -145,10 +130,7 @@ async fn a_reset_ends_the_throttling_of_sign_in() {
         app.anonymous.sign_in(&admin.email, "wrong password").await;
     }
 
-    let code = request_code(&app, &admin.email).await;
-    confirm_reset(&app, &code, NEW_PASSWORD)
-        .await
-        .into_success();
+    reset_password(&app, &admin.email).await;
 
     assert_eq!(
         app.anonymous
@@ -157,6 +139,12 @@ async fn a_reset_ends_the_throttling_of_sign_in() {
             .status,
         200
     );
+}
+
+/// Sets `NEW_PASSWORD` and returns the new session.
+async fn reset_password(app: &TestApp, email: &str) -> TestUser {
+    let code = request_code(app, email).await;
+    app.parse_session(confirm_reset(app, &code, NEW_PASSWORD).await)
 }
 
 async fn request_reset(app: &TestApp, email: &str) -> ApiResponse {

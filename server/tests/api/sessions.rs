@@ -37,10 +37,7 @@ async fn sign_in_failures_do_not_reveal_whether_the_account_exists() {
     let admin = app.create_organization().await;
     let driller = app.create_user(&admin, "driller").await;
     admin
-        .patch(
-            &format!("/users/{}", driller.id),
-            json!({ "isActive": false }),
-        )
+        .update_user(&driller, json!({ "isActive": false }))
         .await
         .into_success();
 
@@ -161,13 +158,6 @@ async fn sign_out_revokes_only_its_own_session() {
         .await
         .into_success();
 
-    assert_eq!(tablet.get("/projects").await.status, 401);
-    assert_eq!(
-        app.anonymous
-            .refresh_session(&tablet.refresh_token)
-            .await
-            .status,
-        401
-    );
+    tablet.assert_session_revoked().await;
     assert_eq!(phone.get("/projects").await.status, 200);
 }

@@ -1,6 +1,6 @@
-use serde_json::{Value, json};
+use serde_json::json;
 
-use crate::support::{ApiResponse, PASSWORD, TestApp, TestUser, read_id};
+use crate::support::{PASSWORD, TestApp, read_id};
 
 #[tokio::test]
 async fn the_list_shows_each_users_projects() {
@@ -23,7 +23,9 @@ async fn project_ids_replace_the_users_assignments() {
     admin.create_project(&[&driller]).await;
     let project_id = admin.create_project(&[]).await;
 
-    let response = update_user(&admin, &driller, json!({ "projectIds": [project_id] })).await;
+    let response = admin
+        .update_user(&driller, json!({ "projectIds": [project_id] }))
+        .await;
 
     assert_eq!(response.body["projectIds"], json!([project_id]));
     assert_eq!(read_id(&driller.get("/projects").await.body[0]), project_id);
@@ -35,7 +37,8 @@ async fn a_role_change_applies_to_existing_sessions() {
     let admin = app.create_organization().await;
     let second_admin = app.create_user(&admin, "admin").await;
 
-    update_user(&admin, &second_admin, json!({ "role": "engineer" }))
+    admin
+        .update_user(&second_admin, json!({ "role": "engineer" }))
         .await
         .into_success();
 
@@ -52,18 +55,12 @@ async fn deactivation_revokes_sessions_permanently() {
     let driller = app.create_user(&admin, "driller").await;
 
     for is_active in [false, true] {
-        update_user(&admin, &driller, json!({ "isActive": is_active }))
+        admin
+            .update_user(&driller, json!({ "isActive": is_active }))
             .await
             .into_success();
 
-        assert_eq!(driller.get("/projects").await.status, 401);
-        assert_eq!(
-            app.anonymous
-                .refresh_session(&driller.refresh_token)
-                .await
-                .status,
-            401
-        );
+        driller.assert_session_revoked().await;
     }
 }
 
@@ -73,11 +70,13 @@ async fn a_reactivated_user_signs_in_to_the_same_projects() {
     let admin = app.create_organization().await;
     let driller = app.create_user(&admin, "driller").await;
     let project_id = admin.create_project(&[&driller]).await;
-    update_user(&admin, &driller, json!({ "isActive": false }))
+    admin
+        .update_user(&driller, json!({ "isActive": false }))
         .await
         .into_success();
 
-    update_user(&admin, &driller, json!({ "isActive": true }))
+    admin
+        .update_user(&driller, json!({ "isActive": true }))
         .await
         .into_success();
 
@@ -91,7 +90,8 @@ async fn the_last_admin_cannot_be_demoted_or_deactivated() {
     let admin = app.create_organization().await;
 
     for changes in [json!({ "role": "driller" }), json!({ "isActive": false })] {
-        update_user(&admin, &admin, changes)
+        admin
+            .update_user(&admin, changes)
             .await
             .assert_error(409, "last_admin");
     }
@@ -106,8 +106,8 @@ async fn two_admins_who_demote_each_other_leave_one_admin() {
     let second_admin = app.create_user(&first_admin, "admin").await;
 
     let (first, second) = tokio::join!(
-        update_user(&first_admin, &second_admin, json!({ "role": "driller" })),
-        update_user(&second_admin, &first_admin, json!({ "role": "driller" })),
+        first_admin.update_user(&second_admin, json!({ "role": "driller" })),
+        second_admin.update_user(&first_admin, json!({ "role": "driller" })),
     );
 
     assert_ne!(first.status == 200, second.status == 200);
@@ -120,15 +120,12 @@ async fn a_demoted_admin_stays_a_participant_without_access() {
     let demoted = app.create_user(&admin, "admin").await;
     admin.create_project(&[]).await;
 
-    update_user(&admin, &demoted, json!({ "role": "engineer" }))
+    admin
+        .update_user(&demoted, json!({ "role": "engineer" }))
         .await
         .into_success();
 
     let projects = admin.get("/projects").await.into_success();
     assert_eq!(projects[0]["participants"].as_array().unwrap().len(), 2);
     assert_eq!(demoted.get("/projects").await.body, json!([]));
-}
-
-async fn update_user(admin: &TestUser, user: &TestUser, changes: Value) -> ApiResponse {
-    admin.patch(&format!("/users/{}", user.id), changes).await
 }

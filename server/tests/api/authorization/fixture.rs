@@ -89,11 +89,8 @@ impl Fixture {
 
     async fn create_member(&self, project_id: Uuid) -> TestUser {
         let user = self.app.create_user(&self.admin, "engineer").await;
-        let (path, changes) = (
-            format!("/users/{}", user.id),
-            json!({ "projectIds": [project_id] }),
-        );
-        self.admin.patch(&path, changes).await.into_success();
+        let changes = json!({ "projectIds": [project_id] });
+        self.admin.update_user(&user, changes).await.into_success();
         user
     }
 

@@ -1,3 +1,5 @@
+mod s3;
+
 use reqwest::Method;
 use reqwest::multipart::{Form, Part};
 use serde_json::{Value, json};
@@ -12,23 +14,12 @@ const MIB: usize = 1024 * 1024;
 #[tokio::test]
 async fn another_member_downloads_an_identical_image() {
     let project = TestProject::start().await;
-    let image = build_jpeg(3 * MIB);
-    let photo = project
-        .driller
-        .create_row(build_image_row(&project.driller, &image))
-        .await;
+    let (photo, image) = create_photo(&project.driller, 3 * MIB).await;
     let upload = upload_image(&project.driller, &photo, &image)
         .await
         .into_success();
 
-    let path = format!("/photos/{}", upload["remoteId"].as_str().unwrap());
-    let response = project
-        .engineer
-        .user
-        .build_request(Method::GET, &path)
-        .send()
-        .await
-        .unwrap();
+    let response = download_image(&project.engineer, &upload).await;
 
     assert_eq!(response.headers()["content-type"], "image/jpeg");
     assert!(response.bytes().await.unwrap() == image);
@@ -37,11 +28,7 @@ async fn another_member_downloads_an_identical_image() {
 #[tokio::test]
 async fn an_upload_sets_the_remote_id_in_a_new_row_version() {
     let project = TestProject::start().await;
-    let image = build_jpeg(100);
-    let photo = project
-        .driller
-        .create_row(build_image_row(&project.driller, &image))
-        .await;
+    let (photo, image) = create_photo(&project.driller, 100).await;
 
     let upload = upload_image(&project.driller, &photo, &image)
         .await
@@ -73,11 +60,7 @@ async fn a_row_pushed_after_its_image_gets_the_remote_id() {
 #[tokio::test]
 async fn a_repeated_upload_changes_nothing() {
     let project = TestProject::start().await;
-    let image = build_jpeg(100);
-    let photo = project
-        .driller
-        .create_row(build_image_row(&project.driller, &image))
-        .await;
+    let (photo, image) = create_photo(&project.driller, 100).await;
     let first = upload_image(&project.driller, &photo, &image)
         .await
         .into_success();
@@ -107,10 +90,7 @@ async fn refuses_a_truncated_image() {
 #[tokio::test]
 async fn refuses_a_different_image_for_an_existing_photo() {
     let project = TestProject::start().await;
-    let photo = project
-        .driller
-        .create_row(build_image_row(&project.driller, &build_jpeg(100)))
-        .await;
+    let (photo, _) = create_photo(&project.driller, 100).await;
     let other_image = build_jpeg(200);
     let metadata = patch_row(
         &build_image_row(&project.driller, &other_image),
@@ -167,10 +147,7 @@ async fn a_non_member_cannot_upload() {
 async fn refuses_the_id_of_another_projects_photo() {
     let project = TestProject::start().await;
     let other_project = project.create_other_project().await;
-    let image = build_jpeg(100);
-    let photo = other_project
-        .create_row(build_image_row(&other_project, &image))
-        .await;
+    let (photo, image) = create_photo(&other_project, 100).await;
     let metadata = patch_row(&photo, json!({ "projectId": project.driller.project_id }));
 
     upload_image(&project.driller, &metadata, &image)
@@ -188,11 +165,7 @@ async fn a_non_member_cannot_download() {
         .await
         .into_success();
 
-    let response = project
-        .driller
-        .user
-        .get(&format!("/photos/{}", read_id(&photo)))
-        .await;
+    let response = get_photo(&project.driller, &photo).await;
 
     response.assert_error(403, "project_forbidden");
 }
@@ -205,11 +178,7 @@ async fn a_photo_without_an_uploaded_image_is_not_found() {
         .create_row(build_photo(&build_location(&project.driller)))
         .await;
 
-    let response = project
-        .driller
-        .user
-        .get(&format!("/photos/{}", read_id(&photo)))
-        .await;
+    let response = get_photo(&project.driller, &photo).await;
 
     response.assert_error(404, "not_found");
 }
@@ -228,6 +197,13 @@ fn build_image_row(device: &Device, image: &[u8]) -> Value {
     )
 }
 
+/// Pushes a photo row, and returns it with its image, which is not uploaded.
+async fn create_photo(device: &Device, byte_count: usize) -> (Value, Vec<u8>) {
+    let image = build_jpeg(byte_count);
+    let photo = device.create_row(build_image_row(device, &image)).await;
+    (photo, image)
+}
+
 async fn upload_image(device: &Device, metadata: &Value, image: &[u8]) -> ApiResponse {
     let file = Part::bytes(image.to_vec())
         .file_name("photo.jpg")
@@ -243,6 +219,18 @@ async fn upload_image(device: &Device, metadata: &Value, image: &[u8]) -> ApiRes
             .multipart(form),
     )
     .await
+}
+
+async fn download_image(device: &Device, upload: &Value) -> reqwest::Response {
+    let path = format!("/photos/{}", upload["remoteId"].as_str().unwrap());
+    let request = device.user.build_request(Method::GET, &path);
+    request.send().await.unwrap()
+}
+
+/// For a download that is expected to fail, with a JSON body.
+async fn get_photo(device: &Device, photo: &Value) -> ApiResponse {
+    let path = format!("/photos/{}", read_id(photo));
+    device.user.get(&path).await
 }
 
 fn count_stored_files(project: &TestProject) -> usize {

@@ -25,10 +25,14 @@ pub struct TestApp {
 
 impl TestApp {
     pub async fn start() -> Self {
+        Self::start_with_env(&[]).await
+    }
+
+    pub async fn start_with_env(variables: &[(&str, &str)]) -> Self {
         let database = TestDatabase::new();
         let photo_directory = TempDir::new().unwrap();
         let smtp_sink = SmtpSink::start().await;
-        let server = spawn_server(&database, &photo_directory, &smtp_sink, &[]);
+        let server = spawn_server(&database, &photo_directory, &smtp_sink, variables);
         Self {
             anonymous: ApiClient::new(&server.url, None),
             pool: PgPool::connect_lazy(&database.url).unwrap(),

@@ -19,6 +19,12 @@ pub fn build_server_command(database_url: &str) -> Command {
         .env_remove("CORS_ALLOWED_ORIGINS")
         .env_remove("TRUSTED_PROXIES")
         .env_remove("RUST_LOG");
+    // An inherited endpoint would send the S3 tests' requests to a real service.
+    for (name, _) in std::env::vars_os() {
+        if name.to_string_lossy().starts_with("AWS_") {
+            command.env_remove(name);
+        }
+    }
     command
 }
 

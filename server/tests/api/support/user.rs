@@ -3,7 +3,7 @@ use std::ops::Deref;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::ApiClient;
+use super::{ApiClient, ApiResponse};
 
 /// A signed-in user. Dereferences to an [`ApiClient`] that sends their access token.
 #[derive(Clone)]
@@ -25,6 +25,18 @@ impl TestUser {
             refresh_token: session["refreshToken"].as_str().unwrap().to_owned(),
             client: ApiClient::new(base_url, Some(access_token)),
         }
+    }
+
+    /// Asserts that the server refuses both of this session's tokens.
+    pub async fn assert_session_revoked(&self) {
+        let response = self.get("/projects").await;
+        response.assert_error(401, "unauthenticated");
+        let response = self.refresh_session(&self.refresh_token).await;
+        response.assert_error(401, "unauthenticated");
+    }
+
+    pub async fn update_user(&self, user: &TestUser, changes: Value) -> ApiResponse {
+        self.patch(&format!("/users/{}", user.id), changes).await
     }
 
     pub async fn create_invitation(&self, email: &str, role: &str) -> Uuid {

@@ -1,6 +1,6 @@
-use serde_json::json;
+use serde_json::{Value, json};
 
-use super::device::TestProject;
+use super::device::{Device, TestProject};
 use super::rows::{build_delete, build_edit, build_photo, build_record};
 
 #[tokio::test]
@@ -50,12 +50,7 @@ async fn restores_a_deleted_location_when_a_child_arrives() {
 #[tokio::test]
 async fn a_concurrent_edit_of_a_deleted_record_restores_it_and_its_location() {
     let project = TestProject::start().await;
-    let location = project.driller.create_location().await;
-    let record = project.driller.create_row(build_record(&location)).await;
-    project
-        .driller
-        .push_mutations(&[&location, &record].map(build_delete))
-        .await;
+    let record = create_record_and_delete_its_location(&project.driller).await;
 
     project
         .engineer
@@ -69,12 +64,7 @@ async fn a_concurrent_edit_of_a_deleted_record_restores_it_and_its_location() {
 #[tokio::test]
 async fn a_new_photo_of_a_deleted_record_restores_it_and_its_location() {
     let project = TestProject::start().await;
-    let location = project.driller.create_location().await;
-    let record = project.driller.create_row(build_record(&location)).await;
-    project
-        .driller
-        .push_mutations(&[&location, &record].map(build_delete))
-        .await;
+    let record = create_record_and_delete_its_location(&project.driller).await;
 
     project.engineer.create_row(build_photo(&record)).await;
 
@@ -96,6 +86,15 @@ async fn deletes_a_location_whose_records_moved_in_the_same_push() {
         .await;
 
     assert_eq!(project.admin.pull_row(&source).await["deleted"], true);
+}
+
+/// Returns the record as it was before the delete.
+async fn create_record_and_delete_its_location(device: &Device) -> Value {
+    let location = device.create_location().await;
+    let record = device.create_row(build_record(&location)).await;
+    let deletes = [&location, &record].map(build_delete);
+    device.push_mutations(&deletes).await;
+    record
 }
 
 async fn assert_delete_lost(project: &TestProject) {

@@ -21,7 +21,10 @@ pub struct Device {
 
 impl TestProject {
     pub async fn start() -> Self {
-        let app = TestApp::start().await;
+        Self::create(TestApp::start().await).await
+    }
+
+    pub async fn create(app: TestApp) -> Self {
         let admin = app.create_organization().await;
         let driller = app.create_user(&admin, "driller").await;
         let engineer = app.create_user(&admin, "engineer").await;
