@@ -5,8 +5,8 @@ import { createServer } from "node:http";
 import { getRequestListener } from "@hono/node-server";
 
 import type { Backend } from "../node/server/backend";
-import { createCleanupStack } from "../node/system/cleanup-stack";
 import { openMailbox, type Mail } from "../node/server/mailbox";
+import { createCleanupStack } from "../node/system/cleanup-stack";
 import { bindServer, getLocalUrl, LOOPBACK_HOST } from "../node/system/ports";
 import { createTemporaryDirectory } from "../node/system/temporary-directory";
 import { createApp } from "./app";
