@@ -18,6 +18,7 @@ import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { LabelPreview } from "../../components/label-preview";
 import { openCamera } from "../../components/photos/open-camera";
 import { PhotoStrip } from "../../components/photos/photo-strip";
 import { ScreenLoader } from "../../components/screen-loader";
@@ -30,7 +31,6 @@ import { navigateBack } from "../../services/navigate-back";
 import { ContainerSheet } from "./components/container-sheet";
 import { DetailGroup } from "./components/detail-group";
 import { LabelNotice } from "./components/label-notice";
-import { LabelPreview } from "../../components/label-preview";
 import { groupSampleDetails } from "./sample-presentation";
 import { readSampleScope, type SampleScope } from "./sample-scope";
 import { useSampleController } from "./use-sample-controller";

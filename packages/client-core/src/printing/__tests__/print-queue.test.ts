@@ -9,8 +9,8 @@ import {
 import { createMemoryKeyValueStore } from "@rockhead/dev/fakes/memory-key-value-store";
 import { openMemoryStore, saveNewRows, saveRecordEdit } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildProject, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
-import { createCleanupStack, type CleanupStack } from "@rockhead/dev/node/system/cleanup-stack";
 import { openNodeSqlConnection } from "@rockhead/dev/node/device/sql-connection";
+import { createCleanupStack, type CleanupStack } from "@rockhead/dev/node/system/cleanup-stack";
 import { createTemporaryDirectory } from "@rockhead/dev/node/system/temporary-directory";
 import { waitUntil } from "@rockhead/dev/node/system/wait-until";
 import type { LabelRenderResult, LabelSource } from "@rockhead/domain/labels";
