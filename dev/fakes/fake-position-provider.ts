@@ -11,13 +11,7 @@ export interface FakePositionProvider extends PositionProvider {
   setPermission(permission: PositionPermission): void;
   /** Active watches receive `position` at once, then every second. Null simulates no signal. */
   setPosition(position: FakePosition | null): void;
-  failWatches(error: Error): void;
   getWatchCount(): number;
-}
-
-interface Watch {
-  readonly emitFix: () => void;
-  readonly onError: (error: Error) => void;
 }
 
 const DEFAULT_POSITION: FakePosition = { lat: 53.7945, lon: -1.5476, accuracyM: 3.5 };
@@ -27,7 +21,7 @@ const FIX_INTERVAL_MS = 1_000;
 export function createFakePositionProvider(
   clock: Clock = { getCurrentTime: () => new Date() },
 ): FakePositionProvider {
-  const watches = new Set<Watch>();
+  const fixEmitters = new Set<() => void>();
   let permission: PositionPermission = "granted";
   let position: FakePosition | null = DEFAULT_POSITION;
 
@@ -40,17 +34,16 @@ export function createFakePositionProvider(
     getPermission: async () => permission,
     requestPermission: async () => permission,
     getRecentFix: async () => readFix(),
-    watchFixes(onFix, onError) {
+    watchFixes(onFix) {
       function emitFix(): void {
         const fix = readFix();
         if (fix) onFix(fix);
       }
-      const watch = { emitFix, onError };
       const timer = setInterval(emitFix, FIX_INTERVAL_MS);
-      watches.add(watch);
+      fixEmitters.add(emitFix);
       return () => {
         clearInterval(timer);
-        watches.delete(watch);
+        fixEmitters.delete(emitFix);
       };
     },
     setPermission(nextPermission) {
@@ -58,9 +51,8 @@ export function createFakePositionProvider(
     },
     setPosition(nextPosition) {
       position = nextPosition;
-      watches.forEach((watch) => watch.emitFix());
+      fixEmitters.forEach((emitFix) => emitFix());
     },
-    failWatches: (error) => watches.forEach((watch) => watch.onError(error)),
-    getWatchCount: () => watches.size,
+    getWatchCount: () => fixEmitters.size,
   };
 }
