@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { FlatList, View } from "react-native";
 
+import { CheckableRow } from "./checkable-row";
 import { ListCell } from "./list-group";
 import { SearchField } from "./search-field";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
-import { ToggleRow } from "./toggle-row";
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
@@ -68,7 +68,7 @@ function OptionList<Value extends string>({
         }
         renderItem={({ item, index }) => (
           <ListCell index={index} rowCount={matches.length}>
-            <ToggleRow
+            <CheckableRow
               role="radio"
               title={item.label}
               subtitle={item.description}

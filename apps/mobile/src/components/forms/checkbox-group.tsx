@@ -1,9 +1,9 @@
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import { ListGroup, ListTitle } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
 import { filterOptions, type Option } from "@rockhead/ui/option-sheet";
 import { SearchField } from "@rockhead/ui/search-field";
 import { Text } from "@rockhead/ui/text";
-import { ToggleRow } from "@rockhead/ui/toggle-row";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -37,7 +37,7 @@ export function CheckboxGroup(props: CheckboxGroupProps): ReactElement {
       )}
       <ListGroup footnote={props.footnote}>
         {matches.slice(0, limit).map(({ value, label, description }) => (
-          <ToggleRow
+          <CheckableRow
             key={value}
             role="checkbox"
             title={label}

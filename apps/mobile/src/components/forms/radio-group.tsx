@@ -1,6 +1,6 @@
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import { ListGroup } from "@rockhead/ui/list-group";
 import type { Option } from "@rockhead/ui/option-sheet";
-import { ToggleRow } from "@rockhead/ui/toggle-row";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -22,7 +22,7 @@ export function RadioGroup<Value extends string>({
     <View role="radiogroup" aria-label={title}>
       <ListGroup title={title}>
         {options.map((option) => (
-          <ToggleRow
+          <CheckableRow
             key={option.value}
             role="radio"
             title={option.label}

@@ -1,3 +1,4 @@
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import { Columns } from "@rockhead/ui/columns";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
@@ -5,7 +6,6 @@ import { usePaneCount } from "@rockhead/ui/pane-count";
 import { Screen } from "@rockhead/ui/screen";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
 import { SelectRow } from "@rockhead/ui/select-row";
-import { ToggleRow } from "@rockhead/ui/toggle-row";
 import { router } from "expo-router";
 import Printer from "lucide-react-native/icons/printer";
 import Ruler from "lucide-react-native/icons/ruler";
@@ -103,7 +103,7 @@ function LabelGroup(): ReactElement {
         onPress={() => router.push("/printer")}
       />
       <LabelSizeRow />
-      <ToggleRow
+      <CheckableRow
         role="switch"
         icon={Zap}
         title="Auto-print"

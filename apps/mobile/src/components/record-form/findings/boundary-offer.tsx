@@ -1,4 +1,4 @@
-import { ToggleRow } from "@rockhead/ui/toggle-row";
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -13,7 +13,7 @@ export function BoundaryOffer(): ReactElement | null {
   if (title === "") return null;
   return (
     <View className="overflow-hidden rounded-xl border border-border bg-card">
-      <ToggleRow
+      <CheckableRow
         role="checkbox"
         title={title}
         isChecked={movesNeighbors}

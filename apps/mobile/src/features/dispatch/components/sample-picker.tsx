@@ -1,10 +1,10 @@
 import { listUndispatchedSampleIds } from "@rockhead/client-core/dispatch";
 import { formatCount } from "@rockhead/domain/numbers";
 import { Button } from "@rockhead/ui/button";
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import { EmptyState } from "@rockhead/ui/empty-state";
 import { SearchField } from "@rockhead/ui/search-field";
 import { useToast } from "@rockhead/ui/toast";
-import { ToggleRow } from "@rockhead/ui/toggle-row";
 import SearchX from "lucide-react-native/icons/search-x";
 import Truck from "lucide-react-native/icons/truck";
 import { type ReactElement, useState } from "react";
@@ -63,7 +63,7 @@ export function SamplePicker({ controller }: ControllerProps): ReactElement {
           )
         }
         renderRow={(sample) => (
-          <ToggleRow
+          <CheckableRow
             role="checkbox"
             title={getSampleTitle(sample)}
             subtitle={describeSample(sample, depthUnit)}

@@ -1,9 +1,9 @@
 import { formatCount } from "@rockhead/domain/numbers";
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import { Columns } from "@rockhead/ui/columns";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { usePaneCount } from "@rockhead/ui/pane-count";
 import { ScrollBody } from "@rockhead/ui/scroll-body";
-import { ToggleRow } from "@rockhead/ui/toggle-row";
 import type { ReactElement } from "react";
 
 import { CheckboxGroup } from "../../../components/forms/checkbox-group";
@@ -62,7 +62,7 @@ export function ExportForm({
         end={
           <>
             <ListGroup title="Include">
-              <ToggleRow
+              <CheckableRow
                 role="switch"
                 title="Whole project"
                 subtitle={

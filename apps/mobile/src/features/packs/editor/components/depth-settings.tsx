@@ -2,10 +2,10 @@ import type { TableDef } from "@rockhead/api-client";
 import { applyChanges } from "@rockhead/domain/pack-edits";
 import { getOrderedFields } from "@rockhead/domain/tables";
 import { isOverlapForbidden } from "@rockhead/domain/validation";
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import { ChoiceField } from "@rockhead/ui/choice-field";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { ListRow } from "@rockhead/ui/list-row";
-import { ToggleRow } from "@rockhead/ui/toggle-row";
 import type { ReactElement } from "react";
 
 import { PackProblemNotice } from "./draft/pack-problem-notice";
@@ -54,7 +54,7 @@ export function DepthSettings({ table, error, onChange }: DepthSettingsProps): R
         {isOverlapForbidden({ key: table.key }) ? (
           <ListRow {...OVERLAP_WORDING} value="Always" />
         ) : (
-          <ToggleRow
+          <CheckableRow
             role="switch"
             {...OVERLAP_WORDING}
             isChecked={isOverlapForbidden(table)}

@@ -1,5 +1,5 @@
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import { ListGroup } from "@rockhead/ui/list-group";
-import { ToggleRow } from "@rockhead/ui/toggle-row";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -33,7 +33,12 @@ export function OptionalExpression({
 
   return (
     <ListGroup>
-      <ToggleRow role="switch" title={switchTitle} isChecked={isOpen} onChange={toggleExpression} />
+      <CheckableRow
+        role="switch"
+        title={switchTitle}
+        isChecked={isOpen}
+        onChange={toggleExpression}
+      />
       {isOpen && (
         <View className="p-4">
           <ExpressionField {...fieldProps} value={value ?? ""} onChange={changeExpression} />

@@ -1,6 +1,6 @@
 import type { TableScope } from "@rockhead/domain/packs";
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import { ListGroup } from "@rockhead/ui/list-group";
-import { ToggleRow } from "@rockhead/ui/toggle-row";
 import type { ReactElement } from "react";
 
 import { listProfileCodesWithTable } from "../../pack-presentation";
@@ -17,7 +17,7 @@ export function SharingSwitch({
   if (profileCodes.length < 2) return null;
   return (
     <ListGroup>
-      <ToggleRow
+      <CheckableRow
         role="switch"
         title="Edit in every profile"
         subtitle={`Changes apply to ${isShared ? profileCodes.join(", ") : `${profile.code} only`}`}

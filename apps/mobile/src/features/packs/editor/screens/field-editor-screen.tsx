@@ -2,9 +2,9 @@ import type { FieldDef } from "@rockhead/api-client";
 import { removeField } from "@rockhead/domain/pack-edits";
 import { isCalculableType, type TableScope } from "@rockhead/domain/packs";
 import { findField, getOrderedFields, isCalculatedField } from "@rockhead/domain/tables";
+import { CheckableRow } from "@rockhead/ui/checkable-row";
 import { ListGroup } from "@rockhead/ui/list-group";
 import { TextField } from "@rockhead/ui/text-field";
-import { ToggleRow } from "@rockhead/ui/toggle-row";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -107,7 +107,7 @@ function EntrySettings({
       {(!isCalculatedField(field) || errors.default !== undefined) && (
         <>
           <ListGroup>
-            <ToggleRow
+            <CheckableRow
               role="switch"
               title="Required"
               isChecked={field.required}

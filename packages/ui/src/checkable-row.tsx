@@ -8,30 +8,30 @@ import { Icon } from "./icon";
 import { ListRow, type ListRowProps } from "./list-row";
 import { Pressable } from "./pressable";
 
-interface ToggleState {
+interface CheckState {
   readonly role: "switch" | "checkbox" | "radio";
   readonly isChecked: boolean;
 }
 
-interface ToggleRowProps extends ToggleState, Pick<ListRowProps, "title" | "subtitle" | "icon"> {
+interface CheckableRowProps extends CheckState, Pick<ListRowProps, "title" | "subtitle" | "icon"> {
   readonly onChange: (isChecked: boolean) => void;
 }
 
 /** The whole row is the touch target, since a gloved thumb misses a platform switch. */
-export function ToggleRow({
+export function CheckableRow({
   role,
   isChecked,
   onChange,
   ...rowProps
-}: ToggleRowProps): ReactElement {
+}: CheckableRowProps): ReactElement {
   return (
     <Pressable role={role} aria-checked={isChecked} onPress={() => onChange(!isChecked)}>
-      <ListRow {...rowProps} trailing={<ToggleIndicator role={role} isChecked={isChecked} />} />
+      <ListRow {...rowProps} trailing={<CheckIndicator role={role} isChecked={isChecked} />} />
     </Pressable>
   );
 }
 
-function ToggleIndicator({ role, isChecked }: ToggleState): ReactElement | null {
+function CheckIndicator({ role, isChecked }: CheckState): ReactElement | null {
   if (role === "radio") return isChecked ? <Icon glyph={Check} color="primary" /> : null;
   if (role === "checkbox") {
     return (
