@@ -14,6 +14,10 @@ const VIEWPORTS = [
   { width: 1280, height: 800 },
 ];
 const COLOR_SCHEMES = ["dark", "light"] as const;
+const AUDITED_VARIANTS = [
+  { viewport: { width: 1280, height: 800 }, colorScheme: "dark" },
+  { viewport: { width: 360, height: 740 }, colorScheme: "light" },
+] as const;
 /** Limits a run to some variants, as in `SCREENSHOT_VARIANTS="360.*light"`. */
 const VARIANT_PATTERN = new RegExp(process.env.SCREENSHOT_VARIANTS ?? "");
 
@@ -39,11 +43,15 @@ async function saveScreenshots(page: Page, name: string) {
 }
 
 async function auditScreen(page: Page, name: string) {
-  for (const colorScheme of COLOR_SCHEMES) {
+  const initialViewport = page.viewportSize()!;
+  for (const { viewport, colorScheme } of AUDITED_VARIANTS) {
+    await page.setViewportSize(viewport);
     await applyColorScheme(page, colorScheme);
-    expect.soft(await listSeriousViolations(page), `axe on ${name}, ${colorScheme}`).toEqual([]);
+    const subject = `${name}, ${viewport.width} wide, ${colorScheme}`;
+    expect.soft(await listSeriousViolations(page), `axe on ${subject}`).toEqual([]);
+    expect.soft(await listSmallTouchTargets(page), `touch targets on ${subject}`).toEqual([]);
   }
-  expect.soft(await listSmallTouchTargets(page), `touch targets on ${name}`).toEqual([]);
+  await page.setViewportSize(initialViewport);
 }
 
 async function applyColorScheme(page: Page, colorScheme: "light" | "dark") {
