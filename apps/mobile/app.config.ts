@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: "Rockhead",
   slug: "rockhead",
   scheme: "rockhead",
-  version: "0.1.0",
+  version: "0.2.0",
   platforms: ["ios", "android"],
   orientation: "default",
   userInterfaceStyle: "automatic",
