@@ -15,7 +15,8 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ["dark", "light"] as const;
 const AUDITED_VARIANTS = [
-  { viewport: { width: 1280, height: 800 }, colorScheme: "dark" },
+  { viewport: { width: 1280, height: 800 }, colorScheme: "light" },
+  { viewport: { width: 360, height: 740 }, colorScheme: "dark" },
   { viewport: { width: 360, height: 740 }, colorScheme: "light" },
 ] as const;
 /** Limits a run to some variants, as in `SCREENSHOT_VARIANTS="360.*light"`. */
