@@ -1,3 +1,6 @@
+import type { PackDefinition } from "@rockhead/api-client";
+import { findLocationType } from "@rockhead/domain/packs";
+
 import type { ImportOptions, ImportPlan } from "../import-plan";
 import { createImportContext } from "../import-plan/import-context";
 import type { ImportedLocation, LocationRow } from "../import-plan/imported-location";
@@ -16,6 +19,7 @@ export interface CsvImportOptions extends ImportOptions {
 }
 
 interface RowFormat extends Pick<CsvTable, "columns"> {
+  readonly pack: PackDefinition;
   readonly decimalMark: DecimalMark | null;
   readonly positionSource: CsvPositionSource;
 }
@@ -39,7 +43,12 @@ export async function planCsvImport(
   if (table.rows.length === 0) return createFailure("This file has a header row but no locations.");
 
   const counter = context.builder.getCounter("CSV", "Locations");
-  const format = { columns: table.columns, decimalMark: findDecimalMark(table), positionSource };
+  const format = {
+    columns: table.columns,
+    pack: context.pack,
+    decimalMark: findDecimalMark(table),
+    positionSource,
+  };
   const locationRows: LocationRow[] = [];
   const collectRow = (row: DelimitedRow): void => {
     const result = readLocationRow(row, format);
@@ -93,7 +102,8 @@ function readLocationRow(row: DelimitedRow, format: RowFormat): Result<LocationR
   if (isFooter(fields.locId, cells.length === 1 && format.columns.length > 1)) {
     return createFailure(`Line ${lineNumber} looks like a total or a note, not a location.`);
   }
-  return { ok: true, lineNumber, fields, cells };
+  const type = fields.type && (findLocationType(format.pack, fields.type) ?? fields.type);
+  return { ok: true, lineNumber, fields: { ...fields, type }, cells };
 }
 
 function isFooter(locId: string, areOtherCellsBlank: boolean): boolean {

@@ -23,6 +23,11 @@ export async function planLocationRows(
   const storedLocations = listLiveLocations(context.data);
   const usableRows = selectUsableRows(rows, counter);
   const matches = matchLocations(usableRows, storedLocations);
+  const matchedLocations = new Set(matches.values());
+  const unmatchedLocations = storedLocations.filter((stored) => !matchedLocations.has(stored));
+  const unmatchedLocIdsByKey = new Map(
+    unmatchedLocations.map(({ locId }) => [getSimilarityKey(locId), locId]),
+  );
   const plannedLocations: Location[] = [];
   const planRow = (row: LocationRow): void => {
     const before = matches.get(row) ?? null;
@@ -30,6 +35,11 @@ export async function planLocationRows(
     countRow(counter, row, before, plan);
     for (const cell of row.unreadableCells ?? []) {
       const message = `“${cell}” does not fit its field, so it is left out.`;
+      context.builder.flags.push(createLocationFlag(plan.location, message));
+    }
+    const similarLocId = !before && unmatchedLocIdsByKey.get(getSimilarityKey(row.fields.locId));
+    if (similarLocId) {
+      const message = `The project already has ${similarLocId}. If this is the same hole, change its ID in the file.`;
       context.builder.flags.push(createLocationFlag(plan.location, message));
     }
     plannedLocations.push(plan.location);
@@ -40,11 +50,13 @@ export async function planLocationRows(
     const message = "Another location has the same ID, apart from capital letters.";
     context.builder.flags.push(createLocationFlag(location, message));
   }
-  const matchedLocations = new Set(matches.values());
-  return [
-    ...plannedLocations,
-    ...storedLocations.filter((stored) => !matchedLocations.has(stored)),
-  ];
+  return [...plannedLocations, ...unmatchedLocations];
+}
+
+/** Equal for IDs that differ only in case, separators and leading zeros: "TP 01" and "tp-1". */
+function getSimilarityKey(locId: string): string {
+  const parts = normalizeLocId(locId).match(/\p{L}+|\d+/gu) ?? [locId];
+  return parts.map((part) => part.replace(/^0+(?=\d)/, "")).join(" ");
 }
 
 export function isValidLocId(locId: string): boolean {

@@ -52,7 +52,8 @@ export function planLocation(
   const after = { ...proposed, ...keptFields };
   const locIdMessage = before ? undefined : validateLocId(after.locId, [])?.message;
   const isPositionUsed = !("positionSource" in keptFields);
-  for (const message of [locIdMessage, isPositionUsed && position.flagMessage]) {
+  const activityMessage = before ? undefined : describeUnknownType(pack, imported);
+  for (const message of [locIdMessage, activityMessage, isPositionUsed && position.flagMessage]) {
     if (message) builder.flags.push(createLocationFlag(after, message));
   }
   if (before && isEqual(before, after)) return { location: before, keptFields };
@@ -75,11 +76,19 @@ function resolveDifferences(
 }
 
 /** The activity that the type suggests (the last method of "CP+RC"), or else the ID's letters. */
-function inferActivityCode(pack: PackDefinition, imported: ImportedLocation): string {
+function inferActivityCode(pack: PackDefinition, imported: ImportedLocation): string | undefined {
   const methods = (imported.type ?? "").split("+").reverse();
   const idPrefix = /^[a-z]*/i.exec(imported.locId)?.[0] ?? "";
   const candidates = [imported.activityCode ?? "", ...methods, idPrefix];
-  return findActivityCode(pack, candidates) ?? pack.profiles[0]?.code ?? "";
+  return findActivityCode(pack, candidates);
+}
+
+/** Only a planned location is flagged, because its activity decides which forms the crew gets. */
+function describeUnknownType(pack: PackDefinition, imported: ImportedLocation): string | undefined {
+  const { status, type } = imported;
+  const [defaultProfile] = pack.profiles;
+  if (status !== "planned" || !type || inferActivityCode(pack, imported)) return undefined;
+  return defaultProfile && `No activity matches “${type}”, so it is set to ${defaultProfile.name}.`;
 }
 
 function createBlankLocation(context: ImportContext, imported: ImportedLocation): Location {
@@ -87,7 +96,7 @@ function createBlankLocation(context: ImportContext, imported: ImportedLocation)
     id: context.generateId(),
     projectId: context.data.project.id,
     locId: imported.locId,
-    activityCode: inferActivityCode(context.pack, imported),
+    activityCode: inferActivityCode(context.pack, imported) ?? context.pack.profiles[0]?.code ?? "",
     updatedAt: context.now.toISOString(),
     updatedBy: context.userId,
   });

@@ -84,6 +84,26 @@ test("a position outside the project's grid is kept and flagged", async () => {
   ]);
 });
 
+test.each([
+  ["Cable Percussion", "CP", "CP"],
+  ["trial pit", "TP", "TP"],
+  ["Rotary open hole", "RO", "RC"],
+  ["cp/rc", "CP+RC", "RC"],
+])("the type %s is stored as %s with the activity %s", async (text, type, activityCode) => {
+  const { locations } = await importCsv(`ID,Type\nA1,${text}`);
+
+  expect(locations).toMatchObject([{ type, activityCode }]);
+});
+
+test("a type that matches no activity is kept and flagged", async () => {
+  const { locations, flags } = await importCsv("ID,Type\nHP1,Hand pit");
+
+  expect(locations).toMatchObject([{ type: "Hand pit", activityCode: "CP" }]);
+  expect(flags).toMatchObject([
+    { message: "No activity matches “Hand pit”, so it is set to Cable percussion." },
+  ]);
+});
+
 test("an unknown column is listed as not imported", async () => {
   const { groups } = await importCsv("ID,Notes\nBH1,By the gate");
 
@@ -140,6 +160,18 @@ describe("existing locations", () => {
     const editedLocations = locations.map((location) => ({ ...location, plannedDepth: 4 }));
 
     expect((await importCsv(CLEAN_FILE, editedLocations)).changes).toEqual([]);
+  });
+
+  test.each(["TP 1", "tp-01"])("the new ID %s is flagged as similar to TP1", async (locId) => {
+    const { flags } = await importCsv(`ID\n${locId}`, [gpsLocation]);
+
+    expect(flags).toMatchObject([{ message: expect.stringContaining("already has TP1.") }]);
+  });
+
+  test.each(["TP10", "TP1A", "TP1\nTP01"])("the IDs %j are not flagged", async (locIds) => {
+    const { flags } = await importCsv(`ID\n${locIds}`, [gpsLocation]);
+
+    expect(flags).toEqual([]);
   });
 
   test("a planned level that is not used is flagged", async () => {
