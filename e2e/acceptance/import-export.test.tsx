@@ -37,6 +37,14 @@ test("a CSV is previewed and then imported offline", async () => {
   expect(await screen.findByRole("button", { name: "TP2" })).toBeOnTheScreen();
 });
 
+test("the preview shows each location's ground level", async () => {
+  const { device } = await startAtProjectHome();
+
+  await previewImport(device, "levels.csv", "ID,Level\nBH1,45.2");
+
+  expect(await screen.findByText("No position · level 45.20 m")).toBeOnTheScreen();
+});
+
 test("a second import of a file has nothing to do", async () => {
   const { device } = await startAtProjectHome();
   await previewImport(device, "holes.csv", CSV_TEXT);
@@ -111,6 +119,21 @@ test("an AGS export links to a problem's record and shares the corrected data", 
   expect(listGroupRows(unwrapResult(await readAgs(bytes)).groups, "GEOL")).toMatchObject([
     { GEOL_BASE: "1.20" },
     { GEOL_BASE: "2.00" },
+  ]);
+});
+
+test("an AGS export names the organisation as its producer", async () => {
+  const { device } = await startAtProjectHome({
+    buildRows: ({ id }) => ({ locations: [buildLocation(id)] }),
+  });
+  await screen.findByText("BH1");
+  await chooseMenuItem("Export");
+
+  await pressButton("Export AGS4");
+
+  const { bytes } = await waitForSharedFile(device, /\.ags$/);
+  expect(listGroupRows(unwrapResult(await readAgs(bytes)).groups, "TRAN")).toMatchObject([
+    { TRAN_PROD: "Test Drilling" },
   ]);
 });
 

@@ -52,7 +52,8 @@ export function buildOverriddenWarnings(
 }
 
 export function formatOverriddenWarning({ message, reason }: OverriddenWarning): string {
-  return `${message} Reason: ${reason}`;
+  const sentence = /[.!?]$/.test(message.trimEnd()) ? message : `${message}.`;
+  return `${sentence} Reason: ${reason}`;
 }
 
 function getReason(reasons: ReasonsByRuleId, finding: Finding): string | undefined {

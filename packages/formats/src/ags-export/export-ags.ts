@@ -118,12 +118,14 @@ function buildProjectGroup({ code, name, clientName }: Project): DraftGroup {
 }
 
 function buildTransmissionGroup(data: ProjectData, options: AgsExportOptions): DraftGroup {
-  const isReviewed = listLiveLocations(data).every((location) => location.reviewedAt !== null);
+  const isFinal = listLiveLocations(data).every(
+    ({ status, reviewedAt }) => status === "complete" && reviewedAt !== null,
+  );
   const row = createCells({
     TRAN_ISNO: "1",
     TRAN_DATE: toDateValue("date", options.now),
     TRAN_PROD: options.producer.trim() || NOT_STATED,
-    TRAN_STAT: isReviewed ? "Final" : "Draft",
+    TRAN_STAT: isFinal ? "Final" : "Draft",
     TRAN_DESC: "Field data from Rockhead",
     TRAN_AGS: "4.1.1",
     TRAN_RECV: data.project.clientName?.trim() || NOT_STATED,

@@ -12,6 +12,17 @@ test("the file names its project, edition, producer and date", async () => {
   ]);
 });
 
+test.each([
+  ["active", "Draft"],
+  ["complete", "Final"],
+] as const)("the file of a reviewed, %s location is %s", async (status, expected) => {
+  const file = await exportProject({
+    locations: [{ ...LOCATION, status, reviewedAt: "2026-03-02T16:00:00.000Z" }],
+  });
+
+  expect(file.listRows("TRAN")).toMatchObject([{ TRAN_STAT: expected }]);
+});
+
 test("only the chosen locations and their undeleted records are written", async () => {
   const otherLocation = buildLocation(LOCATION.projectId, { locId: "BH2" });
   const deletedLocation = buildLocation(LOCATION.projectId, { locId: "BH3", deleted: true });
@@ -139,6 +150,16 @@ test("a sample's barcode and overridden warnings are written", async () => {
   expect(file.listRows("SAMP")).toMatchObject([
     { SAMP_BARC: "P01-BH1-S3", SAMP_WARN: "Too deep. Reason: Instructed" },
   ]);
+});
+
+test("a warning without a full stop is separated from its reason", async () => {
+  const overriddenWarnings = [{ ruleId: "custom", message: "Too deep", reason: "Instructed" }];
+
+  const file = await exportProject({
+    records: [buildTableRecord("samples", { top: 16 }, { overriddenWarnings })],
+  });
+
+  expect(file.listRows("SAMP")).toMatchObject([{ SAMP_WARN: "Too deep. Reason: Instructed" }]);
 });
 
 describe("data that breaks an AGS rule", () => {
