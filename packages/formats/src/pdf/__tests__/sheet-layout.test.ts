@@ -68,6 +68,19 @@ test("a sheet shows levels, samples, SPT results and calculated recovery", () =>
   );
 });
 
+test("a planned location's sheet has the status Planned", () => {
+  const [shapes] = layOutLogSheets(
+    { project, location: { ...location, status: "planned" }, pack, records: [], depthUnit: "m" },
+    (text) => text.length,
+  );
+  expect(listTexts(shapes)).toContain("Planned");
+});
+
+test("a detail without a description is left out", () => {
+  const [shapes] = layOutSheets([buildStratum(0, 3), buildTableRecord("details", { top: 1 })]);
+  expect(listTexts(shapes, "1.00 m:")).toEqual([]);
+});
+
 test("a stratum that crosses the end of a sheet is named on the next one", () => {
   const sheets = layOutSheets([buildStratum(0, 14)]);
   expect(sheets.map((shapes) => listTexts(shapes, "CLAY"))).toEqual([

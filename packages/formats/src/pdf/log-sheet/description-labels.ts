@@ -32,8 +32,9 @@ const NOTE_TEXT: TextStyle = { ...SHEET_TEXT, color: "muted" };
 export function listDescriptionLabels(context: SheetContext): SheetLabel[] {
   const { items, records, depthUnit } = context;
   const details = selectTableRecords(records, TABLE_KEYS.details).flatMap((detail) => {
-    const lines = wrapDescription(context, describeDetail(detail, depthUnit));
-    return createLabels(context, detail.top ?? 0, lines, NOTE_TEXT);
+    const text = describeDetail(detail, depthUnit);
+    if (text === "") return [];
+    return createLabels(context, detail.top ?? 0, wrapDescription(context, text), NOTE_TEXT);
   });
   return [
     ...items.layers.flatMap((layer) => createBoundary(context, layer.top, describeLayer(layer))),
@@ -71,7 +72,8 @@ function describeLayer({ record, material }: LayerItem): string {
 /** A description that starts with its own depth is not prefixed with it again. */
 function describeDetail({ top, base, values }: LogRecord, depthUnit: DepthUnit): string {
   const description = getTextValue(values, FIELD_KEYS.details.description) ?? "";
-  if (top === null || description.startsWith(formatDepthValue(top, depthUnit))) return description;
+  if (description === "" || top === null) return description;
+  if (description.startsWith(formatDepthValue(top, depthUnit))) return description;
   return `${formatDepthRange(top, base === top ? null : base, depthUnit)}: ${description}`;
 }
 

@@ -31,6 +31,7 @@ const SIGN_OFF_Y = PAGE_HEIGHT - MARGIN - FIELD_ROW_HEIGHT;
 const TEXT_X = MARGIN + CELL_PADDING;
 const CAPTION_HEIGHT = 11;
 const REMARK_TEXT = { ...CAPTION_TEXT, color: "ink" } as const;
+const STATUS_LABELS = { planned: "Planned", active: "In progress", complete: "Preliminary" };
 
 /**
  * The remarks of each page. Remarks that fit on one sheet are repeated on all; longer ones run on
@@ -61,12 +62,11 @@ export function layOutSignOff(context: SheetContext): Shape[] {
     getParticipantName(context, reviewedBy),
     formatDateValue("date", reviewedAt ?? ""),
   ];
-  const uncheckedStatus = status === "complete" ? "Preliminary" : "In progress";
   const cells = [
     { label: "Key", text: "", weight: 8 },
     { ...formatLogger(context), weight: 4 },
     { label: "Checked by", text: checker.filter(Boolean).join(", "), weight: 5 },
-    { label: "Status", text: reviewedAt ? "Checked" : uncheckedStatus, weight: 5 },
+    { label: "Status", text: reviewedAt ? "Checked" : STATUS_LABELS[status], weight: 5 },
   ];
   return [
     ...layOutFieldRow(cells, SIGN_OFF_Y, context.measureText),
