@@ -44,8 +44,28 @@ export function listChipGroups(text: string, terms: DescriptionTerms): Descripti
   return [...groups.filter((group) => !isListedLast(group)), ...groups.filter(isListedLast)];
 }
 
-/** The description after a tap on the chip `term` of the slot `slotKey`. */
+/**
+ * The description after a tap on the chip `term` of the slot `slotKey`. The geological unit stays
+ * last, after any typed sentences.
+ */
 export function toggleDescriptionTerm(
+  text: string,
+  slotKey: DescriptionSlotKey,
+  term: string,
+  terms: DescriptionTerms,
+): string {
+  const [unit] = parseSelection(text, terms).geologicalUnit ?? [];
+  const unitSuffix = unit === undefined ? "" : ` (${unit})`;
+  if (!text.endsWith(unitSuffix)) return rewriteSentences(text, slotKey, term, terms);
+
+  const sentences = text.slice(0, text.length - unitSuffix.length);
+  if (slotKey !== "geologicalUnit") {
+    return rewriteSentences(sentences, slotKey, term, terms) + unitSuffix;
+  }
+  return term === unit ? sentences : `${sentences.trimEnd()} (${term})`;
+}
+
+function rewriteSentences(
   text: string,
   slotKey: DescriptionSlotKey,
   term: string,

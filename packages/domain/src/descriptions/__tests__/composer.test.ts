@@ -89,6 +89,25 @@ describe("manual edits", () => {
     );
   });
 
+  test.each(["Firm CLAY. Rare decayed wood.", "Firm, friable CLAY with peat lenses."])(
+    "the geological unit is written last, in brackets, after %j",
+    (text) => {
+      expect(tapChips("geologicalUnit=ALLUVIUM", text)).toBe(`${text} (ALLUVIUM)`);
+    },
+  );
+
+  test("a chip rewrites the composed sentence when typed text precedes the unit", () => {
+    expect(tapChips("inclusions=rootlets", "Firm CLAY. Land drain at 0.4 m. (HEAD)")).toBe(
+      "Firm CLAY with rootlets. Land drain at 0.4 m. (HEAD)",
+    );
+  });
+
+  test("a second tap removes a unit that follows typed text", () => {
+    expect(tapChips("geologicalUnit=HEAD", "Firm CLAY. Land drain at 0.4 m. (HEAD)")).toBe(
+      "Firm CLAY. Land drain at 0.4 m.",
+    );
+  });
+
   test("text after the principal type is kept", () => {
     expect(tapChips("color=grey", "Firm CLAY with peat lenses.")).toBe(
       "Firm grey CLAY with peat lenses.",
