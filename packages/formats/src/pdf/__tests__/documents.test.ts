@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { LogRecord } from "@rockhead/api-client";
 import { buildLocation, buildProject, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { readPageTexts, readPdfFonts } from "@rockhead/dev/node/documents/pdf";
 import { createUkStandardPack } from "@rockhead/domain/pack-templates";
@@ -32,6 +33,31 @@ describe("log sheets", () => {
   test("text outside Latin-1 is kept", async () => {
     const [texts] = await readPageTexts(await writeLogSheetsPdf(input, { fonts }));
     expect(texts).toContain("Dip ≥ 45° (Łódź)");
+  });
+
+  async function readSheetTexts(tableKey: string, rows: LogRecord["values"][]): Promise<string[]> {
+    const records = rows.map((values) => buildRecord(location, { tableKey, values }));
+    return (await readPageTexts(await writeLogSheetsPdf({ ...input, records }, { fonts }))).flat();
+  }
+
+  test("the remark on a core run is printed with its depths", async () => {
+    const texts = await readSheetTexts("coreRuns", [
+      { top: 0, base: 1.5 },
+      { top: 1.5, base: 3, remarks: "Core lost" },
+    ]);
+    expect(texts).toContain("Core: 1.50 – 3.00 m (Core lost).");
+  });
+
+  test("tests with the same remark share one entry", async () => {
+    const rows = [1, 2].map((top) => ({ top, remarks: "On spoil" }));
+    expect(await readSheetTexts("handVane", rows)).toContain(
+      "Hand vane: 1.00 m, 2.00 m (On spoil).",
+    );
+  });
+
+  test("the abbreviations explain only the fracture codes that are used", async () => {
+    const texts = await readSheetTexts("fractures", [{ top: 0, base: 1, fractureIndex: "NI" }]);
+    expect(texts).toContain("Abbreviations: Fracture index (FI); Non-intact (NI).");
   });
 
   test("progress ends at 1", async () => {
@@ -77,6 +103,34 @@ test.each(["not a path", "M9", "M9 9L90", "L1 1", "M1e999 0L5 5", ""])(
     const dailyRecord = buildDailyRecord(shift, { records: [], pack, depthUnit: "m" });
     const bytes = await writeDailyRecordPdf({ project, locId: "BH1", dailyRecord }, { fonts });
     expect(await readPageTexts(bytes)).toEqual([expect.arrayContaining(["Tom Hartley"])]);
+  },
+);
+
+test.each([
+  ["outdated", null, ["Label reads P01-BH1-S1"]],
+  ["reprinted", location.updatedAt, []],
+])(
+  "a chain of custody gives the code of a label only while it is outdated: %s",
+  async (_, labelPrintedAt, expectedTexts) => {
+    const record = buildRecord(location, {
+      tableKey: "samples",
+      barcode: "P01-RC1-S1",
+      previousBarcodes: ["P01-BH1-S1"],
+      labelPrintedAt,
+    });
+    const input = {
+      project,
+      signature,
+      dispatchRef: "D1",
+      dispatchedAt: location.updatedAt,
+      laboratory: "Lab",
+      carrier: "",
+      changeWarning: null,
+      samples: [{ locId: "RC1", record }],
+      depthUnit: "m",
+    } as const;
+    const pages = await readPageTexts(await writeChainOfCustodyPdf(input, { fonts }));
+    expect(pages.flat().filter((text) => text.includes("BH1"))).toEqual(expectedTexts);
   },
 );
 

@@ -4,7 +4,7 @@ import {
   selectTableRecords,
   type WaterStrikeItem,
 } from "@rockhead/domain/strip-log";
-import { FIELD_KEYS, REMARKS_FIELD_KEY, TABLE_KEYS } from "@rockhead/domain/tables";
+import { FIELD_KEYS, getTextValue, REMARKS_FIELD_KEY, TABLE_KEYS } from "@rockhead/domain/tables";
 import { formatDepth, formatDepthRange } from "@rockhead/domain/units";
 
 import type { SheetContext } from "./sheet-source";
@@ -20,6 +20,15 @@ const PREFIXES_BY_TABLE = {
   [TABLE_KEYS.installation]: "Installation:",
   [TABLE_KEYS.backfill]: "Backfill:",
 };
+/** Tables whose results are in the columns, which have no room for the remarks that qualify them. */
+const RESULT_PREFIXES_BY_TABLE = {
+  [TABLE_KEYS.coreRuns]: "Core:",
+  [TABLE_KEYS.fractures]: "Fractures:",
+  [TABLE_KEYS.spt]: "SPT:",
+  [TABLE_KEYS.handVane]: "Hand vane:",
+  [TABLE_KEYS.pid]: "PID:",
+};
+const ABBREVIATIONS_BY_FRACTURE_INDEX = { NI: "Non-intact (NI)", NR: "No recovery (NR)" };
 const ABBREVIATIONS_BY_TABLE = {
   [TABLE_KEYS.spt]: "Standard penetration test (SPT) with spoon (S) or cone (C)",
   [TABLE_KEYS.handVane]: "Hand vane (HV)",
@@ -39,7 +48,7 @@ const UNLABELED_KEYS: readonly string[] = [
   REMARKS_FIELD_KEY,
 ];
 
-/** One paragraph for each aspect of the hole's construction that has records. */
+/** One paragraph for each aspect of the hole's construction, and each kind of result with remarks. */
 export function listRemarks(context: SheetContext): string[] {
   const { items, records } = context;
   const isDrillersLog = items.layers[0]?.record.tableKey === TABLE_KEYS.drillersLog;
@@ -55,8 +64,23 @@ export function listRemarks(context: SheetContext): string[] {
         selectTableRecords(records, tableKey).map((record) => describeRecord(context, record)),
       ),
     ),
+    ...Object.entries(RESULT_PREFIXES_BY_TABLE).map(([tableKey, prefix]) =>
+      formatParagraph(prefix, listResultRemarks(context, tableKey)),
+    ),
     formatParagraph("Abbreviations:", listAbbreviations(context)),
   ].filter(Boolean);
+}
+
+/** Records with the same remark share one entry. */
+function listResultRemarks(context: SheetContext, tableKey: string): string[] {
+  const depthsByRemark = new Map<string, string[]>();
+  for (const record of selectTableRecords(context.records, tableKey)) {
+    const remark = getTextValue(record.values, REMARKS_FIELD_KEY);
+    if (!remark) continue;
+    const depths = depthsByRemark.get(remark) ?? [];
+    depthsByRemark.set(remark, [...depths, formatRecordDepth(context, record)]);
+  }
+  return [...depthsByRemark].map(([remark, depths]) => `${depths.join(", ")} (${remark})`);
 }
 
 function listAbbreviations(context: SheetContext): string[] {
@@ -71,7 +95,13 @@ function listAbbreviations(context: SheetContext): string[] {
   const tests = Object.entries(ABBREVIATIONS_BY_TABLE)
     .filter(([tableKey]) => context.records.some((record) => record.tableKey === tableKey))
     .map(([, text]) => text);
-  return [...new Set(sampleTypes), ...tests];
+  const fractureIndexes = selectTableRecords(context.records, TABLE_KEYS.fractures).map(
+    ({ values }) => getTextValue(values, FIELD_KEYS.fractures.fractureIndex),
+  );
+  const fractureCodes = Object.entries(ABBREVIATIONS_BY_FRACTURE_INDEX)
+    .filter(([code]) => fractureIndexes.includes(code))
+    .map(([, text]) => text);
+  return [...new Set(sampleTypes), ...tests, ...fractureCodes];
 }
 
 function formatParagraph(prefix: string, entries: readonly string[]): string {
@@ -91,8 +121,11 @@ function describeRecord(context: SheetContext, record: LogRecord): string {
     .map(({ field, text }) =>
       UNLABELED_KEYS.includes(field.key) ? text : `${field.label.toLowerCase()} ${text}`,
     );
-  const { top, base } = record;
-  const depthText = formatDepthRange(top, base === top ? null : base, context.depthUnit);
+  const depthText = formatRecordDepth(context, record);
   const detailText = [...new Set(details)].join(", ");
   return depthText && detailText ? `${depthText} (${detailText})` : depthText || detailText;
+}
+
+function formatRecordDepth({ depthUnit }: SheetContext, { top, base }: LogRecord): string {
+  return formatDepthRange(top, base === top ? null : base, depthUnit);
 }
