@@ -97,6 +97,35 @@ test("the water timer prompts the reading that is due after a restart", async ()
   expect(screen.getByLabelText("After")).toHaveDisplayValue("10");
 });
 
+test("the receipt of a water reading gives its water depth", async () => {
+  await startAtLocation();
+  await openNewRecord("Water readings", "water reading");
+  await fillFields({ "Strike depth": "4.5", After: "5", "Water depth": "3.9" });
+
+  await saveRecord();
+
+  expect(await screen.findByText("Water reading saved at 3.90 m")).toBeOnTheScreen();
+});
+
+test("correcting the depth of a water strike moves its readings", async () => {
+  const context = await startAtLocation({
+    records: [
+      { tableKey: "waterStrikes", values: { top: 4.5, struckAt: "2020-01-08T10:00:00Z" } },
+      { tableKey: "waterReadings", values: { top: 4.5, elapsedMinutes: 5, waterDepth: 3.9 } },
+    ],
+  });
+  await pressControl("tab", "Water strikes");
+  await pressButton(/^4.50 m/);
+
+  await enterText("Depth", "4.6");
+  await saveRecord();
+
+  await expectServerRecords(context, [
+    { tableKey: "waterStrikes", top: 4.6 },
+    { tableKey: "waterReadings", values: { top: 4.6, elapsedMinutes: 5, waterDepth: 3.9 } },
+  ]);
+});
+
 test("the screen stays awake until the last water reading has lapsed", async () => {
   const { device } = await startAtLocation();
   await openNewRecord("Water strikes", "water strike");

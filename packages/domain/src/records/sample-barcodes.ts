@@ -27,7 +27,22 @@ export function assignBarcode(record: LogRecord, projectCode: string, locId: str
   return { ...record, barcode, previousBarcodes: [...printedBarcodes], labelPrintedAt: null };
 }
 
-/** Whether the sample's barcode has changed since its label was last printed. */
+/**
+ * Returns `after`, marked as unprinted if its depths or type differ from the label printed for
+ * `before`. The barcode joins `previousBarcodes`, so the label still scans after a later rename.
+ */
+export function invalidateLabel(before: LogRecord, after: LogRecord): LogRecord {
+  if (after.barcode === null || after.labelPrintedAt === null) return after;
+  const getType = ({ values }: LogRecord): string | undefined =>
+    getTextValue(values, FIELD_KEYS.samples.type);
+  const isUnchanged =
+    before.top === after.top && before.base === after.base && getType(before) === getType(after);
+  if (isUnchanged) return after;
+  const previousBarcodes = [...new Set([...after.previousBarcodes, after.barcode])];
+  return { ...after, previousBarcodes, labelPrintedAt: null };
+}
+
+/** Whether the sample's barcode, depths or type have changed since its label was last printed. */
 export function isLabelOutdated(record: LogRecord): boolean {
   return record.labelPrintedAt === null && record.previousBarcodes.length > 0;
 }

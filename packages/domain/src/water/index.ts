@@ -1,1 +1,2 @@
+export * from "./move-readings";
 export * from "./reading-schedule";

@@ -39,9 +39,14 @@ export function getLabelStatus(input: LabelStatusInput): LabelStatus {
   }
   if (jobs.jobCount > 0) return getQueuedStatus(input);
   if (isLabelOutdated(sample)) {
+    const printedBarcode = sample.previousBarcodes.at(-1);
+    const cause =
+      printedBarcode === sample.barcode
+        ? "The sample changed after its label was printed."
+        : `The printed label reads ${printedBarcode}.`;
     return {
       tone: "warning",
-      message: `The printed label reads ${sample.previousBarcodes.at(-1)}. It still scans, but it’s out of date.`,
+      message: `${cause} It still scans, but it’s out of date.`,
       recoveryAction: "reprint",
     };
   }

@@ -1,6 +1,7 @@
 import type { Location, LogRecord, TableDef } from "@rockhead/api-client";
 import {
   FIELD_KEYS,
+  getNumberValue,
   getRecordNoun,
   getSingularLabel,
   getTextValue,
@@ -21,12 +22,16 @@ export function getFormTitle({ table, storedRecord }: FormSource): string {
   return `${storedRecord ? "Edit" : "New"} ${getRecordNoun(table)}`;
 }
 
-/** "Sample S3 saved at 2.20 m" */
+/** "Sample S3 saved at 2.20 m". A water reading gives its water depth: its `top` is the strike's. */
 export function describeSavedRecord(
   { table, depthUnit }: FormSource,
   { values, top, base }: LogRecord,
 ): string {
-  const depthText = formatDepthRange(top, base, depthUnit);
+  const depth =
+    table.key === TABLE_KEYS.waterReadings
+      ? (getNumberValue(values, FIELD_KEYS.waterReadings.waterDepth) ?? null)
+      : top;
+  const depthText = formatDepthRange(depth, base, depthUnit);
   const ref = getTextValue(values, FIELD_KEYS.samples.ref);
   return [getSingularLabel(table), ref, "saved", depthText && `at ${depthText}`]
     .filter(Boolean)

@@ -1,10 +1,16 @@
 import type { Location, LogRecord } from "@rockhead/api-client";
 import { findSurvivingLocation } from "@rockhead/client-core/locations";
 import type { LocalStore, RowChange } from "@rockhead/client-core/storage";
-import { createRecord, getSampleBarcode, updateRecord } from "@rockhead/domain/records";
+import {
+  createRecord,
+  getSampleBarcode,
+  invalidateLabel,
+  updateRecord,
+} from "@rockhead/domain/records";
 import { addSignatureChecksums } from "@rockhead/domain/shifts";
-import { TABLE_KEYS } from "@rockhead/domain/tables";
+import { findTable, TABLE_KEYS } from "@rockhead/domain/tables";
 import { buildOverriddenWarnings } from "@rockhead/domain/validation";
+import { listReadingMoves } from "@rockhead/domain/water";
 
 import type { EvaluatedForm } from "../state/edit-entries";
 import type { FormStore } from "../state/form-store";
@@ -43,6 +49,7 @@ export async function saveForm(
     ...listLocationChanges(location, !storedRecord),
     { rowType: "record", before: storedRecord ?? null, after: record },
     ...listNeighborChanges(state),
+    ...(await readReadingChanges(store, state, record)),
   ]);
   return record;
 }
@@ -68,7 +75,7 @@ export function buildFormRecord(
     ),
   };
   if (!storedRecord) return createRecord(recordId, input);
-  return { ...updateRecord(storedRecord, input), deleted: false };
+  return { ...invalidateLabel(storedRecord, updateRecord(storedRecord, input)), deleted: false };
 }
 
 /** A merge of two locations moves a stored record. A new one goes to the location that remains. */
@@ -126,5 +133,20 @@ function listNeighborChanges({ source, entries, evaluation }: EvaluatedForm): Ro
     rowType: "record",
     before: source.records.find(({ id }) => id === record.id) ?? null,
     after: record,
+  }));
+}
+
+async function readReadingChanges(
+  store: LocalStore,
+  { source }: EvaluatedForm,
+  record: LogRecord,
+): Promise<RowChange[]> {
+  if (record.tableKey !== TABLE_KEYS.waterStrikes) return [];
+  const readingsTable = findTable(source.pack, record.activityCode, TABLE_KEYS.waterReadings);
+  if (!readingsTable) return [];
+  const records = await store.records.listLocationRecords(record.locationId);
+  return listReadingMoves(record, records, readingsTable).map((move) => ({
+    rowType: "record",
+    ...move,
   }));
 }

@@ -55,6 +55,15 @@ test("a barcode that changed after printing offers a reprint", () => {
   });
 });
 
+test("a label that is outdated under its current barcode says that the sample changed", () => {
+  const sample = { ...SAMPLE, previousBarcodes: ["P01-BH1-S3"] };
+
+  expect(buildLabelStatus({ sample })).toMatchObject({
+    message: expect.stringContaining("The sample changed after its label was printed."),
+    recoveryAction: "reprint",
+  });
+});
+
 test("a queued reprint is not offered again", () => {
   const jobs = { jobCount: 1, error: null };
 

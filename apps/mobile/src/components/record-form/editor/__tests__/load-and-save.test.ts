@@ -2,6 +2,8 @@ import type { LocalStore } from "@rockhead/client-core/storage";
 import { saveNewRows, saveRecordEdit } from "@rockhead/dev/fixtures/memory-store";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { editTables, removeField } from "@rockhead/domain/pack-edits";
+import { isLabelOutdated } from "@rockhead/domain/records";
+import type { RecordValues } from "@rockhead/domain/tables";
 
 import {
   LOCATION,
@@ -55,6 +57,26 @@ test("a label printed while the form was open still scans after the ref changes"
     previousBarcodes: ["P01-BH1-S1"],
     labelPrintedAt: null,
   });
+});
+
+test.each<[RecordValues, boolean]>([
+  [{ top: 1.1 }, true],
+  [{ base: 1.5 }, true],
+  [{ type: "D" }, true],
+  [{ container: "Tub" }, false],
+])("saving %j after printing makes isLabelOutdated %s", async (values, expected) => {
+  await saveRecordEdit(store, SAMPLE, { labelPrintedAt: NOW.toISOString() });
+  const { saveValues } = await openSampleForm(store, SAMPLE.id);
+
+  await saveValues(values);
+
+  expect(isLabelOutdated((await store.records.findRecord(SAMPLE.id))!)).toBe(expected);
+});
+
+test("a corrected depth does not outdate a label that was never printed", async () => {
+  const { saveValues } = await openSampleForm(store, SAMPLE.id);
+
+  expect(isLabelOutdated((await saveValues({ top: 1.1 }))!)).toBe(false);
 });
 
 test("a value that changed while the form was open is kept", async () => {
