@@ -2,7 +2,7 @@ import type { LogRecord } from "@rockhead/api-client";
 import { FAKE_PRINTER_DEVICE } from "@rockhead/dev/fakes/fake-printer";
 import { buildLocation, buildRecord } from "@rockhead/dev/fixtures/synced-rows";
 import { decodeLabels } from "@rockhead/dev/node/documents/label-decoder";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   chooseMenuItem,
@@ -39,6 +39,19 @@ async function pairPrinter() {
   await pressButton("Scan for printers");
   await pressButton(FAKE_PRINTER_DEVICE.name);
   await screen.findByText("Connected");
+}
+
+/** Ends at the activity log, once it reports the failure. */
+async function startWithFailedLabel() {
+  const context = await startWithSamples();
+  await pressButton("Print queue");
+  await pairPrinter();
+  await pressButton("Back");
+  await pressButton("BH1");
+  context.device.labelPrinter.injectFailure("paperOut");
+  await addSample({ Top: "2.2" });
+  await screen.findByRole("alert", { name: /The printer is out of labels/ });
+  return context;
 }
 
 test("check 8: a label queued without a printer prints once one is paired", async () => {
@@ -120,6 +133,34 @@ test("a failed print shows why, and prints once on retry", async () => {
 
   await screen.findByText(/^Label printed/);
   expect(device.labelPrinter.getLabels()).toHaveLength(1);
+});
+
+test("a label that fails after a save is reported in the log, and prints on retry", async () => {
+  const { device } = await startWithFailedLabel();
+  device.labelPrinter.clearFailure();
+
+  await pressButton("Try again");
+
+  await waitFor(() => expect(device.labelPrinter.getLabels()).toHaveLength(1));
+});
+
+test("the log's report of a failed label can be hidden", async () => {
+  await startWithFailedLabel();
+
+  await pressButton("Hide");
+
+  expect(screen.queryByText(/The printer is out of labels/)).toBeNull();
+});
+
+test("deleting a sample returns to the log", async () => {
+  await startAtLocation({ records: [SAMPLE] });
+  await pressControl("tab", "Samples");
+  await pressButton(/S3/);
+  await pressButton("Edit sample");
+
+  await pressButton("Delete sample");
+
+  expect(await screen.findByRole("button", { name: "Add sample" })).toBeOnTheScreen();
 });
 
 test("a label that is too small prints once a larger size is chosen", async () => {

@@ -33,6 +33,7 @@ import { DetailGroup } from "./components/detail-group";
 import { LabelNotice } from "./components/label-notice";
 import { groupSampleDetails } from "./sample-presentation";
 import { readSampleScope, type SampleScope } from "./sample-scope";
+import { useCloseAfterDeletion } from "./use-close-after-deletion";
 import { useSampleController } from "./use-sample-controller";
 
 interface ScopeProps {
@@ -44,6 +45,7 @@ export function SampleDetailScreen(): ReactElement {
   const query = useLocalQuery(["sampleScope", recordId], (store) =>
     readSampleScope(store, recordId),
   );
+  useCloseAfterDeletion(recordId);
   return (
     <ScreenLoader title="Sample" query={query}>
       {(scope) => <SampleView scope={scope} />}

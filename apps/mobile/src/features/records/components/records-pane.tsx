@@ -13,6 +13,7 @@ import { describeAddAction } from "../record-list/table-presentation";
 import { ShiftStatus } from "../shifts/shift-status";
 import type { ActivityLogController, ControllerProps } from "../use-activity-log-controller";
 import { LocationNotices } from "./location-notices";
+import { PrintFailureNotice } from "./print-failure-notice";
 import { StripLogCard } from "./strip-log-card";
 import { TableTabs } from "./table-tabs";
 
@@ -27,6 +28,7 @@ export function RecordsPane({ controller }: ControllerProps): ReactElement {
     <View className="flex-5">
       <View className="gap-2 px-4 pb-2 md:px-0">
         <LocationNotices controller={controller} />
+        <PrintFailureNotice />
         <ShiftStatus controller={controller} />
         <TableTabs controller={controller} />
       </View>
