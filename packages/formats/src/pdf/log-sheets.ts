@@ -8,8 +8,10 @@ import {
 } from "../project-data";
 import { layOutLogSheets } from "./log-sheet/sheet-layout";
 import { writePdf, type PdfOptions, type SectionLayout } from "./pdf-writer";
+import type { PdfProject } from "./title-block";
 
 export interface LogSheetsInput extends ProjectData {
+  readonly project: ProjectData["project"] & PdfProject;
   readonly depthUnit: DepthUnit;
 }
 

@@ -11,7 +11,10 @@ import {
   type TextMeasurer,
 } from "./text-layout";
 
-export type PdfProject = Pick<Project, "code" | "name" | "clientName">;
+export interface PdfProject extends Pick<Project, "code" | "name" | "clientName"> {
+  /** The organisation that issues the document. */
+  readonly contractorName: string;
+}
 
 export interface FieldCell extends LabeledText {
   /** The cell's share of the row's width. The default is 1. */
@@ -36,9 +39,10 @@ export function layOutTitleBlock(
   measureText: TextMeasurer,
 ): Shape[] {
   const titleCells: FieldCell[] = [
-    { label: "Project", text: project.name, weight: 8, fontSize: 11 },
-    { label: "Project code", text: project.code, weight: 3, fontSize: 11 },
-    { label: "Client", text: project.clientName ?? "", weight: 6, fontSize: 11 },
+    { label: "Project", text: project.name, weight: 6, fontSize: 11 },
+    { label: "Project code", text: project.code, weight: 2, fontSize: 11 },
+    { label: "Client", text: project.clientName ?? "", weight: 4.5, fontSize: 11 },
+    { label: "Contractor", text: project.contractorName, weight: 4.5, fontSize: 11 },
     { ...subject, weight: 5, fontSize: 15, isHighlighted: true },
   ];
   return [

@@ -40,7 +40,7 @@ export function useDailyRecordController(
     packVersions,
   } = scope;
   const services = useServices();
-  const { store } = useSession();
+  const { store, user } = useSession();
   const { depthUnit } = useSettings();
   const showToast = useToast();
   const packsByVersion = new Map(packVersions.map((entry) => [entry.version, entry]));
@@ -59,7 +59,10 @@ export function useDailyRecordController(
   const sharing = useCommand(() => {
     const date = toDateValue("date", getRecordTime(shift, FIELD_KEYS.shifts.startedAt));
     return sharePdf(services, `${project.code} ${locId} daily record ${date}`, (fonts) =>
-      writeDailyRecordPdf({ project, locId, dailyRecord }, { fonts }),
+      writeDailyRecordPdf(
+        { project: { ...project, contractorName: user.orgName }, locId, dailyRecord },
+        { fonts },
+      ),
     );
   });
 

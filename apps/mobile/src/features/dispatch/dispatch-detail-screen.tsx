@@ -21,6 +21,7 @@ import { useLocalQuery } from "../../queries/use-local-query";
 import { useProgressTask } from "../../queries/use-progress-task";
 import { useServices, useSettings } from "../../services/app-context";
 import { navigateBack } from "../../services/navigate-back";
+import { useSession } from "../../services/session-context";
 import { sharePdf } from "../../services/share-file";
 import { DispatchSummaryCard } from "./components/dispatch-summary-card";
 import { describeSample, getSampleTitle } from "./dispatch-presentation";
@@ -71,11 +72,15 @@ export function DispatchDetail({ projectId, dispatchRef }: DispatchDetailProps):
 
 function DispatchView({ project, dispatch }: DispatchViewProps): ReactElement {
   const services = useServices();
+  const { user } = useSession();
   const { depthUnit } = useSettings();
   const { dispatchRef, samples } = dispatch;
   const sharing = useProgressTask((input: StoredDispatch, onProgress) =>
     sharePdf(services, `${project.code} chain of custody ${input.dispatchRef}`, (fonts) =>
-      writeChainOfCustodyPdf({ ...input, project, depthUnit }, { fonts, onProgress }),
+      writeChainOfCustodyPdf(
+        { ...input, project: { ...project, contractorName: user.orgName }, depthUnit },
+        { fonts, onProgress },
+      ),
     ),
   );
   return (

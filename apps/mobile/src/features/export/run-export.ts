@@ -45,7 +45,7 @@ interface ExportContext {
   readonly services: Services;
   readonly store: LocalStore;
   readonly project: Project;
-  readonly producer: string;
+  readonly organizationName: string;
   readonly depthUnit: DepthUnit;
   readonly readPhoto: (photo: StoredPhoto) => Promise<Uint8Array | null>;
   readonly onProgress: ProgressListener;
@@ -81,7 +81,7 @@ export async function runExport(
 }
 
 async function runAgsExport(job: ExportJob): Promise<JobResult> {
-  const { services, producer, onProgress, sharePolicy } = job;
+  const { services, organizationName: producer, onProgress, sharePolicy } = job;
   const now = services.clock.getCurrentTime();
   const { bytes, flags } = await exportAgs(job.data, { producer, now, onProgress });
   const isShared =
@@ -107,11 +107,13 @@ async function runPdfExport({
   services,
   title,
   data,
+  organizationName,
   depthUnit,
   onProgress,
 }: ExportJob): Promise<JobResult> {
+  const project = { ...data.project, contractorName: organizationName };
   await sharePdf(services, title, (fonts) =>
-    writeLogSheetsPdf({ ...data, depthUnit }, { fonts, onProgress }),
+    writeLogSheetsPdf({ ...data, project, depthUnit }, { fonts, onProgress }),
   );
   return { isShared: true, flags: [] };
 }

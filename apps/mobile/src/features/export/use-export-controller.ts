@@ -44,8 +44,16 @@ export function useExportController(
       : { extension: "ags", isWholeProject: true, locationIds: [] },
   );
   const task = useProgressTask(async (request: ExportRequest, onProgress) => {
-    const producer = user.orgName;
-    const context = { services, store, project, producer, depthUnit, readPhoto, onProgress };
+    const organizationName = user.orgName;
+    const context = {
+      services,
+      store,
+      project,
+      organizationName,
+      depthUnit,
+      readPhoto,
+      onProgress,
+    };
     const result = await runExport(context, request);
     const needsReport = !result.isShared || result.flags.length > 0;
     setReport(needsReport ? result : null);

@@ -9,7 +9,7 @@ import { buildDailyRecord } from "@rockhead/domain/shifts";
 import { writeChainOfCustodyPdf, writeDailyRecordPdf, writeLogSheetsPdf } from "..";
 
 const fonts = readPdfFonts();
-const project = buildProject();
+const project = { ...buildProject(), contractorName: "Test Drilling" };
 const location = buildLocation(project.id);
 const pack = { ...createUkStandardPack(randomUUID), version: 1 };
 const signature = { signerName: "Tom Hartley", signedAt: location.updatedAt, path: "M9 9L90 60" };
@@ -28,6 +28,11 @@ describe("log sheets", () => {
   test("each location starts its own sheet", async () => {
     const pages = await readPageTexts(await writeLogSheetsPdf(input, { fonts }));
     expect(pages).toEqual([expect.arrayContaining(["BH1"]), expect.arrayContaining(["TP2"])]);
+  });
+
+  test("the title block names the contractor", async () => {
+    const [texts] = await readPageTexts(await writeLogSheetsPdf(input, { fonts }));
+    expect(texts).toContain("Test Drilling");
   });
 
   test("text outside Latin-1 is kept", async () => {

@@ -13,7 +13,13 @@ test("a PDF is written where the global TextDecoder reads only UTF-8, as on Herm
   Object.assign(globalThis, { TextDecoder: Utf8OnlyTextDecoder });
   const { writeLogSheetsPdf } = jest.requireActual<typeof import("..")>("..");
   const data = buildProjectData();
-  const input = { ...data, locations: [buildLocation(data.project.id)], depthUnit: "m" } as const;
+  const project = { ...data.project, contractorName: "Test Drilling" };
+  const input = {
+    ...data,
+    project,
+    locations: [buildLocation(data.project.id)],
+    depthUnit: "m",
+  } as const;
 
   const bytes = await writeLogSheetsPdf(input, { fonts: readPdfFonts() });
 

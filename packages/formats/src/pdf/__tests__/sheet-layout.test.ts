@@ -11,7 +11,7 @@ import { BODY_END_Y, BODY_Y } from "../log-sheet/sheet-columns";
 import { layOutLogSheets } from "../log-sheet/sheet-layout";
 
 const POINTS_PER_MM = 72 / 25.4;
-const project = buildProject();
+const project = { ...buildProject(), contractorName: "Test Drilling" };
 const location = buildLocation(project.id, { groundLevel: 12.4 });
 const pack = createUkStandardPack(randomUUID);
 
