@@ -46,7 +46,7 @@ interface ShiftFormInput extends LogSource {
 export function createShiftSections(input: ShiftFormInput): ShiftSection[] {
   const openShift = findOpenShift(input.records);
   return [
-    createProgressSection(input),
+    createProgressSection(input, openShift === undefined),
     openShift ? createEndSection(input, openShift) : createStartSection(input),
   ].filter((section) => section !== undefined);
 }
@@ -86,7 +86,10 @@ function createEndSection(input: ShiftFormInput, shift: LogRecord): ShiftSection
   };
 }
 
-function createProgressSection(input: ShiftFormInput): ShiftSection | undefined {
+function createProgressSection(
+  input: ShiftFormInput,
+  isShiftStart: boolean,
+): ShiftSection | undefined {
   const { pack, activityCode, records } = input;
   const table = findProfile(pack, activityCode)?.tables.find(
     ({ key }) => key === TABLE_KEYS.progress,
@@ -99,7 +102,11 @@ function createProgressSection(input: ShiftFormInput): ShiftSection | undefined 
     askedFields: selectFields(pack, table, askedKeys).filter(
       ({ key }) => key !== progress.recordedAt,
     ),
-    initialValues: createInitialValues(input, table, getLastProgressValues(table, records)),
+    initialValues: createInitialValues(input, table, {
+      ...getLastProgressValues(table, records),
+      // The water moves between shifts, so the last level must not be saved as a new reading.
+      ...(isShiftStart && { [progress.waterDepth]: "" }),
+    }),
     timeKey: progress.recordedAt,
   };
 }

@@ -48,6 +48,16 @@ test("a later shift takes the rig that is already on the hole", () => {
   expect(sections.at(-1)?.initialValues.rig).toBe("Comacchio");
 });
 
+test("a new shift carries the hole and casing depths over, but not the water depth", () => {
+  const values = { top: 6.5, casingDepth: 6, waterDepth: 2.7 };
+  const records = [buildRecord(buildLocation(randomUUID()), { tableKey: "progress", values })];
+  expect(createSections({ records })[0]?.initialValues).toEqual({
+    top: 6.5,
+    casingDepth: 6,
+    recordedAt: NOW.toISOString(),
+  });
+});
+
 test("an activity without a Progress table saves only the shift", () => {
   expect(createSections({ activityCode: "TP" }).map(({ table }) => table.key)).toEqual(["shifts"]);
 });
