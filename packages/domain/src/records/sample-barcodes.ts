@@ -46,3 +46,9 @@ export function invalidateLabel(before: LogRecord, after: LogRecord): LogRecord 
 export function isLabelOutdated(record: LogRecord): boolean {
   return record.labelPrintedAt === null && record.previousBarcodes.length > 0;
 }
+
+/** The barcode on the sample's outdated label, if that is not its current barcode. */
+export function findOutdatedBarcode(record: LogRecord): string | undefined {
+  const printedBarcode = isLabelOutdated(record) ? record.previousBarcodes.at(-1) : undefined;
+  return printedBarcode === record.barcode ? undefined : printedBarcode;
+}

@@ -1,7 +1,7 @@
 import type { SignatureValue } from "@rockhead/api-client";
 import type { DispatchHeader, LocatedSample } from "@rockhead/domain/dispatch";
 import { getContainerCount } from "@rockhead/domain/labels";
-import { formatDateValue, isLabelOutdated } from "@rockhead/domain/records";
+import { findOutdatedBarcode, formatDateValue } from "@rockhead/domain/records";
 import { FIELD_KEYS, getTextValue } from "@rockhead/domain/tables";
 import { formatDepthRange, type DepthUnit } from "@rockhead/domain/units";
 
@@ -75,9 +75,8 @@ function layOutPages(input: ChainOfCustodyInput, measureText: TextMeasurer): Pag
 function formatSampleRow({ locId, record }: LocatedSample, depthUnit: DepthUnit): string[] {
   const getText = (fieldKey: string): string => getTextValue(record.values, fieldKey) ?? "";
   const { sampleId, type, takenAt, container, requestedTests } = FIELD_KEYS.samples;
-  const labelNote = isLabelOutdated(record)
-    ? `\nLabel reads ${record.previousBarcodes.at(-1)}`
-    : "";
+  const outdatedBarcode = findOutdatedBarcode(record);
+  const labelNote = outdatedBarcode ? `\nLabel reads ${outdatedBarcode}` : "";
   return [
     (record.barcode ?? getText(sampleId)) + labelNote,
     locId,

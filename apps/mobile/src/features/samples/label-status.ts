@@ -1,7 +1,7 @@
 import type { LogRecord } from "@rockhead/api-client";
 import type { PrintJobSummary } from "@rockhead/client-core/printing";
 import type { LabelRenderResult } from "@rockhead/domain/labels";
-import { isLabelOutdated } from "@rockhead/domain/records";
+import { findOutdatedBarcode, isLabelOutdated } from "@rockhead/domain/records";
 import type { Tone } from "@rockhead/ui/tone";
 
 import { formatDayAndTime } from "../../presentation/dates";
@@ -39,9 +39,9 @@ export function getLabelStatus(input: LabelStatusInput): LabelStatus {
   }
   if (jobs.jobCount > 0) return getQueuedStatus(input);
   if (isLabelOutdated(sample)) {
-    const printedBarcode = sample.previousBarcodes.at(-1);
+    const printedBarcode = findOutdatedBarcode(sample);
     const cause =
-      printedBarcode === sample.barcode
+      printedBarcode === undefined
         ? "The sample changed after its label was printed."
         : `The printed label reads ${printedBarcode}.`;
     return {

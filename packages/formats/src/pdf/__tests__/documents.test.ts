@@ -112,15 +112,16 @@ test.each(["not a path", "M9", "M9 9L90", "L1 1", "M1e999 0L5 5", ""])(
 );
 
 test.each([
-  ["outdated", null, ["Label reads P01-BH1-S1"]],
-  ["reprinted", location.updatedAt, []],
+  ["renamed", "P01-BH1-S1", null, ["Label reads P01-BH1-S1"]],
+  ["reprinted", "P01-BH1-S1", location.updatedAt, []],
+  ["only a depth corrected", "P01-RC1-S1", null, []],
 ])(
-  "a chain of custody gives the code of a label only while it is outdated: %s",
-  async (_, labelPrintedAt, expectedTexts) => {
+  "a chain of custody gives the code of a label only while it differs: %s",
+  async (_, printedBarcode, labelPrintedAt, expectedTexts) => {
     const record = buildRecord(location, {
       tableKey: "samples",
       barcode: "P01-RC1-S1",
-      previousBarcodes: ["P01-BH1-S1"],
+      previousBarcodes: [printedBarcode],
       labelPrintedAt,
     });
     const input = {
@@ -135,7 +136,7 @@ test.each([
       depthUnit: "m",
     } as const;
     const pages = await readPageTexts(await writeChainOfCustodyPdf(input, { fonts }));
-    expect(pages.flat().filter((text) => text.includes("BH1"))).toEqual(expectedTexts);
+    expect(pages.flat().filter((text) => text.startsWith("Label reads"))).toEqual(expectedTexts);
   },
 );
 
