@@ -157,8 +157,8 @@ test("opening an invitation rereads it from the server", async () => {
 describe("on a tablet", () => {
   const phoneWindow = Dimensions.get("window");
 
-  beforeEach(() => act(() => Dimensions.set({ window: { ...phoneWindow, width: 820 } })));
-  afterEach(() => act(() => Dimensions.set({ window: phoneWindow })));
+  beforeEach(() => Dimensions.set({ window: { ...phoneWindow, width: 820 } }));
+  afterEach(() => Dimensions.set({ window: phoneWindow }));
 
   /** Leaves the admin at a driller's pane, with an unsaved change of role to engineer. */
   async function startAtChangedRole() {
