@@ -1,4 +1,5 @@
-import { enterText, inspectScreen, pressButton, test } from "../../support/browser";
+import { enterText, inspectScreen, pressButton, selectTab, test } from "../../support/browser";
+import { pairPrinter } from "../../support/browser/device-actions";
 import { buildSample, openSampleProject, scanBarcode } from "../../support/browser/sample-project";
 
 test("Scanner and Sample detail", async ({ page }) => {
@@ -70,4 +71,17 @@ test("Printer and print queue", async ({ page }) => {
   await pressButton(page, "Try again");
   await page.getByText("No labels waiting").waitFor();
   await inspectScreen(page, "printer-printed");
+});
+
+test("A failed label on the activity log", async ({ page }) => {
+  await openSampleProject(page, [buildSample("S3", 2.2)]);
+  await pairPrinter(page);
+  await page.evaluate(() => automationFakes.labelPrinter.injectFailure("paperOut"));
+  await pressButton(page, /^BH1/);
+  await selectTab(page, /^Samples/);
+  await pressButton(page, /2\.20/);
+  await pressButton(page, "Print label");
+  await pressButton(page, "Back");
+  await page.getByRole("button", { name: "Hide" }).waitFor();
+  await inspectScreen(page, "activity-log-print-failed");
 });
